@@ -1,0 +1,31 @@
+import { limits } from './limits';
+
+const { title, description, optionLabel, options, comment, reportNote, keyword, handle, search } =
+  limits;
+
+/** What a field's error says. Each sentence is also the app's translation key. */
+export const fieldMessages = {
+  title: `Write a question of ${title.min} to ${title.max} characters`,
+  description: `Keep the description to ${description.max} characters`,
+  optionLabel: `Write an option of ${optionLabel.min} to ${optionLabel.max} characters`,
+  comment: `Write a comment of ${comment.min} to ${comment.max} characters`,
+  reportNote: `Keep the note to ${reportNote.max} characters`,
+  keyword: `Write a keyword of ${keyword.min} to ${keyword.max} characters`,
+  search: `Keep the search to ${search.max} characters`,
+  unstorableText: 'Remove the control or broken characters from this text',
+  stackedMarks: 'This text has too many stacked marks',
+  category: 'Choose a category',
+  tooFewOptions: `Add at least ${options.min} options`,
+  tooManyOptions: `Use at most ${options.max} options`,
+  repeatedOption: 'This option is already in the list',
+  battleOptions: 'A Battle has exactly 2 options',
+  battleType: 'A Battle is single-choice',
+  singleMaxChoices: 'A single-choice topic allows 1 choice',
+  multiMaxChoices: 'Allow from 2 choices up to the number of options',
+  duration: 'Choose a close time from 1 hour to 30 days away',
+  email: 'Enter a valid email address',
+  code: 'Enter the 6 digits from the email',
+  handle: `Use ${handle.min} to ${handle.max} letters, digits, dots, dashes or underscores`,
+  birthYear: 'Enter the year you were born, such as 2004',
+  hadBirthday: 'Say whether you have had your birthday this year',
+} as const;

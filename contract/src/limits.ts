@@ -1,0 +1,31 @@
+/** Every size and rate that the product states. Text lengths count graphemes. */
+export const limits = {
+  title: { min: 10, max: 140 },
+  description: { min: 0, max: 1000 },
+  optionLabel: { min: 1, max: 80 },
+  options: { min: 2, max: 8 },
+  durationMinutes: { min: 60, max: 30 * 24 * 60 },
+  comment: { min: 1, max: 500 },
+  reportNote: { min: 0, max: 300 },
+  keyword: { min: 1, max: 40 },
+  search: { min: 0, max: 140 },
+  handle: { min: 3, max: 20 },
+  bytesPerGrapheme: 32,
+  minimumAge: 13,
+  mutes: 100,
+  reportsToHide: 5,
+  topicsPerDay: 5,
+  commentsPerMinute: 10,
+  reportsPerDay: 20,
+  pageSize: 20,
+  bodyBytes: 64 * 1024,
+  /** No chart point or pairing rests on fewer ballots, so that none gives a voter away. */
+  ballotsPerInsight: 10,
+  historyPoints: 60,
+  socket: {
+    messageBytes: 1024,
+    subscriptions: 50,
+    messagesPerSecond: 100,
+    unsentBytes: 256 * 1024,
+  },
+} as const;

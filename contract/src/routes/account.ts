@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { categoryIds, categoryIdSchema } from '../shapes/category';
+import { emptySchema, storableString, timeSchema } from '../shapes/common';
+import type { RouteTable } from './route';
+
+export const languages = ['en', 'es', 'ja'] as const;
+export type Language = (typeof languages)[number];
+
+export const themes = ['system', 'light', 'dark'] as const;
+
+export const settingsSchema = z.object({
+  theme: z.enum(themes),
+  language: z.enum(languages),
+  largeText: z.boolean(),
+  reduceMotion: z.boolean(),
+  notifyPulse: z.boolean(),
+  notifyReplies: z.boolean(),
+  notifyClosing: z.boolean(),
+  pushToken: storableString.max(512).nullable(),
+  /** Category ids that pickers list first. */
+  interests: z.array(categoryIdSchema).max(categoryIds.length),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const defaultSettings: Settings = {
+  theme: 'system',
+  language: 'en',
+  largeText: false,
+  reduceMotion: false,
+  notifyPulse: true,
+  notifyReplies: true,
+  notifyClosing: true,
+  pushToken: null,
+  interests: [],
+};
+
+export const accountRoutes = {
+  'GET /settings': {
+    summary: 'My settings',
+    access: 'member',
+    input: emptySchema,
+    output: settingsSchema,
+    status: 200,
+  },
+  'PUT /settings': {
+    summary: 'Change the settings that are sent, and keep the rest',
+    access: 'member',
+    input: settingsSchema.partial(),
+    output: settingsSchema,
+    status: 200,
+  },
+  'GET /me/export': {
+    summary: 'Everything held about me, a key for each kind of record',
+    access: 'member',
+    input: emptySchema,
+    output: z.looseObject({ exportedAt: timeSchema }),
+    status: 200,
+  },
+  'DELETE /me': {
+    summary: 'Ask for my account to be deleted',
+    access: 'member',
+    input: emptySchema,
+    status: 202,
+  },
+} as const satisfies RouteTable;

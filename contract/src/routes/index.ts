@@ -1,0 +1,36 @@
+import type { z } from 'zod';
+import { accountRoutes } from './account';
+import { archiveRoutes } from './archive';
+import { authRoutes } from './auth';
+import { commentRoutes } from './comments';
+import { healthRoutes } from './health';
+import { moderationRoutes } from './moderation';
+import { muteRoutes } from './mutes';
+import { pulseRoutes } from './pulse';
+import { topicRoutes } from './topics';
+
+/** Types the server's controllers and the app's client. Matched in order, so voting is first. */
+export const routes = {
+  ...topicRoutes,
+  ...pulseRoutes,
+  ...archiveRoutes,
+  ...commentRoutes,
+  ...muteRoutes,
+  ...moderationRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...healthRoutes,
+} as const;
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+
+/** What a client sends. */
+export type RequestOf<Name extends RouteName> = z.input<Routes[Name]['input']>;
+/** What a controller receives, cleaned and checked. */
+export type InputOf<Name extends RouteName> = z.output<Routes[Name]['input']>;
+export type ReplyOf<Name extends RouteName> = Routes[Name] extends {
+  output: infer Output extends z.ZodType;
+}
+  ? z.output<Output>
+  : undefined;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { categorySchema } from '../shapes/category';
+import { byIdSchema, cursorSchema, emptySchema, idSchema, pageOf } from '../shapes/common';
+import { newTopicSchema } from '../shapes/new-topic';
+import { insightsSchema, listedTopicSchema, topicSchema } from '../shapes/topic';
+import type { RouteTable } from './route';
+
+export const feedViews = ['new', 'live', 'trend', 'popular', 'debate', 'battle'] as const;
+export type FeedView = (typeof feedViews)[number];
+
+export const topicRoutes = {
+  'POST /topics/:id/votes': {
+    summary: 'Cast a ballot',
+    access: 'active',
+    // Loose on purpose: "already voted" and "closed" are said before "invalid".
+    input: z.object({ id: idSchema, optionIds: z.array(z.string()) }),
+    output: topicSchema,
+    status: 201,
+  },
+  'GET /topics': {
+    summary: 'A page of one Home view',
+    access: 'guest',
+    input: z.object({ view: z.enum(feedViews).default('new'), cursor: cursorSchema }),
+    output: pageOf(topicSchema),
+    status: 200,
+  },
+  'POST /topics': {
+    summary: 'Publish a topic; honours Idempotency-Key',
+    access: 'active',
+    input: newTopicSchema,
+    output: topicSchema,
+    status: 201,
+  },
+  'GET /topics/:id': {
+    summary: 'A topic as the caller may see it',
+    access: 'guest',
+    input: byIdSchema,
+    output: topicSchema,
+    status: 200,
+  },
+  'POST /topics/:id/close': {
+    summary: 'Close my topic now',
+    access: 'member',
+    input: byIdSchema,
+    output: topicSchema,
+    status: 200,
+  },
+  'GET /topics/:id/insights': {
+    summary: 'How the results moved, and what was chosen together',
+    access: 'guest',
+    input: byIdSchema,
+    output: insightsSchema,
+    status: 200,
+  },
+  'GET /me/topics': {
+    summary: 'The topics I published, newest first',
+    access: 'member',
+    input: z.object({ cursor: cursorSchema }),
+    output: pageOf(listedTopicSchema),
+    status: 200,
+  },
+  'GET /categories': {
+    summary: 'Every category',
+    access: 'guest',
+    input: emptySchema,
+    output: pageOf(categorySchema),
+    status: 200,
+  },
+} as const satisfies RouteTable;

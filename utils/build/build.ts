@@ -1,0 +1,71 @@
+// Builds the parts named on the command line, or all of them, unless their sources are unchanged.
+import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+
+interface Part {
+  sources: string[];
+  output: string;
+  make: () => unknown;
+}
+
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as {
+  dependencies: object;
+};
+
+const parts: Record<string, Part> = {
+  server: {
+    sources: ['server/src', 'utils/cli'],
+    output: 'dist/bin/cli.js',
+    make: () =>
+      build({
+        entryPoints: ['utils/cli/cli.ts'],
+        outdir: 'dist/bin',
+        bundle: true,
+        platform: 'node',
+        format: 'esm',
+        target: 'node20',
+        external: Object.keys(dependencies),
+      }),
+  },
+  web: {
+    sources: ['app/src', 'app/assets', 'app/public', 'app/index.ts', 'app/app.config.ts'],
+    output: 'dist/web/index.html',
+    make: () =>
+      execSync('npx expo export --platform web --output-dir ../dist/web', {
+        cwd: 'app',
+        stdio: ['ignore', 'ignore', 'inherit'],
+        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      }),
+  },
+};
+
+function filesUnder(path: string): string[] {
+  if (!existsSync(path)) return [];
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path).flatMap((name) => filesUnder(join(path, name)));
+}
+
+function fingerprint(sources: string[]): string {
+  const hash = createHash('sha256');
+  for (const file of [...sources, 'contract/src', 'package-lock.json'].flatMap(filesUnder)) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+const wanted = process.argv.slice(2);
+mkdirSync('dist', { recursive: true });
+
+for (const [name, { sources, output, make }] of Object.entries(parts)) {
+  if (wanted.length > 0 && !wanted.includes(name)) continue;
+  const stamp = `dist/${name}.sha256`;
+  const current = fingerprint(sources);
+  if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current) continue;
+  // On standard error, because `npm pack` prints the tarball's name on standard output.
+  console.error(`Building the ${name} bundle…`);
+  await make();
+  writeFileSync(stamp, current);
+}
