@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#BC4B08" />
+    <link rel="icon" type="image/svg+xml" href="/app/icon.svg" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f6f5f5;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #121113;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Live Topic Voting needs JavaScript.</noscript>
+    <main id="root"></main>
+  </body>
+</html>

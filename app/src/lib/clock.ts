@@ -1,0 +1,44 @@
+import { useSyncExternalStore } from 'react';
+
+let offset = 0;
+let ticker: ReturnType<typeof setInterval> | undefined;
+const watchers = new Set<() => void>();
+
+function tick(): void {
+  watchers.forEach((watcher) => watcher());
+}
+
+/** The server's time in epoch ms, however wrong the device's clock is. */
+export function serverNow(): number {
+  return Date.now() + offset;
+}
+
+/**
+ * The server read its clock at some moment between `askedAt` and now, which bounds the offset.
+ * Moving it only as far as those bounds demand means that a slow reply cannot skew it.
+ */
+export function noteServerTime(serverTime: number, askedAt: number): void {
+  const corrected = Math.min(Math.max(offset, serverTime - Date.now()), serverTime - askedAt);
+  if (corrected === offset) return;
+  offset = corrected;
+  tick();
+}
+
+function watch(watcher: () => void): () => void {
+  watchers.add(watcher);
+  ticker ??= setInterval(tick, 1000);
+  return () => {
+    watchers.delete(watcher);
+    if (watchers.size > 0) return;
+    clearInterval(ticker);
+    ticker = undefined;
+  };
+}
+
+/** Reads the shared clock each second, and renders again only when the reading changes. */
+export function useClock<Reading extends string | number | boolean | null>(
+  read: (now: number) => Reading,
+): Reading {
+  // Whole seconds, because React needs two reads within one render to agree.
+  return useSyncExternalStore(watch, () => read(Math.floor(serverNow() / 1000) * 1000));
+}

@@ -1,0 +1,43 @@
+import type { FeedView, TargetRef } from '@live-topic-voting/contract';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: { view?: FeedView } | undefined;
+  Pulse: undefined;
+  Archive: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Topic: { id: string };
+  Comments: { topicId: string };
+  Create: undefined;
+  SignIn: undefined;
+  Report: TargetRef;
+  Moderation: undefined;
+  PulseSchedule: undefined;
+  PulseComposer: undefined;
+  Mutes: undefined;
+  MyTopics: undefined;
+  Language: undefined;
+};
+
+export type SceneProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabSceneProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
+
+declare global {
+  // React Navigation reads this global to type useNavigation.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

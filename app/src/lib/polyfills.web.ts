@@ -1,0 +1,2 @@
+// Browsers have everything that the phone's engine lacks.
+export {};

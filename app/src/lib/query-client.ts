@@ -1,0 +1,25 @@
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { useSession } from '~/store/session';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A failed read offers Retry at once, and runs again by itself on reconnecting.
+    queries: { retry: false, staleTime: 30_000, refetchOnReconnect: 'always' },
+    // By default a write made offline is held and sent later. Nothing here is ever queued.
+    mutations: { retry: false, networkMode: 'always' },
+  },
+});
+
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state !== 'background'),
+  );
+  return () => subscription.remove();
+});
+
+// What a guest saw is public, so it may stay on screen while it reloads. What a member saw may not.
+useSession.subscribe(({ user }, before) => {
+  if (user?.id === before.user?.id) return;
+  void (before.user ? queryClient.resetQueries() : queryClient.invalidateQueries());
+});

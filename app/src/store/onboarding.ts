@@ -1,0 +1,10 @@
+import { z } from 'zod';
+import { persistedStore } from './persisted';
+
+export const useOnboarding = persistedStore('onboarding', z.object({ done: z.boolean() }), {
+  done: false,
+});
+
+export function finishOnboarding(): void {
+  useOnboarding.setState({ done: true });
+}

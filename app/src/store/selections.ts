@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { persistedStore } from './persisted';
+import { whenMemberLeaves } from './session';
+
+const topicsKept = 50;
+const nothing: string[] = [];
+
+/** Options that are ticked and not yet sent, by topic id, oldest first. */
+const useSelections = persistedStore(
+  'selections',
+  z.object({ byTopic: z.record(z.string(), z.array(z.string())) }),
+  { byTopic: {} },
+);
+
+whenMemberLeaves(() => useSelections.setState({ byTopic: {} }));
+
+export function useSelection(topicId: string): string[] {
+  return useSelections(({ byTopic }) => byTopic[topicId] ?? nothing);
+}
+
+export function setSelection(topicId: string, optionIds: string[]): void {
+  useSelections.setState(({ byTopic }) => {
+    const entries = Object.entries(byTopic).filter(([id]) => id !== topicId);
+    if (optionIds.length > 0) entries.push([topicId, optionIds]);
+    return { byTopic: Object.fromEntries(entries.slice(-topicsKept)) };
+  });
+}

@@ -1,0 +1,40 @@
+import { userSchema, type SignedIn, type User } from '@live-topic-voting/contract';
+import { z } from 'zod';
+import { secretStorage } from '~/lib/secret-storage';
+import { persistedStore } from './persisted';
+
+const sessionSchema = z.object({
+  token: z.string().nullable(),
+  user: userSchema.nullable(),
+  /** Whose drafts the device holds. It outlasts an expired token, so that they can carry on. */
+  ownerId: z.string().nullable(),
+});
+
+const nobody = { token: null, user: null, ownerId: null };
+
+export const useSession = persistedStore('session', sessionSchema, nobody, secretStorage);
+
+/** Null for a guest. */
+export function useUser(): User | null {
+  return useSession(({ user }) => user);
+}
+
+export function startSession({ token, user }: SignedIn): void {
+  useSession.setState({ token, user, ownerId: user.id });
+}
+
+/** The server no longer accepts the token. */
+export function expireSession(): void {
+  useSession.setState({ token: null, user: null });
+}
+
+export function endSession(): void {
+  useSession.setState(nobody);
+}
+
+/** Calls `forget` when a member signs out or another takes their place. */
+export function whenMemberLeaves(forget: () => void): () => void {
+  return useSession.subscribe(({ ownerId }, before) => {
+    if (before.ownerId !== null && ownerId !== before.ownerId) forget();
+  });
+}

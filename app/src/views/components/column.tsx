@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { columnWidth } from '~/lib/theme';
+
+/** Full width on a phone, and centred in a wider window. */
+export function Column({ style, ...props }: ViewProps): ReactNode {
+  return <View {...props} style={[styles.column, style]} />;
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: columnWidth, alignSelf: 'center' },
+});

@@ -1,0 +1,7 @@
+/** All already translated. */
+export interface Question {
+  title: string;
+  message: string;
+  /** The verb on the button that goes ahead. */
+  action: string;
+}

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { space, themedStyles, useTheme } from '~/lib/theme';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface LabelProps {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  destructive?: boolean;
+}
+
+function RowLabel({ label, detail, icon, destructive }: LabelProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      {icon && <Icon name={icon} color={destructive ? 'danger' : 'primaryText'} />}
+      <View style={styles.label}>
+        <Text color={destructive ? 'danger' : 'text'}>{label}</Text>
+        {!!detail && (
+          <Text size="secondary" color="textMuted">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+interface ListRowProps extends LabelProps {
+  value?: string;
+  onPress: () => void;
+  /** False for a row that acts in place, and so has no chevron. */
+  navigates?: boolean;
+}
+
+export function ListRow({ value, onPress, navigates = true, ...label }: ListRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <RowLabel {...label} />
+      {!!value && <Text color="textMuted">{value}</Text>}
+      {navigates && <Icon name="chevron-forward" size={18} color="textMuted" />}
+    </Pressable>
+  );
+}
+
+interface SwitchRowProps extends LabelProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <RowLabel {...label} />
+      <Switch
+        aria-label={label.label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.outline, true: colors.primary }}
+        thumbColor={colors.onChrome}
+        // The web build colours the thumb of a switch that is on by a prop of its own.
+        {...{ activeThumbColor: colors.onChrome }}
+      />
+    </View>
+  );
+}
+
+/** The bold label above a group of rows. */
+export function SectionLabel({ children }: { children: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text heading bold size="secondary" color="textMuted" style={styles.section}>
+      {children}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    minHeight: 52,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    backgroundColor: colors.surface,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.divider,
+  },
+  pressed: { backgroundColor: colors.sunken },
+  label: { flex: 1 },
+  section: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
+}));

@@ -1,0 +1,126 @@
+import type { Page } from '@live-topic-voting/contract';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { recheckConnectivity, useOnline } from '~/lib/connectivity';
+import { errorMessage } from '~/lib/http/api-error';
+import { space, useTheme } from '~/lib/theme';
+import { showToast } from '~/lib/toast';
+import { Button } from './button';
+import { Column } from './column';
+import { LoadState } from './load-state';
+import { useBottomInset } from './screen';
+
+type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>, unknown>>;
+
+type ListOptions<Row> = Pick<
+  FlashListProps<Row>,
+  'stickyHeaderIndices' | 'getItemType' | 'extraData' | 'onViewableItemsChanged'
+>;
+
+interface Props<Item, Row> extends ListOptions<Row> {
+  query: PagedQuery<Item>;
+  /** What to draw in place of the query's items: the same filtered, grouped or flattened. */
+  rows?: readonly Row[];
+  keyOf: (row: Row) => string;
+  renderRow: (row: Row) => ReactNode;
+  skeleton: ReactNode;
+  empty: ReactNode;
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactNode;
+  /** No margins around rows, for those that run from edge to edge. */
+  flush?: boolean;
+  /** Room after the last row, for a floating button. */
+  endSpace?: number;
+}
+
+export function itemsOf<Item>(data: InfiniteData<Page<Item>, unknown> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+function ListEnd({ query }: { query: PagedQuery<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage)
+    return (
+      <ActivityIndicator aria-label={t('Loading')} color={colors.primary} style={styles.end} />
+    );
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Button
+      kind="plain"
+      label={t('Could not load more. Retry')}
+      onPress={() => void query.fetchNextPage()}
+    />
+  );
+}
+
+/** A list of the API with all its states, pull to refresh and loading at the end. */
+export function PagedList<Item, Row = Item>({
+  query,
+  rows,
+  keyOf,
+  renderRow,
+  skeleton,
+  empty,
+  header,
+  flush,
+  endSpace = 0,
+  ...options
+}: Props<Item, Row>): ReactNode {
+  const list = useRef<FlashListRef<Row>>(null);
+  useScrollToTop(list);
+  const online = useOnline();
+  const bottomInset = useBottomInset();
+  const [refreshing, setRefreshing] = useState(false);
+  const data = useMemo(() => rows ?? (itemsOf(query.data) as unknown as Row[]), [rows, query.data]);
+  const cell = !flush && styles.cell;
+
+  const refresh = async (): Promise<void> => {
+    if (!online) return recheckConnectivity();
+    setRefreshing(true);
+    const { error } = await query.refetch();
+    setRefreshing(false);
+    if (error) showToast(errorMessage(error));
+  };
+
+  const loadMore = (): void => {
+    if (online && query.hasNextPage && !query.isFetchNextPageError)
+      void query.fetchNextPage({ cancelRefetch: false });
+  };
+
+  return (
+    <FlashList
+      {...options}
+      ref={list}
+      data={data}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <Column style={cell}>{renderRow(item)}</Column>}
+      ListHeaderComponent={header ? <Column style={cell}>{header}</Column> : null}
+      ListEmptyComponent={
+        <Column style={cell}>
+          {query.data ? empty : <LoadState query={query} skeleton={skeleton} />}
+        </Column>
+      }
+      ListFooterComponent={
+        <View style={{ paddingBottom: bottomInset + endSpace + space.sm }}>
+          <ListEnd query={query} />
+        </View>
+      }
+      // New rows arrive at the top, and should be seen there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={loadMore}
+      refreshing={refreshing}
+      onRefresh={() => void refresh()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: space.sm, paddingTop: space.sm },
+  end: { padding: space.lg },
+});

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { TopicOutline } from '~/hooks/topic';
+import { radius, space, themedStyles, useTheme } from '~/lib/theme';
+import { Checkable } from '../checkable';
+import { Icon } from '../icon';
+import { Text } from '../text';
+import { BattleSides, sideColor } from './battle-sides';
+
+interface Props {
+  topic: Pick<TopicOutline, 'title' | 'type' | 'format' | 'maxChoices' | 'options'>;
+  chosen: readonly string[];
+  onChoose: (optionId: string) => void;
+  disabled?: boolean;
+  large?: boolean;
+}
+
+const marks = {
+  radio: { on: 'radio-button-on', off: 'radio-button-off' },
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+} as const;
+
+/** The radio buttons or checkboxes of a ballot. */
+export function BallotOptions({ topic, chosen, onChoose, disabled, large }: Props): ReactNode {
+  const { colors, stacked } = useTheme();
+  const styles = useStyles();
+  const role = topic.type === 'single' ? 'radio' : 'checkbox';
+  const battle = topic.format === 'battle';
+  const full = role === 'checkbox' && chosen.length >= topic.maxChoices;
+
+  const options = topic.options.map(({ id, label }, position) => {
+    const checked = chosen.includes(id);
+    const blocked = full && !checked;
+    return (
+      <Checkable
+        key={id}
+        role={role}
+        aria-label={label}
+        checked={checked}
+        disabled={disabled}
+        onPress={() => onChoose(id)}
+        style={({ pressed }) => [
+          styles.option,
+          large && styles.large,
+          battle && [styles.side, !stacked && styles.half],
+          blocked && styles.blocked,
+          checked && styles.checked,
+          pressed && styles.pressed,
+        ]}
+      >
+        {battle && (
+          <View style={[styles.stripe, { backgroundColor: colors[sideColor(position)] }]} />
+        )}
+        <Icon
+          name={marks[role][checked ? 'on' : 'off']}
+          size={24}
+          color={checked ? 'primary' : 'outline'}
+        />
+        <Text
+          size={large || battle ? 'title' : 'body'}
+          bold={battle}
+          center={battle}
+          color={blocked ? 'textMuted' : 'text'}
+          style={battle ? styles.sideLabel : styles.label}
+        >
+          {label}
+        </Text>
+      </Checkable>
+    );
+  });
+
+  return (
+    <View
+      role={role === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={topic.title}
+      style={styles.list}
+    >
+      {battle ? <BattleSides>{options}</BattleSides> : options}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  list: { gap: space.sm },
+  option: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: colors.outline,
+  },
+  label: { flex: 1 },
+  large: { minHeight: 64, paddingHorizontal: space.lg },
+  side: { flexDirection: 'column', gap: space.sm, paddingVertical: space.xl, overflow: 'hidden' },
+  half: { flex: 1, minHeight: 132, justifyContent: 'center' },
+  sideLabel: { alignSelf: 'stretch' },
+  stripe: { position: 'absolute', top: 0, left: 0, right: 0, height: 6 },
+  blocked: { borderColor: colors.divider },
+  checked: { borderColor: colors.primary, backgroundColor: colors.tint },
+  pressed: { backgroundColor: colors.sunken },
+}));

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLiveTopic } from '~/hooks/live-topic';
+import { useIsClosed, type TopicOutline } from '~/hooks/topic';
+import { useVote } from '~/hooks/vote';
+import { useOnline } from '~/lib/connectivity';
+import { space } from '~/lib/theme';
+import { InlineMessage } from '../inline-message';
+import { Skeleton } from '../skeleton';
+import { Ballot } from './ballot';
+import { Results } from './results';
+
+interface Props {
+  /** From `useTopic`. */
+  topic: TopicOutline;
+  /** Big option buttons. */
+  large?: boolean;
+  /** Stands between the results and their notice. */
+  afterResults?: ReactNode;
+}
+
+function AwaitedResults({ topic }: { topic: TopicOutline }): ReactNode {
+  const { t } = useTranslation();
+  if (!useOnline())
+    return (
+      <InlineMessage tone="note" message={t('This topic has closed. Connect to see its results')} />
+    );
+  return (
+    <View accessible role="progressbar" aria-label={t('Loading')} style={{ gap: space.sm }}>
+      {topic.options.map(({ id }) => (
+        <Skeleton key={id} height={52} />
+      ))}
+    </View>
+  );
+}
+
+/** A topic's ballot, and in its place the live results once they may be seen. Key it by topic. */
+export function Poll({ topic, large, afterResults }: Props): ReactNode {
+  const closed = useIsClosed(topic);
+  const voting = useVote(topic);
+  useLiveTopic(topic.id, closed);
+
+  if (!topic.hasResults && !closed) return <Ballot topic={topic} voting={voting} large={large} />;
+  return (
+    <>
+      {voting.stage === 'refused' && <InlineMessage tone="note" message={voting.problem} />}
+      {topic.hasResults ? (
+        <Results topic={topic} closed={closed} takesFocus={voting.stage !== 'idle'}>
+          {afterResults}
+        </Results>
+      ) : (
+        <AwaitedResults topic={topic} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { resultsNotice } from '@live-topic-voting/contract';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCountedTopic, type TopicOutline } from '~/hooks/topic';
+import { moveFocusTo } from '~/lib/accessibility';
+import { space, themedStyles } from '~/lib/theme';
+import { leadLabel, myShareLabel, resultsOf } from '~/lib/topics/standing';
+import { Text } from '../text';
+import { BattleResults } from './battle-results';
+import { LiveStatus } from './live-status';
+import { ResultRow } from './result-row';
+import { Totals } from './totals';
+
+/** All that a tally draws again. */
+function Counts({ topicId }: { topicId: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const topic = useCountedTopic(topicId);
+  if (!topic) return null;
+
+  const results = resultsOf(topic);
+  const standing = [leadLabel(t, results), myShareLabel(t, results)].filter(Boolean).join(' · ');
+  return (
+    <>
+      <View style={styles.summary}>
+        <Text bold tabular style={styles.standing}>
+          {standing}
+        </Text>
+        <Totals topicId={topicId} />
+      </View>
+      {topic.format === 'battle' ? (
+        <BattleResults results={results} />
+      ) : (
+        <View style={styles.rows}>
+          {results.map((result) => (
+            <ResultRow key={result.id} {...result} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+interface Props {
+  topic: TopicOutline;
+  closed: boolean;
+  /** The results have just replaced the Vote button, so a screen reader should move to them. */
+  takesFocus: boolean;
+  children?: ReactNode;
+}
+
+export function Results({ topic, closed, takesFocus, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const heading = useRef<View>(null);
+  useEffect(() => {
+    if (takesFocus && heading.current) moveFocusTo(heading.current);
+  }, [takesFocus]);
+
+  return (
+    <View style={styles.results}>
+      <View style={styles.top}>
+        <View ref={heading} accessible role="heading" {...{ 'aria-level': 2 }}>
+          <Text bold size="secondary" color="textMuted">
+            {closed ? t('Final results') : t('Results')}
+          </Text>
+        </View>
+        {!closed && <LiveStatus />}
+      </View>
+      <Counts topicId={topic.id} />
+      {topic.type === 'multi' && (
+        <Text size="secondary" color="textMuted">
+          {t('Shown as percent of participants, so the sum can pass 100.')}
+        </Text>
+      )}
+      {children}
+      <Text size="meta" color="textMuted">
+        {t(resultsNotice)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  results: { gap: space.md },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    minHeight: 22,
+    marginBottom: -space.sm,
+  },
+  summary: { gap: 2 },
+  standing: { writingDirection: 'ltr' },
+  // Rows run to the edges of the card around them.
+  rows: { marginHorizontal: -space.lg, borderTopWidth: 1, borderTopColor: colors.divider },
+}));

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { fontSizes, useTheme, type ColorName } from '~/lib/theme';
+
+export interface TextProps extends NativeTextProps {
+  /** From `title` up, text is bold unless `bold` says otherwise. */
+  size?: keyof typeof fontSizes;
+  color?: ColorName;
+  bold?: boolean;
+  center?: boolean;
+  /** Digits of equal width, for numbers that change in place. */
+  tabular?: boolean;
+  /** Marks a heading below the screen's title. */
+  heading?: boolean;
+}
+
+const headingProps = { role: 'heading', 'aria-level': 2 } as const;
+
+/** All text goes through here, so that "larger text" is applied in one place. */
+export function Text({
+  size = 'body',
+  color = 'text',
+  bold = fontSizes[size] >= fontSizes.title,
+  center,
+  tabular,
+  heading,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors, textScale } = useTheme();
+  const fontSize = Math.round(fontSizes[size] * textScale);
+  return (
+    <NativeText
+      {...(heading && headingProps)}
+      {...props}
+      style={[
+        { fontSize, lineHeight: Math.round(fontSize * 1.35), color: colors[color], flexShrink: 1 },
+        bold && { fontWeight: '700' },
+        center && { textAlign: 'center' },
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,148 @@
+import { limits, type NewTopic, type Topic } from '@live-topic-voting/contract';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { useCategoryIds } from '~/hooks/categories';
+import { errorMessage, hasCode } from '~/lib/http/api-error';
+import { openSignIn } from '~/lib/nav/sign-in-gate';
+import { useTheme } from '~/lib/theme';
+import { checkDraft, emptyDraft, hasWriting, type Draft } from '~/lib/topics/draft';
+import { categoryLabel } from '~/lib/topics/labels';
+import { useUser } from '~/store/session';
+import { useSettings } from '~/store/settings';
+import type { DraftStore } from '~/store/topic-draft';
+import { Button } from '../button';
+import { Card } from '../card';
+import { confirm } from '../confirm';
+import { InlineMessage } from '../inline-message';
+import { Input } from '../input';
+import { ScrollScreen } from '../screen';
+import { Select } from '../select';
+import { DurationField } from './duration-field';
+import { KindFields } from './kind-fields';
+import { OptionsField } from './options-field';
+
+interface Props {
+  useDraft: DraftStore;
+  publish: (topic: NewTopic, idempotencyKey: string) => Promise<Topic>;
+  /** Runs once the draft has been cleared. */
+  onPublished: (topic: Topic) => void;
+  /** In place of "Publish". */
+  submitLabel?: string;
+  /** More cards above the button. `topic` is undefined while the form is not valid. */
+  children?: (topic: NewTopic | undefined) => ReactNode;
+}
+
+/** The whole screen for writing a topic or a Pulse question. */
+export function TopicForm({
+  useDraft,
+  publish,
+  onPublished,
+  submitLabel,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { reduceMotion } = useTheme();
+  const user = useUser();
+  const draft = useDraft();
+  const categories = useCategoryIds();
+  const defaultCategory = useSettings(({ interests }) => interests[0] ?? 'life');
+  const scroller = useRef<ScrollView>(null);
+  const [tried, setTried] = useState(false);
+  const { topic, errors } = checkDraft(draft, defaultCategory);
+
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationFn: (valid: NewTopic) => {
+      const idempotencyKey = draft.idempotencyKey ?? randomUUID();
+      useDraft.setState({ idempotencyKey });
+      return publish(valid, idempotencyKey);
+    },
+    onSuccess: () => startOver(),
+  });
+
+  const edit = (changes: Partial<Draft>): void =>
+    useDraft.setState({ ...changes, idempotencyKey: null });
+
+  const startOver = (): void => {
+    useDraft.setState(emptyDraft);
+    setTried(false);
+  };
+
+  const submit = (): void => {
+    setTried(true);
+    if (!topic) scroller.current?.scrollTo({ y: 0, animated: !reduceMotion });
+    else if (!user) openSignIn();
+    else mutate(topic, { onSuccess: (published) => onPublished(published) });
+  };
+
+  const discard = async (): Promise<void> => {
+    const question = {
+      title: t('Discard this draft?'),
+      message: t('What you have written will be lost.'),
+      action: t('Discard'),
+    };
+    if (!(await confirm(question))) return;
+    startOver();
+    reset();
+  };
+
+  /** Nothing is called wrong before the first try at publishing. */
+  const errorOf = (field: string): string | undefined => {
+    const message = errors[field];
+    return tried && message ? t(message) : undefined;
+  };
+
+  return (
+    <ScrollScreen ref={scroller}>
+      <Card>
+        <Input
+          label={t('Question')}
+          placeholder={t('What do you want to ask?')}
+          value={draft.title}
+          onChangeText={(title) => edit({ title })}
+          limit={limits.title.max}
+          error={errorOf('title')}
+          multiline
+          submitBehavior="blurAndSubmit"
+          blurOnSubmit
+          returnKeyType="done"
+        />
+        <Input
+          label={t('Description')}
+          placeholder={t('Optional')}
+          value={draft.description}
+          onChangeText={(description) => edit({ description })}
+          limit={limits.description.max}
+          error={errorOf('description')}
+          multiline
+        />
+      </Card>
+      <Card>
+        <OptionsField draft={draft} onChange={(options) => edit({ options })} errorOf={errorOf} />
+      </Card>
+      <Card>
+        <KindFields draft={draft} onChange={edit} />
+        <Select
+          label={t('Category')}
+          choices={categories.map((value) => ({ value, label: categoryLabel(t, value) }))}
+          value={draft.categoryId ?? defaultCategory}
+          onChange={(categoryId) => edit({ categoryId })}
+        />
+        <DurationField
+          minutes={draft.durationMinutes}
+          onChange={(durationMinutes) => edit({ durationMinutes })}
+        />
+      </Card>
+      {children?.(topic)}
+      <InlineMessage
+        message={error && !hasCode(error, 'sign_in_required') ? errorMessage(error) : null}
+      />
+      <Button writes label={submitLabel ?? t('Publish')} busy={isPending} onPress={submit} />
+      {hasWriting(draft) && !isPending && (
+        <Button kind="plain" label={t('Discard draft')} onPress={() => void discard()} />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { limits, topicFormats, topicTypes } from '@live-topic-voting/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { effectiveType, type Draft } from '~/lib/topics/draft';
+import { formatLabel, typeLabel } from '~/lib/topics/labels';
+import { Field } from '../field';
+import { Segments } from '../segments';
+
+interface Props {
+  draft: Draft;
+  onChange: (changes: Partial<Draft>) => void;
+}
+
+/** Format, type and, for multi-choice, how many options one voter may tick. */
+export function KindFields({ draft, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const type = effectiveType(draft);
+  const optionCount = draft.options.length;
+  const hints = {
+    standard: undefined,
+    debate: t('Each comment shows which option its writer chose.'),
+    battle: t('Two options go head to head, and voters pick one.'),
+  };
+  const limitChoices = draft.options
+    .map((_, index) => String(index + 1))
+    .slice(limits.options.min - 1)
+    .map((value) => ({ value, label: value }));
+
+  return (
+    <>
+      <Field label={t('Format')} hint={hints[draft.format]}>
+        <Segments
+          role="radio"
+          label={t('Format')}
+          choices={topicFormats.map((value) => ({ value, label: formatLabel(t, value) }))}
+          value={draft.format}
+          onChange={(format) => onChange({ format })}
+        />
+      </Field>
+      <Field label={t('Type')}>
+        <Segments
+          role="radio"
+          label={t('Type')}
+          choices={topicTypes.map((value) => ({
+            value,
+            label: typeLabel(t, value),
+            disabled: effectiveType({ ...draft, type: value }) !== value,
+          }))}
+          value={type}
+          onChange={(chosen) => onChange({ type: chosen })}
+        />
+      </Field>
+      {type === 'multi' && (
+        <Field label={t('Most choices per voter')}>
+          <Segments
+            role="radio"
+            label={t('Most choices per voter')}
+            choices={limitChoices}
+            value={String(Math.min(draft.maxChoices ?? optionCount, optionCount))}
+            onChange={(limit) => onChange({ maxChoices: Number(limit) })}
+          />
+        </Field>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,149 @@
+import { fieldMessages, limits } from '@live-topic-voting/contract';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { space } from '~/lib/theme';
+import { showToast } from '~/lib/toast';
+import {
+  moveOption,
+  nextOptionKey,
+  writeOption,
+  type Draft,
+  type DraftOption,
+} from '~/lib/topics/draft';
+import { optionLetter } from '~/lib/topics/labels';
+import { Button } from '../button';
+import { Field } from '../field';
+import { IconButton } from '../icon-button';
+import { Input } from '../input';
+import { OptionDisc } from '../poll/option-disc';
+
+interface Props {
+  draft: Draft;
+  onChange: (options: DraftOption[]) => void;
+  errorOf: (field: string) => string | undefined;
+}
+
+export function OptionsField({ draft: { options, format }, onChange, errorOf }: Props): ReactNode {
+  const { t } = useTranslation();
+  const inputs = useRef(new Map<number, TextInput | null>());
+  const [reordering, setReordering] = useState(false);
+  const [addedKey, setAddedKey] = useState<number>();
+  const canAdd = options.length < (format === 'battle' ? limits.options.min : limits.options.max);
+
+  const add = (): void => {
+    const key = nextOptionKey(options);
+    setAddedKey(key);
+    onChange([...options, { key, label: '' }]);
+  };
+
+  const write = (key: number, text: string): void => {
+    const written = writeOption(options, key, text);
+    onChange(written.options);
+    if (written.leftOut > 0) showToast(t(fieldMessages.tooManyOptions));
+  };
+
+  const goOn = (position: number): void => {
+    const next = options[position + 1];
+    if (next) inputs.current.get(next.key)?.focus();
+    else if (canAdd && options[position]?.label) add();
+  };
+
+  return (
+    <>
+      <Field
+        label={t('Options')}
+        hint={t('Paste a list to add several at once.')}
+        error={errorOf('options')}
+      >
+        {options.map(({ key, label }, position) => {
+          const name = t('Option {{letter}}', { letter: optionLetter(position) });
+          const move = (step: number) => () =>
+            onChange(moveOption(options, position, position + step));
+          return (
+            <View key={key} style={styles.row}>
+              <View style={styles.beside}>
+                <OptionDisc position={position} />
+              </View>
+              <View style={styles.input}>
+                <Input
+                  ref={(input) => void inputs.current.set(key, input)}
+                  hideLabel
+                  label={name}
+                  placeholder={name}
+                  value={label}
+                  onChangeText={(text) => write(key, text)}
+                  limit={limits.optionLabel.max}
+                  error={errorOf(`option:${key}`)}
+                  autoFocus={key === addedKey}
+                  // A one-line input would cut off a long option, and flatten a pasted list.
+                  multiline
+                  submitBehavior="submit"
+                  blurOnSubmit
+                  returnKeyType="next"
+                  onSubmitEditing={() => goOn(position)}
+                />
+              </View>
+              <View style={styles.beside}>
+                {reordering ? (
+                  <>
+                    <IconButton
+                      icon="arrow-up"
+                      label={t('Move {{name}} up', { name })}
+                      disabled={position === 0}
+                      onPress={move(-1)}
+                    />
+                    <IconButton
+                      icon="arrow-down"
+                      label={t('Move {{name}} down', { name })}
+                      disabled={position === options.length - 1}
+                      onPress={move(1)}
+                    />
+                  </>
+                ) : (
+                  options.length > limits.options.min && (
+                    <IconButton
+                      icon="close"
+                      color="textMuted"
+                      label={t('Remove {{name}}', { name })}
+                      onPress={() => onChange(options.filter((option) => option.key !== key))}
+                    />
+                  )
+                )}
+              </View>
+            </View>
+          );
+        })}
+      </Field>
+      <View style={styles.buttons}>
+        <Button
+          small
+          kind="secondary"
+          icon="add"
+          label={t('Add option')}
+          disabled={!canAdd}
+          onPress={add}
+        />
+        <Button
+          small
+          kind="plain"
+          icon={reordering ? 'checkmark' : 'swap-vertical'}
+          label={reordering ? t('Done') : t('Reorder')}
+          onPress={() => setReordering(!reordering)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  beside: { minHeight: 48, flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1, marginStart: space.sm },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+});

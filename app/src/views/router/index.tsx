@@ -1,0 +1,130 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '~/lib/theme';
+import { useOnboarding } from '~/store/onboarding';
+import { IconButton } from '~/views/components/icon-button';
+import { CommentsScene } from '~/views/scenes/comments';
+import { CreateScene } from '~/views/scenes/create';
+import { LanguageScene } from '~/views/scenes/language';
+import { ModerationScene } from '~/views/scenes/moderation';
+import { MutesScene } from '~/views/scenes/mutes';
+import { MyTopicsScene } from '~/views/scenes/my-topics';
+import { OnboardingScene } from '~/views/scenes/onboarding';
+import { PulseComposerScene } from '~/views/scenes/pulse-composer';
+import { PulseScheduleScene } from '~/views/scenes/pulse-schedule';
+import { ReportScene } from '~/views/scenes/report';
+import { SignInScene } from '~/views/scenes/sign-in';
+import { TopicScene } from '~/views/scenes/topic';
+import { headerOptions } from './header-options';
+import { linkingOptions } from '~/lib/nav/linking';
+import { navigationRef } from '~/lib/nav/navigation-ref';
+import type { StackRoutes } from '~/lib/nav/routes';
+import { Tabs } from './tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function Router(): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const onboarded = useOnboarding(({ done }) => done);
+  const [linking] = useState(linkingOptions);
+
+  const navigationTheme = useMemo(() => {
+    const base = theme.dark ? DarkTheme : DefaultTheme;
+    const { page, primary } = theme.colors;
+    return { ...base, colors: { ...base.colors, background: page, primary } };
+  }, [theme]);
+
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
+      <Stack.Navigator
+        // A link opened on first launch is followed once Onboarding is done.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{
+          ...headerOptions(theme),
+          headerBackButtonDisplayMode: 'minimal',
+          animation: theme.reduceMotion ? 'none' : 'default',
+        }}
+      >
+        {onboarded ? (
+          <>
+            <Stack.Screen
+              name="Tabs"
+              component={Tabs}
+              options={{ headerShown: false, title: t('Home') }}
+            />
+            <Stack.Screen name="Topic" component={TopicScene} options={{ title: t('Topic') }} />
+            <Stack.Screen
+              name="Comments"
+              component={CommentsScene}
+              options={{ title: t('Comments') }}
+            />
+            <Stack.Screen
+              name="Create"
+              component={CreateScene}
+              options={{ title: t('Create topic') }}
+            />
+            <Stack.Screen
+              name="Moderation"
+              component={ModerationScene}
+              options={{ title: t('Moderation') }}
+            />
+            <Stack.Screen
+              name="PulseSchedule"
+              component={PulseScheduleScene}
+              options={{ title: t('Pulse schedule') }}
+            />
+            <Stack.Screen
+              name="PulseComposer"
+              component={PulseComposerScene}
+              options={{ title: t('New Pulse question') }}
+            />
+            <Stack.Screen name="Mutes" component={MutesScene} options={{ title: t('Mutes') }} />
+            <Stack.Screen
+              name="MyTopics"
+              component={MyTopicsScene}
+              options={{ title: t('My topics') }}
+            />
+            <Stack.Group
+              screenOptions={({ navigation }) => ({
+                presentation: 'modal',
+                headerLeft: () => (
+                  <IconButton
+                    icon="close"
+                    label={t('Close')}
+                    color="onChrome"
+                    onPress={() => navigation.goBack()}
+                  />
+                ),
+              })}
+            >
+              <Stack.Screen
+                name="SignIn"
+                component={SignInScene}
+                options={{ title: t('Sign in') }}
+              />
+              <Stack.Screen
+                name="Report"
+                component={ReportScene}
+                options={{ title: t('Report') }}
+              />
+              <Stack.Screen
+                name="Language"
+                component={LanguageScene}
+                options={{ title: t('Language') }}
+              />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen
+            name="Onboarding"
+            component={OnboardingScene}
+            options={{ title: t('Welcome') }}
+          />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fontSizes, useTheme } from '~/lib/theme';
+import { Icon } from '~/views/components/icon';
+import { ArchiveScene } from '~/views/scenes/archive';
+import { HomeScene } from '~/views/scenes/home';
+import { ProfileScene } from '~/views/scenes/profile';
+import { PulseScene } from '~/views/scenes/pulse';
+import { headerOptions } from './header-options';
+import type { TabRoutes } from '~/lib/nav/routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const icons = { Home: 'home', Pulse: 'flash', Archive: 'albums', Profile: 'person' } as const;
+const tabBarHeight = 56;
+
+export function Tabs(): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { colors } = theme;
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        ...headerOptions(theme),
+        tabBarActiveTintColor: colors.onChrome,
+        tabBarInactiveTintColor: colors.onChromeMuted,
+        tabBarStyle: {
+          backgroundColor: colors.chrome,
+          borderTopWidth: 0,
+          height: tabBarHeight + bottom,
+        },
+        tabBarLabelStyle: { fontSize: fontSizes.meta, lineHeight: 16 },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={focused ? icons[route.name] : `${icons[route.name]}-outline`}
+            color={focused ? 'onChrome' : 'onChromeMuted'}
+            size={22}
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScene} options={{ title: t('Home') }} />
+      <Tab.Screen name="Pulse" component={PulseScene} options={{ title: t('Pulse') }} />
+      <Tab.Screen name="Archive" component={ArchiveScene} options={{ title: t('Archive') }} />
+      <Tab.Screen name="Profile" component={ProfileScene} options={{ title: t('Profile') }} />
+    </Tab.Navigator>
+  );
+}

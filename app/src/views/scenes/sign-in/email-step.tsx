@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiForm } from '~/hooks/api-form';
+import { Button } from '~/views/components/button';
+import { Input } from '~/views/components/input';
+import { Text } from '~/views/components/text';
+
+interface Props {
+  email: string;
+  onChange: (email: string) => void;
+  onSent: () => void;
+}
+
+export function EmailStep({ email, onChange, onSent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const form = useApiForm('POST /auth/code', onSent);
+  const send = (): void => form.submit({ email });
+  return (
+    <>
+      <Text heading size="heading">
+        {t('Have your say')}
+      </Text>
+      <Text color="textMuted">
+        {t('Sign in or create an account with a code sent to your email.')}
+      </Text>
+      <Input
+        label={t('Email')}
+        value={email}
+        onChangeText={onChange}
+        onSubmitEditing={send}
+        error={form.errorOf('email') ?? form.problem}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+      />
+      <Button label={t('Send code')} busy={form.busy} onPress={send} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCloseTopic, useIsClosed, type TopicOutline } from '~/hooks/topic';
+import { errorMessage } from '~/lib/http/api-error';
+import { useUser } from '~/store/session';
+import { Button } from '~/views/components/button';
+import { confirm } from '~/views/components/confirm';
+import { InlineMessage } from '~/views/components/inline-message';
+
+/** Offered to the author of an open topic. */
+export function CloseEarly({ topic }: { topic: TopicOutline }): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const closed = useIsClosed(topic);
+  const { mutate, isPending, error } = useCloseTopic(topic.id);
+  if (closed || user?.id !== topic.authorId) return null;
+
+  const close = async (): Promise<void> => {
+    const question = {
+      title: t('Close this topic now?'),
+      message: t('Voting ends and everyone can see the results. This cannot be undone.'),
+      action: t('Close now'),
+    };
+    if (await confirm(question)) mutate();
+  };
+
+  return (
+    <>
+      <Button
+        writes
+        kind="destructive"
+        icon="lock-closed-outline"
+        label={t('Close early')}
+        busy={isPending}
+        onPress={() => void close()}
+      />
+      <InlineMessage message={error && errorMessage(error)} />
+    </>
+  );
+}

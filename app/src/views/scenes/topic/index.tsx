@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTopic, type TopicOutline } from '~/hooks/topic';
+import type { SceneProps } from '~/lib/nav/routes';
+import { space, themedStyles } from '~/lib/theme';
+import { Card } from '~/views/components/card';
+import { LoadState } from '~/views/components/load-state';
+import { Poll } from '~/views/components/poll';
+import { CountdownStrip } from '~/views/components/poll/countdown-strip';
+import { ScrollScreen } from '~/views/components/screen';
+import { Text } from '~/views/components/text';
+import { TopicBadges } from '~/views/components/topic/badges';
+import { TimeLeft } from '~/views/components/topic/time-left';
+import { TopicUnavailable } from '~/views/components/topic/unavailable';
+import { Actions } from './actions';
+import { CloseEarly } from './close-early';
+import { TopicSkeleton } from './skeleton';
+
+function Loaded({ topic }: { topic: TopicOutline }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <Card>
+        <View style={styles.question}>
+          <TopicBadges topic={topic} />
+          <Text heading size="heading">
+            {topic.title}
+          </Text>
+          {!!topic.description && <Text color="textMuted">{topic.description}</Text>}
+          <TimeLeft topic={topic} />
+        </View>
+        <Poll topic={topic} />
+      </Card>
+      <Actions topic={topic} />
+      <CloseEarly topic={topic} />
+    </>
+  );
+}
+
+function Unavailable({ onLeave }: { onLeave: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return <TopicUnavailable action={{ label: t('Browse topics'), onPress: onLeave }} />;
+}
+
+export function TopicScene({ navigation, route }: SceneProps<'Topic'>): ReactNode {
+  const { id } = route.params;
+  const query = useTopic(id);
+  const topic = query.data;
+  const available = topic && topic.status !== 'hidden' && !topic.isPulse;
+
+  return (
+    <ScrollScreen top={available && <CountdownStrip topicId={id} />}>
+      {available && <Loaded key={id} topic={topic} />}
+      {topic && !available && (
+        <Unavailable onLeave={() => navigation.popTo('Tabs', { screen: 'Home' })} />
+      )}
+      {!topic && <LoadState query={query} skeleton={<TopicSkeleton />} />}
+    </ScrollScreen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  question: {
+    gap: space.sm,
+    marginHorizontal: -space.lg,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+}));
