@@ -1,16 +1,15 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { serverUrl } from '~/lib/server-url';
 import type { StackRoutes } from './routes';
 
-/** Where the server serves the web build. */
-const webBase = '/app';
-
 export function linkingOptions(): LinkingOptions<StackRoutes> {
   return {
     prefixes: [createURL('/'), 'livetopicvoting://', serverUrl()],
     config: {
+      // The server serves the web build under /app/.
+      path: Platform.OS === 'web' ? 'app' : undefined,
       // A linked screen opens above the tabs, so that Back has somewhere to go.
       initialRouteName: 'Tabs',
       screens: {
@@ -29,9 +28,5 @@ export function linkingOptions(): LinkingOptions<StackRoutes> {
         Language: 'language',
       },
     },
-    getStateFromPath: (path, options) =>
-      getStateFromPath(path.replace(new RegExp(`^/?${webBase.slice(1)}\\b`), ''), options),
-    getPathFromState: (state, options) =>
-      (Platform.OS === 'web' ? webBase : '') + getPathFromState(state, options),
   };
 }
