@@ -6,6 +6,11 @@ import { useTheme, type ColorName } from '~/lib/theme';
 const easeMs = 450;
 const grow = css.keyframes({ from: { width: '0%' } });
 
+export function barColor({ mine, leading }: { mine: boolean; leading: boolean }): ColorName {
+  if (mine) return 'barMine';
+  return leading ? 'barLeading' : 'barOther';
+}
+
 interface Props {
   percent: number;
   color: ColorName;

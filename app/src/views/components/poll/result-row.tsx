@@ -5,7 +5,7 @@ import { oneStop } from '~/lib/accessibility';
 import { space, themedStyles } from '~/lib/theme';
 import { spokenResult, type OptionResult } from '~/lib/topics/standing';
 import { Text } from '../text';
-import { Bar } from './bar';
+import { Bar, barColor } from './bar';
 import { ChangeFlash } from './change-flash';
 import { OptionDisc } from './option-disc';
 import { ResultTags } from './result-tags';
@@ -31,11 +31,7 @@ export const ResultRow = memo(function ResultRow(result: OptionResult): ReactNod
         </View>
       </View>
       <View style={styles.track}>
-        <Bar
-          percent={percent}
-          color={mine ? 'barMine' : leading ? 'barLeading' : 'barOther'}
-          style={styles.bar}
-        />
+        <Bar percent={percent} color={barColor(result)} style={styles.bar} />
       </View>
     </View>
   );

@@ -15,6 +15,7 @@ import { TimeLeft } from '~/views/components/topic/time-left';
 import { TopicUnavailable } from '~/views/components/topic/unavailable';
 import { Actions } from './actions';
 import { CloseEarly } from './close-early';
+import { Insights } from './insights';
 import { TopicSkeleton } from './skeleton';
 
 function Loaded({ topic }: { topic: TopicOutline }): ReactNode {
@@ -33,6 +34,7 @@ function Loaded({ topic }: { topic: TopicOutline }): ReactNode {
         <Poll topic={topic} />
       </Card>
       <Actions topic={topic} />
+      <Insights topic={topic} />
       <CloseEarly topic={topic} />
     </>
   );
