@@ -23,6 +23,7 @@ export const fieldMessages = {
   singleMaxChoices: 'A single-choice topic allows 1 choice',
   multiMaxChoices: 'Allow from 2 choices up to the number of options',
   duration: 'Choose a close time from 1 hour to 30 days away',
+  pulseAt: 'Choose a time within the next year',
   email: 'Enter a valid email address',
   code: 'Enter the 6 digits from the email',
   handle: `Use ${handle.min} to ${handle.max} letters, digits, dots, dashes or underscores`,

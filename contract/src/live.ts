@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countSchema, idSchema } from './shapes/common';
+import { notificationSchema } from './shapes/notification';
 
 /** A member offers the subprotocols `[bearerProtocol, token]`, which keeps the token out of URLs. */
 export const bearerProtocol = 'bearer';
@@ -7,6 +8,7 @@ export const bearerProtocol = 'bearer';
 export const closeCodes = {
   goingAway: 1001,
   overLimit: 1008,
+  tryAgainLater: 1013,
   /** The token is unknown or has been ended. Reconnecting with it will not help. */
   signedOut: 4401,
 } as const;
@@ -32,6 +34,9 @@ export type Tally = z.infer<typeof tallySchema>;
 
 export const serverMessageSchema = z.discriminatedUnion('type', [
   tallySchema,
+  z.object({ type: z.literal('notification'), notification: notificationSchema }),
+  /** To members, when a Pulse question is published, moved or withdrawn. */
+  z.object({ type: z.literal('pulse') }),
   /** `now` is the server's clock in epoch ms. */
   z.object({ type: z.literal('pong'), now: z.number() }),
   z.object({

@@ -11,6 +11,7 @@ export const refusals = {
   deletion_pending: { status: 403, message: 'This account is being deleted' },
   suspended: { status: 403, message: 'Your account is suspended' },
   moderators_only: { status: 403, message: 'Only moderators can do this' },
+  moderator_protected: { status: 403, message: 'A moderator cannot be suspended' },
   not_yours: { status: 403, message: 'Only its author can do this' },
   own_content: { status: 403, message: 'You cannot report your own content' },
   topic_hidden: { status: 403, message: 'Topic unavailable' },

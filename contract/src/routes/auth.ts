@@ -22,20 +22,20 @@ const codeSchema = z
 export const authRoutes = {
   'POST /auth/code': {
     summary: 'Send a sign-in code',
-    access: 'guest',
+    access: 'public',
     input: z.object({ email: emailSchema }),
     status: 204,
   },
   'POST /auth/verify': {
     summary: 'Trade a code for a token, or for a sign-up token',
-    access: 'guest',
+    access: 'public',
     input: z.object({ email: emailSchema, code: codeSchema }),
     output: z.union([signedInSchema, z.object({ signupToken: z.string() })]),
     status: 200,
   },
   'POST /auth/signup': {
     summary: 'Create an account',
-    access: 'guest',
+    access: 'public',
     input: z.object({
       signupToken: z.string().max(512),
       handle: lineSchema(limits.handle, fieldMessages.handle).regex(

@@ -8,7 +8,7 @@ export const serverTimeHeader = 'x-server-time';
 export const healthRoutes = {
   'GET /health': {
     summary: '200 when the database answers',
-    access: 'guest',
+    access: 'public',
     input: emptySchema,
     output: z.object({ status: z.literal('ok'), now: timeSchema }),
     status: 200,

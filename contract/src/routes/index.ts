@@ -6,6 +6,8 @@ import { commentRoutes } from './comments';
 import { healthRoutes } from './health';
 import { moderationRoutes } from './moderation';
 import { muteRoutes } from './mutes';
+import { notificationRoutes } from './notifications';
+import { passkeyRoutes } from './passkeys';
 import { pulseRoutes } from './pulse';
 import { topicRoutes } from './topics';
 
@@ -18,7 +20,9 @@ export const routes = {
   ...muteRoutes,
   ...moderationRoutes,
   ...authRoutes,
+  ...passkeyRoutes,
   ...accountRoutes,
+  ...notificationRoutes,
   ...healthRoutes,
 } as const;
 

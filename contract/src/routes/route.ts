@@ -1,7 +1,10 @@
 import type { z } from 'zod';
 
-/** Who may call: anyone, any signed-in member, a member who is not suspended, or a moderator. */
-export type Access = 'guest' | 'member' | 'active' | 'moderator';
+/**
+ * Who may call. `public` ignores any token; `guest` needs none, but checks one that is sent;
+ * `active` is a member who is not suspended.
+ */
+export type Access = 'public' | 'guest' | 'member' | 'active' | 'moderator';
 
 export interface Route {
   summary: string;

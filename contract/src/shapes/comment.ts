@@ -22,7 +22,7 @@ const commentFieldsSchema = z.object({
 });
 
 export const replySchema = commentFieldsSchema.extend({
-  replies: z.array(commentFieldsSchema).max(0),
+  replies: z.array(z.never()),
 });
 export type Reply = z.infer<typeof replySchema>;
 

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { byIdSchema, emptySchema, idSchema, pageOf, timeSchema } from '../shapes/common';
+import { signedInSchema } from '../shapes/user';
+import type { RouteTable } from './route';
+
+// WebAuthn defines these shapes and its libraries check them, so they pass through whole.
+const optionsSchema = z.looseObject({ challenge: z.string() });
+const credentialSchema = z.object({ credential: z.looseObject({ id: z.base64url().max(1400) }) });
+
+const passkeySchema = z.object({ id: idSchema, createdAt: timeSchema });
+export type Passkey = z.infer<typeof passkeySchema>;
+
+export const passkeyRoutes = {
+  'POST /auth/passkeys/register/options': {
+    summary: 'Begin adding a passkey: PublicKeyCredentialCreationOptionsJSON',
+    access: 'member',
+    input: emptySchema,
+    output: optionsSchema,
+    status: 200,
+  },
+  'POST /auth/passkeys/register': {
+    summary: 'Add a passkey from a RegistrationResponseJSON',
+    access: 'member',
+    input: credentialSchema,
+    output: passkeySchema,
+    status: 201,
+  },
+  'POST /auth/passkeys/assert/options': {
+    summary: 'Begin signing in with a passkey: PublicKeyCredentialRequestOptionsJSON',
+    access: 'public',
+    input: emptySchema,
+    output: optionsSchema,
+    status: 200,
+  },
+  'POST /auth/passkeys/assert': {
+    summary: 'Sign in with an AuthenticationResponseJSON',
+    access: 'public',
+    input: credentialSchema,
+    output: signedInSchema,
+    status: 200,
+  },
+  'GET /me/passkeys': {
+    summary: 'My passkeys',
+    access: 'member',
+    input: emptySchema,
+    output: pageOf(passkeySchema),
+    status: 200,
+  },
+  'DELETE /me/passkeys/:id': {
+    summary: 'Remove a passkey',
+    access: 'member',
+    input: byIdSchema,
+    status: 204,
+  },
+} as const satisfies RouteTable;
