@@ -1,0 +1,27 @@
+import type { Routes } from '@live-topic-voting/contract';
+import { accountControllers } from './account';
+import { archiveControllers } from './archive';
+import { authControllers } from './auth';
+import { commentControllers } from './comments';
+import type { Controllers } from './controller';
+import { healthControllers } from './health';
+import { moderationControllers } from './moderation';
+import { muteControllers } from './mutes';
+import { notificationControllers } from './notifications';
+import { passkeyControllers } from './passkeys';
+import { pulseControllers } from './pulse';
+import { topicControllers } from './topics';
+
+export const controllers: Controllers<Routes> = {
+  ...accountControllers,
+  ...archiveControllers,
+  ...authControllers,
+  ...commentControllers,
+  ...healthControllers,
+  ...moderationControllers,
+  ...muteControllers,
+  ...notificationControllers,
+  ...passkeyControllers,
+  ...pulseControllers,
+  ...topicControllers,
+};

@@ -1,0 +1,57 @@
+import { fieldErrors, refusals, serverTimeHeader } from '@live-topic-voting/contract';
+import type { Request, Response } from 'express';
+import { InputValidationError } from 'express-zod-api';
+import createHttpError from 'http-errors';
+import { SECOND } from '~/lib/clock';
+import type { Context } from '~/lib/context';
+import { asRefusal, Refusal } from '~/lib/refusal';
+
+export function sendJson(
+  { clock }: Context,
+  response: Response,
+  status: number,
+  body?: unknown,
+): void {
+  const headers: Record<string, string | number> = {
+    [serverTimeHeader]: clock.now().getTime(),
+    // Replies differ by viewer and by the moment.
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+  };
+  const json = body === undefined ? undefined : JSON.stringify(body);
+  if (json !== undefined) {
+    headers['content-type'] = 'application/json; charset=utf-8';
+    headers['content-length'] = Buffer.byteLength(json);
+  }
+  response.writeHead(status, headers).end(json);
+}
+
+/** What Express, its body parser or a schema found wrong with the request. */
+function requestFault(error: unknown, params: object = {}): Refusal | undefined {
+  if (error instanceof InputValidationError) {
+    const fields = fieldErrors(error.cause);
+    // A malformed id in the path is one more id that names nothing.
+    return Object.keys(params).some((name) => name in fields)
+      ? new Refusal('not_found')
+      : new Refusal('invalid', { fields });
+  }
+  // The router's, for a path with a broken percent escape.
+  if (error instanceof URIError) return new Refusal('not_found');
+  if (!createHttpError.isHttpError(error) || error.status >= 500) return undefined;
+  if (error.status === 413) return new Refusal('too_large');
+  if (error.status === 404) return new Refusal('not_found');
+  return new Refusal('invalid', { fields: { body: 'Send the body as JSON, in UTF-8' } });
+}
+
+export function sendRefusal(
+  context: Context,
+  request: Request,
+  response: Response,
+  error: unknown,
+): void {
+  const refusal = requestFault(error, request.params) ?? asRefusal(error, context.log);
+  const { retryAfterMs } = refusal.details;
+  if (retryAfterMs !== undefined)
+    response.setHeader('retry-after', Math.max(1, Math.ceil(retryAfterMs / SECOND)));
+  sendJson(context, response, refusals[refusal.code].status, refusal.body);
+}

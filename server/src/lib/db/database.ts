@@ -1,0 +1,48 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type pg from 'pg';
+
+export type Db = NodePgDatabase & { $client: pg.Pool };
+export type Tx = Parameters<Parameters<Db['transaction']>[0]>[0];
+
+export interface Database {
+  db: Db;
+  /** Embedded databases have no autovacuum or checkpointer, so a job does their work. */
+  embedded: boolean;
+  close: () => Promise<void>;
+}
+
+const casing = 'snake_case';
+
+/** Marks a failure as the database's, as Drizzle does for the queries that it runs. */
+export function asQueryError(cause: Error): never {
+  throw new DrizzleQueryError('', [], cause);
+}
+
+export function drizzleOver(pool: pg.Pool): Db {
+  const db = drizzle({ client: pool, casing });
+  // Drizzle's own version never returns the connection when BEGIN fails, which drains the pool.
+  db.transaction = async (work, options) => {
+    const client = await pool.connect().catch(asQueryError);
+    try {
+      return await drizzle({ client, casing }).transaction(work, options);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
+
+/** Whether the database was away, full or busy, as opposed to refusing a faulty query. */
+export function isOutage(error: unknown): boolean {
+  if (!(error instanceof DrizzleQueryError)) return false;
+  const { severity, code = '' } = (error.cause ?? {}) as Partial<pg.DatabaseError>;
+  // SQLSTATE classes: connection, rollback, resources, operator intervention, I/O.
+  return severity !== 'ERROR' || /^(08|40|53|57|58)/.test(code);
+}
+
+/** The row of a query that cannot come back empty. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The query returned no row');
+  return row;
+}

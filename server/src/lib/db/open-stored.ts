@@ -1,0 +1,13 @@
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import type { Database } from './database';
+import { openEmbedded } from './embedded';
+import { openPostgres } from './postgres';
+
+/** Opens and migrates the database that the settings name. */
+export function openStoredDatabase(
+  { DATABASE_URL, DATA_DIR }: Config,
+  log: Logger,
+): Promise<Database> {
+  return DATABASE_URL ? openPostgres(DATABASE_URL, log) : openEmbedded(DATA_DIR);
+}

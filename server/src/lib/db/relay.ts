@@ -1,0 +1,67 @@
+import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import { changeKinds } from '../bus';
+import { SECOND } from '../clock';
+import type { Context } from '../context';
+import { paced } from '../paced';
+import { connectionTo } from './postgres';
+
+const channel = 'live_topic_voting';
+
+/** Apart from the writes, and merged: NOTIFY inside a transaction makes all commits take turns. */
+function announceChanges({ bus, db, log }: Context, self: string): void {
+  const pending = new Set<string>();
+  const flush = paced(
+    async () => {
+      const payloads = [...pending];
+      pending.clear();
+      await db.execute(sql`
+        select set_config('synchronous_commit', 'off', true), pg_notify(${channel}, payload)
+        from unnest(${sql.param(payloads)}::text[]) as payload`);
+    },
+    { restMs: () => 25, onError: (err) => log.warn({ err }, 'Could not tell the other processes') },
+  );
+  bus.on('published', (kind, id) => {
+    pending.add(`${self} ${kind} ${id}`);
+    flush();
+  });
+}
+
+/** Joins this process's bus to those of the others on the same PostgreSQL. Returns how to stop. */
+export async function startRelay(context: Context, url: string): Promise<() => Promise<void>> {
+  const { bus, log } = context;
+  const self = randomUUID();
+  let listener: pg.Client;
+  let retry: NodeJS.Timeout | undefined;
+
+  async function listen(): Promise<void> {
+    listener = new pg.Client({
+      ...connectionTo(url),
+      application_name: 'live-topic-voting listener',
+    });
+    listener.on('error', (err) => log.warn({ err }, 'The database listener was cut off'));
+    listener.once('end', () => {
+      retry = setTimeout(() => void listen(), SECOND / 2);
+    });
+    listener.on('notification', ({ payload = '' }) => {
+      const [sender, named, id = ''] = payload.split(' ');
+      const kind = changeKinds.find((known) => known === named);
+      if (kind && sender !== self) bus.emit(kind, id);
+    });
+    try {
+      await listener.connect();
+      await listener.query(`listen ${channel}`);
+      bus.emit('resync');
+    } catch {
+      void listener.end();
+    }
+  }
+
+  announceChanges(context, self);
+  await listen();
+  return async () => {
+    clearTimeout(retry);
+    await listener.removeAllListeners('end').end();
+  };
+}

@@ -1,0 +1,16 @@
+import { pgTable, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { comments } from './comments';
+import { contributor } from './users';
+
+export const likes = pgTable(
+  'likes',
+  {
+    userId: uuid().references(...contributor),
+    commentId: uuid()
+      .notNull()
+      .references(() => comments.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [unique('likes_one_each').on(table.userId, table.commentId)],
+);

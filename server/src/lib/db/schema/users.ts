@@ -1,0 +1,33 @@
+import type { Settings } from '@live-topic-voting/contract';
+import { isNotNull } from 'drizzle-orm';
+import { index, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+
+/** A role is not stored: moderators are the addresses in MODERATOR_EMAILS. */
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    handle: text().notNull(),
+    /** The handle with its case folded. */
+    handleKey: text().notNull().unique('users_handle_key_unique'),
+    birthYear: smallint().notNull(),
+    /** Only those that the member has set. */
+    settings: jsonb().$type<Partial<Settings>>().notNull().default({}),
+    suspendedAt: instant(),
+    deletionRequestedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('users_suspended').on(table.suspendedAt, table.id).where(isNotNull(table.suspendedAt)),
+    index('users_leaving')
+      .on(table.deletionRequestedAt)
+      .where(isNotNull(table.deletionRequestedAt)),
+  ],
+);
+
+/** For a row that is the member's alone, and goes with their account. */
+export const owner = [() => users.id, { onDelete: 'cascade' }] as const;
+/** For a row that others rely on, and outlives the account without naming it. */
+export const contributor = [() => users.id, { onDelete: 'set null' }] as const;

@@ -1,0 +1,104 @@
+import { clientMessageSchema, closeCodes, type ClientMessage } from '@live-topic-voting/contract';
+import type { Server } from 'node:http';
+import { SECOND } from '~/lib/clock';
+import type { Context } from '~/lib/context';
+import { paced } from '~/lib/paced';
+import { asRefusal, Refusal } from '~/lib/refusal';
+import { acceptSockets } from './handshake';
+import { MembersOnline } from './members-online';
+import { inTurns, type Peer } from './peer';
+import { Subscriptions } from './subscriptions';
+
+function parseMessage(data: Buffer): ClientMessage {
+  try {
+    return clientMessageSchema.parse(JSON.parse(data.toString()));
+  } catch {
+    throw new Refusal('invalid');
+  }
+}
+
+function heartbeat(peer: Peer): void {
+  if (!peer.alive) return peer.socket.terminate();
+  peer.alive = false;
+  peer.socket.ping();
+}
+
+/** Serves `/live`. Returns how to stop. */
+export function startLive(context: Context, server: Server): () => void {
+  const { bus, clock, log } = context;
+  const peers = new Set<Peer>();
+  const subscriptions = new Subscriptions(context);
+  const members = new MembersOnline(context);
+  const onError = (err: unknown): void => log.warn({ err }, 'Could not update sockets');
+
+  async function answer(peer: Peer, data: Buffer): Promise<void> {
+    let topicId: string | undefined;
+    try {
+      const message = parseMessage(data);
+      if (message.type === 'ping') return peer.send({ type: 'pong', now: clock.now().getTime() });
+      topicId = message.topicId;
+      if (message.type === 'subscribe') await subscriptions.subscribe(peer, topicId);
+      else subscriptions.unsubscribe(peer, topicId);
+    } catch (error) {
+      const { code, message } = asRefusal(error, context.log);
+      peer.send({ type: 'error', code, message, topicId });
+      // The client reconnects with backoff and subscribes again, so it ends on the true tally.
+      if (code === 'unavailable') peer.socket.close(closeCodes.tryAgainLater);
+    }
+  }
+
+  function welcome(peer: Peer): void {
+    peers.add(peer);
+    members.add(peer);
+    peer.socket
+      .on('message', (data: Buffer) => {
+        if (peer.admitFrame()) void answer(peer, data);
+      })
+      .on('ping', () => peer.admitFrame())
+      .on('pong', () => peer.admitFrame())
+      .on('close', () => {
+        for (const topicId of peer.topicIds) subscriptions.unsubscribe(peer, topicId);
+        members.remove(peer);
+        peers.delete(peer);
+      });
+  }
+
+  const merged = (task: () => Promise<void>): (() => void) =>
+    paced(task, { restMs: () => SECOND / 4, onError });
+  const catchUp = merged(() => subscriptions.catchUp());
+  const checkSessions = merged(() => members.dropEndedSessions());
+
+  server.on('upgrade', acceptSockets(context, welcome));
+  bus
+    .on('topic', (id) => subscriptions.topicChanged(id))
+    .on('sessions', (id) => void members.dropEndedSessions(id).catch(onError))
+    .on('notification', (id) => void members.deliverNotice(id).catch(onError))
+    .on(
+      'pulse',
+      merged(() => members.announcePulse()),
+    )
+    .on('resync', () => {
+      subscriptions.checkDeadlines();
+      catchUp();
+      checkSessions();
+    });
+  const timers = [
+    setInterval(() => subscriptions.checkDeadlines(), SECOND / 4),
+    setInterval(catchUp, 2 * SECOND),
+    setInterval(checkSessions, 45 * SECOND),
+    setInterval(
+      merged(() => inTurns(peers, heartbeat)),
+      30 * SECOND,
+    ),
+  ];
+
+  return () => {
+    timers.forEach(clearInterval);
+    server.removeAllListeners('upgrade');
+    for (const { socket } of peers) {
+      socket.close(closeCodes.goingAway);
+      // Without waiting for the goodbye of a phone that may be out of reach.
+      setTimeout(() => socket.terminate(), SECOND).unref();
+    }
+  };
+}

@@ -1,0 +1,51 @@
+import { closeCodes } from '@live-topic-voting/contract';
+import type { Context } from '~/lib/context';
+import { memberOfSession } from '~/services/accounts/sessions';
+import { replyNotice } from '~/services/notifications/reply-notices';
+import { encodeMessage, inTurns, type Peer } from './peer';
+
+/** The signed-in sockets on this process, and what is sent to members rather than to watchers. */
+export class MembersOnline {
+  private readonly devices = new Map<string, Set<Peer>>();
+
+  constructor(private readonly context: Context) {}
+
+  add(peer: Peer): void {
+    const id = peer.session?.member.id;
+    if (id) this.devices.set(id, (this.devices.get(id) ?? new Set()).add(peer));
+  }
+
+  remove(peer: Peer): void {
+    const id = peer.session?.member.id ?? '';
+    const devices = this.devices.get(id);
+    devices?.delete(peer);
+    if (devices?.size === 0) this.devices.delete(id);
+  }
+
+  /** Closes the sockets whose token has ended: one member's, or everyone's. */
+  async dropEndedSessions(memberId?: string): Promise<void> {
+    const peers = memberId ? [...(this.devices.get(memberId) ?? [])] : this.everyone();
+    const check = async ({ session, socket }: Peer): Promise<void> => {
+      if (session && !(await memberOfSession(this.context, session.tokenDigest)))
+        socket.close(closeCodes.signedOut, 'Signed out');
+    };
+    // A few hundred at a time, so that a large crowd is not one long pause.
+    while (peers.length > 0) await Promise.all(peers.splice(0, 250).map(check));
+  }
+
+  async deliverNotice(noticeId: string): Promise<void> {
+    const notice = this.devices.size > 0 ? await replyNotice(this.context, noticeId) : undefined;
+    if (!notice) return;
+    for (const peer of this.devices.get(notice.userId) ?? [])
+      peer.send({ type: 'notification', notification: notice.notification });
+  }
+
+  announcePulse(): Promise<void> {
+    const message = encodeMessage({ type: 'pulse' });
+    return inTurns(this.everyone(), (peer) => peer.sendEncoded(message));
+  }
+
+  private everyone(): Peer[] {
+    return [...this.devices.values()].flatMap((devices) => [...devices]);
+  }
+}

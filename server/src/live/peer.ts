@@ -1,0 +1,64 @@
+import { closeCodes, limits, type ServerMessage, type User } from '@live-topic-voting/contract';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { WebSocket } from 'ws';
+import { SECOND } from '~/lib/clock';
+
+export const encodeMessage = (message: ServerMessage): Buffer =>
+  Buffer.from(JSON.stringify(message));
+
+const asText = { binary: false };
+
+export interface PeerSession {
+  member: User;
+  tokenDigest: string;
+}
+
+/** One open socket, and the limits that keep it from costing the others anything. */
+export class Peer {
+  readonly topicIds = new Set<string>();
+  /** Whether it has answered since the last heartbeat. */
+  alive = true;
+  private messagesThisSecond = 0;
+  private secondBegan = 0;
+
+  constructor(
+    readonly socket: WebSocket,
+    readonly session: PeerSession | null,
+  ) {}
+
+  /** A reader that has fallen far behind is dropped. It gets a fresh tally when it reconnects. */
+  sendEncoded(message: Buffer): void {
+    if (this.socket.bufferedAmount > limits.socket.unsentBytes) this.socket.terminate();
+    else this.socket.send(message, asText);
+  }
+
+  send(message: ServerMessage): void {
+    this.sendEncoded(encodeMessage(message));
+  }
+
+  /** Counts an incoming frame, and closes the socket if there have been too many. */
+  admitFrame(): boolean {
+    const now = performance.now();
+    if (now - this.secondBegan >= SECOND) [this.secondBegan, this.messagesThisSecond] = [now, 0];
+    this.messagesThisSecond += 1;
+    this.alive = true;
+    if (this.messagesThisSecond <= limits.socket.messagesPerSecond) return true;
+    this.socket.close(closeCodes.overLimit, 'Too many messages');
+    return false;
+  }
+}
+
+const sendsPerTurn = 200;
+
+/** Visits a crowd without holding up votes: the event loop gets a turn every 200 visits. */
+export async function inTurns<Item>(
+  crowd: Iterable<Item>,
+  visit: (item: Item) => void,
+): Promise<void> {
+  let visited = 0;
+  for (const item of crowd) {
+    visit(item);
+    visited += 1;
+    if (visited % sendsPerTurn === 0) await nextTurn();
+  }
+}

@@ -1,0 +1,46 @@
+import type { User } from '@live-topic-voting/contract';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Context } from '~/lib/context';
+import type { Tx } from '~/lib/db/database';
+import { users } from '~/lib/db/schema';
+import { Refusal } from '~/lib/refusal';
+
+export const userColumns = {
+  id: users.id,
+  email: users.email,
+  handle: users.handle,
+  suspendedAt: users.suspendedAt,
+  deletionRequestedAt: users.deletionRequestedAt,
+};
+
+export type UserRow = Pick<typeof users.$inferSelect, keyof typeof userColumns>;
+
+/** Whoever is reading: a member, or null for a guest. */
+export type Viewer = User | null;
+
+function statusOf({ suspendedAt, deletionRequestedAt }: UserRow): User['status'] {
+  if (deletionRequestedAt) return 'deletionRequested';
+  return suspendedAt ? 'suspended' : 'active';
+}
+
+export function presentUser({ config }: Context, row: UserRow): User {
+  const role = config.MODERATOR_EMAILS.includes(row.email) ? 'moderator' : 'member';
+  return { id: row.id, handle: row.handle, role, status: statusOf(row) };
+}
+
+/** Runs one member's writes in turn across all processes, so that counting them is exact. */
+export function asMember<Result>(
+  { db }: Context,
+  member: User,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    const [present] = await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, member.id), isNull(users.deletionRequestedAt)))
+      .for('no key update');
+    if (!present) throw new Refusal('sign_in_required');
+    return work(tx);
+  });
+}

@@ -1,0 +1,32 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { shifted } from '~/lib/clock';
+import type { Context } from '~/lib/context';
+import type { Db, Tx } from '~/lib/db/database';
+import { tickets } from '~/lib/db/schema';
+import { digest } from '~/lib/secrets';
+
+/** `purpose` keeps a secret from being redeemed for anything else. */
+export interface Ticket {
+  purpose: string;
+  secret: string;
+}
+
+const digestOf = ({ purpose, secret }: Ticket): string => digest(`${purpose} ${secret}`);
+
+export async function issueTicket(
+  { db, clock }: Context,
+  ticket: Ticket,
+  validMs: number,
+): Promise<void> {
+  await db
+    .insert(tickets)
+    .values({ digest: digestOf(ticket), expiresAt: shifted(clock.now(), validMs) });
+}
+
+/** True at most once for each ticket. */
+export async function redeemTicket(db: Db | Tx, ticket: Ticket, now: Date): Promise<boolean> {
+  const { rowCount } = await db
+    .delete(tickets)
+    .where(and(eq(tickets.digest, digestOf(ticket)), gt(tickets.expiresAt, now)));
+  return rowCount === 1;
+}

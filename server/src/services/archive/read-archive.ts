@@ -1,0 +1,98 @@
+import {
+  foldForSearch,
+  rangeStart,
+  type InputOf,
+  type ListedTopic,
+  type Page,
+  type ReplyOf,
+  type User,
+} from '@live-topic-voting/contract';
+import { and, count, eq, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '~/lib/context';
+import { only } from '~/lib/db/database';
+import { saves, topics, votes } from '~/lib/db/schema';
+import { cutPage, keyset, mapPage, pageProbe } from '~/lib/paging';
+import type { Viewer } from '../accounts/member';
+import { presentPage } from '../topics/present-topic';
+import { loadTopicRows, openAndUnvoted } from '../topics/topic-row';
+
+interface Listing {
+  /** The member's votes or saves. */
+  links: typeof votes | typeof saves;
+  where: SQL | undefined;
+  closingSoonest?: boolean;
+  cursor: string | undefined;
+}
+
+/** Pages through topics by way of a member's votes or saves: the latest first, by default. */
+export async function listLinkedTopics(
+  context: Context,
+  viewer: Viewer,
+  { links, where, closingSoonest, cursor }: Listing,
+): Promise<Page<ListedTopic>> {
+  const time = closingSoonest ? topics.closesAt : links.createdAt;
+  const order = keyset(closingSoonest ? 'asc' : 'desc', [time, links.topicId]);
+  const keys = await context.db
+    .select({ time, id: topics.id })
+    .from(links)
+    .innerJoin(topics, eq(topics.id, links.topicId))
+    .where(and(where, order.after(cursor)))
+    .orderBy(...order.orderBy)
+    .limit(pageProbe);
+  const { items: ids, nextCursor } = mapPage(
+    cutPage(keys, (key) => [key.time, key.id]),
+    ({ id }) => id,
+  );
+  return presentPage(context, { items: await loadTopicRows(context, ids), nextCursor }, viewer);
+}
+
+export function votesOf(member: User, kind: 'pulse' | 'topics'): SQL | undefined {
+  return and(eq(votes.userId, member.id), eq(votes.isPulse, kind === 'pulse'));
+}
+
+/** A hidden topic never matches, or searching would spell out its text. */
+function matching(search: string): SQL | undefined {
+  const words = foldForSearch(search).split(' ').filter(Boolean);
+  if (words.length === 0) return undefined;
+  return and(
+    isNull(topics.hiddenBy),
+    ...words.map((word) => sql`strpos(${topics.searchText}, ${word}) > 0`),
+  );
+}
+
+export function readArchive(
+  context: Context,
+  member: User,
+  { segment, range, q = '', filter, cursor }: InputOf<'GET /archive'>,
+): Promise<Page<ListedTopic>> {
+  const now = context.clock.now();
+  const links = segment === 'joined' ? votes : saves;
+  const closingSoonest = filter === 'unvoted';
+  const where = and(
+    segment === 'joined' ? votesOf(member, 'topics') : eq(saves.userId, member.id),
+    gte(links.createdAt, new Date(rangeStart(range, now.getTime()))),
+    matching(q),
+    closingSoonest ? openAndUnvoted(member.id, now) : undefined,
+  );
+  return listLinkedTopics(context, member, { links, where, closingSoonest, cursor });
+}
+
+export async function summariseArchive(
+  { db, clock }: Context,
+  member: User,
+): Promise<ReplyOf<'GET /archive/summary'>> {
+  const closed = and(lte(topics.closesAt, clock.now()), isNull(topics.hiddenBy));
+  const pickLeads = sql`exists (
+    select from unnest(${votes.picks}) as pick where ${topics.optionCounts}[pick + 1] >= all(${topics.optionCounts}))`;
+  return only(
+    await db
+      .select({
+        joined: count(),
+        closed: sql<number>`count(*) filter (where ${closed})::int`,
+        withLeader: sql<number>`count(*) filter (where ${closed} and ${pickLeads})::int`,
+      })
+      .from(votes)
+      .innerJoin(topics, eq(topics.id, votes.topicId))
+      .where(votesOf(member, 'topics')),
+  );
+}

@@ -1,0 +1,31 @@
+import type { User } from '@live-topic-voting/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '~/lib/context';
+import { comments, likes } from '~/lib/db/schema';
+import { Refusal } from '~/lib/refusal';
+import { commentStatus, reachableComment } from './comment-row';
+
+/** Sets a state, so it is safe to repeat. */
+export async function setLiked(
+  context: Context,
+  member: User,
+  commentId: string,
+  liked: boolean,
+): Promise<void> {
+  const comment = await reachableComment(context, commentId, member);
+  if (liked && commentStatus(comment) !== 'visible') throw new Refusal('comment_unavailable');
+
+  await context.db.transaction(async (tx) => {
+    const { rowCount } = await (liked
+      ? tx
+          .insert(likes)
+          .values({ userId: member.id, commentId, createdAt: context.clock.now() })
+          .onConflictDoNothing()
+      : tx.delete(likes).where(and(eq(likes.userId, member.id), eq(likes.commentId, commentId))));
+    if (!rowCount) return;
+    await tx
+      .update(comments)
+      .set({ likeCount: sql`${comments.likeCount} + ${liked ? 1 : -1}` })
+      .where(eq(comments.id, commentId));
+  });
+}

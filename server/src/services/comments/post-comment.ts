@@ -1,0 +1,86 @@
+import { limits, type Comment, type InputOf, type User } from '@live-topic-voting/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import { MINUTE } from '~/lib/clock';
+import type { Context } from '~/lib/context';
+import { only } from '~/lib/db/database';
+import { comments, topics } from '~/lib/db/schema';
+import { Refusal } from '~/lib/refusal';
+import { asMember } from '../accounts/member';
+import { enforceRate, type RateLimit } from '../accounts/rate-limit';
+import { storeReplyNotice } from '../notifications/reply-notices';
+import { ballotOn } from '../topics/marks';
+import { pickedOptions } from '../topics/present-topic';
+import { visibleTopic, type TopicRow } from '../topics/topic-row';
+import { findComment } from './comment-row';
+import { presentComment } from './present-comment';
+
+const commentRate: RateLimit = {
+  table: comments,
+  most: limits.commentsPerMinute,
+  windowMs: MINUTE,
+  refusal: 'too_many_comments',
+};
+
+/** In a Debate, the commenter's choice as they write. */
+async function stanceOf(
+  context: Context,
+  topic: TopicRow,
+  author: User,
+): Promise<string | undefined> {
+  const ballot = topic.format === 'debate' ? await ballotOn(context, topic.id, author) : null;
+  return pickedOptions(topic, ballot?.picks ?? [])[0]?.id;
+}
+
+export async function postComment(
+  context: Context,
+  author: User,
+  { id: topicId, body, parentId }: InputOf<'POST /topics/:id/comments'>,
+  idempotencyKey?: string,
+): Promise<Comment> {
+  const stanceOptionId = await stanceOf(
+    context,
+    await visibleTopic(context, topicId, author),
+    author,
+  );
+  const parent = parentId ? await findComment(context, parentId) : undefined;
+  if (parent && parent.topicId !== topicId) throw new Refusal('not_found');
+
+  const { comment, noticeId } = await asMember(context, author, async (tx) => {
+    const mine = eq(comments.authorId, author.id);
+    if (idempotencyKey) {
+      const [earlier] = await tx
+        .select()
+        .from(comments)
+        .where(and(mine, eq(comments.idempotencyKey, idempotencyKey)));
+      if (earlier) return { comment: earlier };
+    }
+    const createdAt = context.clock.now();
+    await enforceRate(tx, commentRate, mine, createdAt);
+
+    // A reply to a reply joins the same thread.
+    const threadId = parent?.parentId ?? parent?.id;
+    const values = {
+      topicId,
+      parentId: threadId,
+      authorId: author.id,
+      idempotencyKey,
+      body,
+      stanceOptionId,
+      createdAt,
+    };
+    const comment = only(await tx.insert(comments).values(values).returning());
+    const userId = parent?.body && parent.authorId !== author.id ? parent.authorId : null;
+    const noticeId = userId
+      ? await storeReplyNotice(tx, { userId, topicId, dueAt: createdAt })
+      : undefined;
+    // Last, because ballots wait on this row until the commit.
+    await tx
+      .update(topics)
+      .set({ commentCount: sql`${topics.commentCount} + 1` })
+      .where(eq(topics.id, topicId));
+    return { comment, noticeId };
+  });
+
+  if (noticeId) context.bus.publish('notification', noticeId);
+  return presentComment({ ...comment, authorHandle: author.handle, liked: false }, author);
+}

@@ -1,0 +1,30 @@
+import { deletedCommentBody, type Reply } from '@live-topic-voting/contract';
+import type { Viewer } from '../accounts/member';
+import { commentStatus, type CommentRow } from './comment-row';
+
+export interface ShownComment extends CommentRow {
+  authorHandle: string | null;
+  liked: boolean;
+}
+
+/** A comment without its replies. Hidden text reaches moderators only. */
+export function presentComment(comment: ShownComment, viewer: Viewer): Reply {
+  const status = commentStatus(comment);
+  const moderating = viewer?.role === 'moderator' && viewer.status === 'active';
+  const readable = status === 'visible' || (status === 'hidden' && moderating);
+  return {
+    id: comment.id,
+    topicId: comment.topicId,
+    parentId: comment.parentId,
+    authorId: readable ? comment.authorId : null,
+    authorHandle: readable ? comment.authorHandle : null,
+    body: comment.body === null ? deletedCommentBody : readable ? comment.body : '',
+    stanceOptionId: readable ? comment.stanceOptionId : null,
+    likeCount: comment.likeCount,
+    liked: comment.liked,
+    status,
+    createdAt: comment.createdAt.toISOString(),
+    replies: [],
+    repliesCursor: null,
+  };
+}

@@ -1,0 +1,94 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { SECOND } from '~/lib/clock';
+import { perServer, type Context } from '~/lib/context';
+import { only } from '~/lib/db/database';
+import { rankings, topics } from '~/lib/db/schema';
+import { Refusal } from '~/lib/refusal';
+import { rankedIds, type RankedView } from './rank-topics';
+
+export type Ranking = typeof rankings.$inferSelect;
+
+/** How many topics are ranked at a time. */
+const depth = 1000;
+
+interface Standing {
+  ranking?: Ranking;
+  allowedLagMs: number;
+  refreshing?: Promise<Ranking>;
+}
+
+const standings = perServer((): Record<RankedView, Standing> => ({
+  live: { allowedLagMs: 0 },
+  trend: { allowedLagMs: 0 },
+  popular: { allowedLagMs: 0 },
+}));
+
+async function rank(
+  { db, clock }: Context,
+  view: RankedView,
+  standing: Standing,
+): Promise<Ranking> {
+  const started = performance.now();
+  const rankedAt = clock.now();
+  const ranking = only(
+    await db
+      .insert(rankings)
+      .values({ view, rankedAt, topicIds: rankedIds(view, rankedAt, depth) })
+      .returning(),
+  );
+  // The dearer a ranking is, the longer it serves, so ranking never takes over the database.
+  standing.allowedLagMs = Math.max(5 * SECOND, 20 * (performance.now() - started));
+  standing.ranking = ranking;
+  return ranking;
+}
+
+/** Ranks only while someone is reading, and ahead of need, so that readers seldom wait. */
+export async function currentRanking(context: Context, view: RankedView): Promise<Ranking> {
+  const standing = standings(context)[view];
+  const { ranking, allowedLagMs } = standing;
+  const lagMs = ranking ? context.clock.now().getTime() - ranking.rankedAt.getTime() : Infinity;
+  if (ranking && lagMs < allowedLagMs / 2) return ranking;
+
+  standing.refreshing ??= rank(context, view, standing).finally(
+    () => (standing.refreshing = undefined),
+  );
+  if (!ranking || lagMs >= allowedLagMs) return standing.refreshing;
+  standing.refreshing.catch((err: unknown) => context.log.warn({ err }, 'Could not rank topics'));
+  return ranking;
+}
+
+export async function refreshRankings(context: Context): Promise<void> {
+  for (const view of rankings.view.enumValues) {
+    const standing = standings(context)[view];
+    await standing.refreshing;
+    await rank(context, view, standing);
+  }
+}
+
+export async function storedRanking(
+  context: Context,
+  view: RankedView,
+  id: string,
+): Promise<Ranking> {
+  const current = standings(context)[view].ranking;
+  if (current?.id === id) return current;
+  const [ranking] = await context.db
+    .select()
+    .from(rankings)
+    .where(and(eq(rankings.id, id), eq(rankings.view, view)));
+  if (!ranking) throw new Refusal('invalid_cursor');
+  return ranking;
+}
+
+/** Appends the best of the topics not yet in it, so paging has no floor and repeats nothing. */
+export async function deepenRanking({ db }: Context, ranking: Ranking): Promise<Ranking> {
+  const { id, view, rankedAt, topicIds } = ranking;
+  if (topicIds.length === 0 || topicIds.length % depth !== 0) return ranking;
+  const unranked = sql`${topics.id} not in (select unnest(${sql.param(topicIds)}::uuid[]))`;
+  await db
+    .update(rankings)
+    .set({ topicIds: sql`${rankings.topicIds} || ${rankedIds(view, rankedAt, depth, unranked)}` })
+    .where(and(eq(rankings.id, id), eq(sql`cardinality(${rankings.topicIds})`, topicIds.length)));
+  const [deepened = ranking] = await db.select().from(rankings).where(eq(rankings.id, id));
+  return deepened;
+}

@@ -1,0 +1,80 @@
+import {
+  limits,
+  type InputOf,
+  type Report,
+  type TargetRef,
+  type User,
+} from '@live-topic-voting/contract';
+import { and, eq } from 'drizzle-orm';
+import { DAY } from '~/lib/clock';
+import type { Context } from '~/lib/context';
+import { only } from '~/lib/db/database';
+import { reports } from '~/lib/db/schema';
+import { Refusal } from '~/lib/refusal';
+import { asMember } from '../accounts/member';
+import { enforceRate, type RateLimit } from '../accounts/rate-limit';
+import { reachableComment } from '../comments/comment-row';
+import { knownTopic } from '../topics/topic-row';
+import { announceTarget, lockTarget, openReportsOn, setHiddenBy } from './target';
+
+const dailyReports: RateLimit = {
+  table: reports,
+  most: limits.reportsPerDay,
+  windowMs: DAY,
+  refusal: 'too_many_reports',
+};
+
+export function presentReport({
+  reporterId,
+  createdAt,
+  ...report
+}: typeof reports.$inferSelect): Report {
+  return { ...report, createdAt: createdAt.toISOString() };
+}
+
+async function authorOf(
+  context: Context,
+  { targetType, targetId }: TargetRef,
+  reporter: User,
+): Promise<string | null> {
+  if (targetType === 'topic') return (await knownTopic(context, targetId, reporter)).authorId;
+  const { body, authorId } = await reachableComment(context, targetId, reporter);
+  if (body === null) throw new Refusal('comment_unavailable');
+  return authorId;
+}
+
+/** A target that was hidden while its reporter was writing still takes the report. */
+export async function fileReport(
+  context: Context,
+  reporter: User,
+  { reason, note, ...target }: InputOf<'POST /reports'>,
+): Promise<Report> {
+  if ((await authorOf(context, target, reporter)) === reporter.id) throw new Refusal('own_content');
+
+  const report = await asMember(context, reporter, async (tx) => {
+    const mine = eq(reports.reporterId, reporter.id);
+    if (await tx.$count(reports, and(mine, eq(reports.targetId, target.targetId))))
+      throw new Refusal('already_reported');
+    const now = context.clock.now();
+    await enforceRate(tx, dailyReports, mine, now);
+
+    const hiddenBy = await lockTarget(tx, target);
+    const values = {
+      ...target,
+      reporterId: reporter.id,
+      reason,
+      note: note || null,
+      createdAt: now,
+    };
+    const filed = only(await tx.insert(reports).values(values).returning());
+    if (
+      !hiddenBy &&
+      (await tx.$count(reports, openReportsOn(target.targetId))) >= limits.reportsToHide
+    ) {
+      await setHiddenBy(tx, target, 'reports', now);
+    }
+    return filed;
+  });
+  announceTarget(context, target);
+  return presentReport(report);
+}

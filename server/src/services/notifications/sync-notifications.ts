@@ -1,0 +1,19 @@
+import type { MemberNotification, User } from '@live-topic-voting/contract';
+import type { Context } from '~/lib/context';
+import { settingsOf } from '../accounts/settings';
+import { closingNotices } from './closing-notices';
+import { pulseNotices } from './pulse-notices';
+import { replyNotices } from './reply-notices';
+
+/** Marks nothing as delivered, so a lost reply loses nothing and every device gets its own copy. */
+export async function syncNotifications(
+  context: Context,
+  member: User,
+): Promise<MemberNotification[]> {
+  const { notifyPulse, notifyReplies, notifyClosing } = await settingsOf(context.db, member.id);
+  return [
+    ...(await pulseNotices(context, member, notifyPulse)),
+    ...(notifyReplies ? await replyNotices(context, member) : []),
+    ...(notifyClosing ? await closingNotices(context, member) : []),
+  ].sort((first, second) => first.dueAt.localeCompare(second.dueAt));
+}

@@ -1,0 +1,66 @@
+import type { ListedTopic, Page, ReplyOf, User } from '@live-topic-voting/contract';
+import { and } from 'drizzle-orm';
+import type { Context } from '~/lib/context';
+import { topics, votes } from '~/lib/db/schema';
+import { pageProbe } from '~/lib/paging';
+import { listLinkedTopics, votesOf } from '../archive/read-archive';
+import { filterFor } from '../mutes/mutes';
+import { isAvailable, presentForViewer } from '../topics/present-topic';
+import { loadTopicRows, openAndUnvoted, type TopicRow } from '../topics/topic-row';
+
+export type WaitingQuestion = Pick<TopicRow, 'id' | 'opensAt' | 'closesAt'>;
+
+/**
+ * The unmuted questions that the member has yet to answer, due or not, oldest first. It starts from
+ * the open questions, so the member's history does not slow it.
+ */
+export async function waitingQuestions(
+  context: Context,
+  member: User,
+  now: Date,
+): Promise<WaitingQuestion[]> {
+  const { id, opensAt, closesAt, categoryId, title, description } = topics;
+  const [questions, filter] = await Promise.all([
+    context.db
+      .select({ id, opensAt, closesAt, categoryId, title, description })
+      .from(topics)
+      .where(and(topics.isPulse.getSQL(), openAndUnvoted(member.id, now)))
+      .orderBy(opensAt, topics.createdAt, id),
+    filterFor(context, member),
+  ]);
+  return questions.filter((question) => !filter.hidesTopic(question));
+}
+
+export async function nextPulse(
+  context: Context,
+  member: User,
+): Promise<ReplyOf<'GET /pulse/next'>> {
+  const now = context.clock.now();
+  const waiting = await waitingQuestions(context, member, now);
+  const due = waiting.filter(({ opensAt }) => opensAt <= now);
+  const rows = await loadTopicRows(
+    context,
+    due.slice(0, pageProbe).map(({ id }) => id),
+  );
+  const [topic = null, ...following] = (await presentForViewer(context, rows, member)).filter(
+    isAvailable,
+  );
+  return {
+    topic,
+    following,
+    remaining: due.length,
+    nextAt: waiting[due.length]?.opensAt.toISOString() ?? null,
+  };
+}
+
+export function answeredPulse(
+  context: Context,
+  member: User,
+  cursor?: string,
+): Promise<Page<ListedTopic>> {
+  return listLinkedTopics(context, member, {
+    links: votes,
+    where: votesOf(member, 'pulse'),
+    cursor,
+  });
+}

@@ -1,0 +1,76 @@
+import {
+  limits,
+  searchableText,
+  textLength,
+  type NewTopic,
+  type Topic,
+  type User,
+} from '@live-topic-voting/contract';
+import { and, eq, not } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { DAY, MINUTE, shifted } from '~/lib/clock';
+import type { Context } from '~/lib/context';
+import { only } from '~/lib/db/database';
+import { topics } from '~/lib/db/schema';
+import { asMember } from '../accounts/member';
+import { enforceRate, type RateLimit } from '../accounts/rate-limit';
+import { presentOne } from './present-topic';
+import { topicColumns } from './topic-row';
+
+const dailyTopics: RateLimit = {
+  table: topics,
+  most: limits.topicsPerDay,
+  windowMs: DAY,
+  refusal: 'too_many_topics',
+};
+
+interface Publication {
+  idempotencyKey?: string;
+  /** Makes it a Pulse question, which is exempt from the daily limit. */
+  pulseAt?: Date;
+}
+
+function toRow(draft: NewTopic, now: Date, pulseAt?: Date): typeof topics.$inferInsert {
+  const { title, categoryId, type, format, options: labels } = draft;
+  const description =
+    draft.description && textLength(draft.description) > 0 ? draft.description : null;
+  const opensAt = pulseAt ?? now;
+  return {
+    categoryId,
+    title,
+    description,
+    options: labels.map((label) => ({ id: randomUUID(), label })),
+    optionCounts: labels.map(() => 0),
+    searchText: searchableText(title, description, labels),
+    type,
+    format,
+    maxChoices: draft.maxChoices ?? (type === 'single' ? 1 : labels.length),
+    isPulse: pulseAt !== undefined,
+    opensAt,
+    closesAt: shifted(opensAt, draft.durationMinutes * MINUTE),
+    createdAt: now,
+  };
+}
+
+export async function publishTopic(
+  context: Context,
+  author: User,
+  draft: NewTopic,
+  { idempotencyKey, pulseAt }: Publication = {},
+): Promise<Topic> {
+  const row = await asMember(context, author, async (tx) => {
+    const mine = eq(topics.authorId, author.id);
+    if (idempotencyKey) {
+      const [earlier] = await tx
+        .select(topicColumns)
+        .from(topics)
+        .where(and(mine, eq(topics.idempotencyKey, idempotencyKey)));
+      if (earlier) return earlier;
+    }
+    const now = context.clock.now();
+    if (!pulseAt) await enforceRate(tx, dailyTopics, and(mine, not(topics.isPulse)), now);
+    const values = { ...toRow(draft, now, pulseAt), authorId: author.id, idempotencyKey };
+    return only(await tx.insert(topics).values(values).returning(topicColumns));
+  });
+  return presentOne(context, row, author);
+}

@@ -1,0 +1,60 @@
+import { statusAt, type TopicStatus } from '@live-topic-voting/contract';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { batched } from '~/lib/batched';
+import type { Context } from '~/lib/context';
+import { topics } from '~/lib/db/schema';
+import { Refusal } from '~/lib/refusal';
+import type { Viewer } from '../accounts/member';
+
+const { searchText, idempotencyKey, hiddenAt, ...shownColumns } = getTableColumns(topics);
+
+export const topicColumns = shownColumns;
+export type TopicRow = Pick<typeof topics.$inferSelect, keyof typeof topicColumns>;
+
+/** The topics that Home may list. Spelled as its indexes are, so that they apply. */
+export const onHome = sql`not ${topics.isPulse} and ${topics.hiddenBy} is null`;
+
+export const loadTopicRow = batched<string, TopicRow>(({ db }) => {
+  const query = db
+    .select(topicColumns)
+    .from(topics)
+    .where(sql`${topics.id} = any(${sql.placeholder('ids')})`)
+    .prepare('topics_by_id');
+  return async (ids) => new Map((await query.execute({ ids })).map((row) => [row.id, row]));
+});
+
+export async function loadTopicRows(context: Context, ids: string[]): Promise<TopicRow[]> {
+  const rows = await Promise.all(ids.map((id) => loadTopicRow(context, id)));
+  return rows.filter((row) => row !== undefined);
+}
+
+export function statusOf(row: Pick<TopicRow, 'hiddenBy' | 'closesAt'>, now: Date): TopicStatus {
+  return statusAt(
+    { hidden: row.hiddenBy !== null, closesAt: row.closesAt.getTime() },
+    now.getTime(),
+  );
+}
+
+/** The topic, hidden or not, if this viewer may know of it: Pulse is for members, once it is due. */
+export async function knownTopic(context: Context, id: string, viewer: Viewer): Promise<TopicRow> {
+  const row = await loadTopicRow(context, id);
+  if (!row || (row.isPulse && (!viewer || row.opensAt > context.clock.now())))
+    throw new Refusal('not_found');
+  return row;
+}
+
+export async function visibleTopic(
+  context: Context,
+  id: string,
+  viewer: Viewer,
+): Promise<TopicRow> {
+  const row = await knownTopic(context, id, viewer);
+  if (row.hiddenBy) throw new Refusal('topic_hidden');
+  return row;
+}
+
+/** The topics that still await this member's ballot, or will once they open. */
+export function openAndUnvoted(userId: string, now: Date): SQL {
+  return sql`${topics.hiddenBy} is null and ${topics.closesAt} > ${now} and not exists (
+    select from votes as mine where mine.topic_id = ${topics}.id and mine.user_id = ${userId})`;
+}

@@ -1,0 +1,34 @@
+import type { Topic, User } from '@live-topic-voting/contract';
+import type { Context } from '~/lib/context';
+import { Refusal } from '~/lib/refusal';
+import { ballotOn } from '../topics/marks';
+import { available, presentTopic } from '../topics/present-topic';
+import { statusOf, visibleTopic, type TopicRow } from '../topics/topic-row';
+import { ballotBox } from './ballot-box';
+
+/** The positions chosen, or null unless they are 1 to maxChoices distinct options of this topic. */
+function picksOf({ options, maxChoices }: TopicRow, optionIds: string[]): number[] | null {
+  if (optionIds.length === 0 || optionIds.length > maxChoices) return null;
+  const picks = optionIds.map((chosen) =>
+    options.findIndex(({ id }) => id === chosen.toLowerCase()),
+  );
+  return picks.includes(-1) || new Set(picks).size < picks.length ? null : picks;
+}
+
+export async function castVote(
+  context: Context,
+  voter: User,
+  topicId: string,
+  optionIds: string[],
+): Promise<Topic> {
+  const topic = await visibleTopic(context, topicId, voter);
+  const picks = picksOf(topic, optionIds);
+  const receipt = picks && (await ballotBox(context).cast({ topic, userId: voter.id, picks }));
+  if (receipt) return available(presentTopic(receipt.topic, receipt.marks, context.clock.now()));
+
+  // Only a refused ballot pays for finding out why: hidden, already voted, closed, then invalid.
+  const current = await visibleTopic(context, topicId, voter);
+  if (await ballotOn(context, topicId, voter)) throw new Refusal('already_voted');
+  if (statusOf(current, context.clock.now()) === 'closed') throw new Refusal('topic_closed');
+  throw new Refusal(picks ? 'unavailable' : 'invalid_ballot');
+}

@@ -1,0 +1,21 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { existsSync } from 'node:fs';
+import { OperatorError } from '~/lib/operator-error';
+import { description, name, version } from '../../package.json';
+import { demoCommand, serveCommand } from './commands/serve';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+const program = new Command(name)
+  .description(`${description}\nSettings come from the environment or a .env file.`)
+  .version(version)
+  .addCommand(serveCommand, { isDefault: true })
+  .addCommand(demoCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  program.error(error.message);
+}
