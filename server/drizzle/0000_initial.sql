@@ -136,7 +136,7 @@ CREATE TABLE "topics" (
 	"participant_count" integer DEFAULT 0 NOT NULL,
 	"last_vote_at" timestamp (3) with time zone,
 	"comment_count" integer DEFAULT 0 NOT NULL,
-	"revision" integer DEFAULT 0 NOT NULL,
+	"revision" integer NOT NULL,
 	CONSTRAINT "topics_idempotency" UNIQUE("author_id","idempotency_key")
 );
 --> statement-breakpoint

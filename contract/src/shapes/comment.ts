@@ -22,7 +22,7 @@ const commentFieldsSchema = z.object({
 });
 
 export const replySchema = commentFieldsSchema.extend({
-  replies: z.array(z.never()),
+  replies: z.tuple([]),
 });
 export type Reply = z.infer<typeof replySchema>;
 

@@ -49,6 +49,7 @@ function toRow(draft: NewTopic, now: Date, pulseAt?: Date): typeof topics.$infer
     opensAt,
     closesAt: shifted(opensAt, draft.durationMinutes * MINUTE),
     createdAt: now,
+    revision: 0,
   };
 }
 

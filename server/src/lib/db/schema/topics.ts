@@ -46,7 +46,6 @@ export const topics = pgTable(
     /** Rises with every change, which orders two reads of the row. */
     revision: integer()
       .notNull()
-      .default(0)
       .$onUpdate(() => sql`revision + 1`),
   },
   (table) => {

@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const bothDatabases = 'server/test/api/**/*.test.ts';
+
+export default defineConfig({
+  resolve: { alias: { '~': fileURLToPath(new URL('server/src', import.meta.url)) } },
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'embedded',
+          include: [
+            'contract/test/**/*.test.ts',
+            bothDatabases,
+            'server/test/embedded/**/*.test.ts',
+          ],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'postgres',
+          include: [bothDatabases, 'server/test/postgres/**/*.test.ts'],
+          globalSetup: 'server/test/support/postgres-setup.ts',
+        },
+      },
+    ],
+  },
+});
