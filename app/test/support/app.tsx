@@ -60,5 +60,7 @@ export async function launch({ as, path, onboarded = true }: LaunchOptions = {})
   if (as) startSession(as);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `livetopicvoting://${path}` : null);
   render(<Root />);
+  // A real server answers when it likes, so updates cannot all be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await screen.findAllByRole('button');
 }
