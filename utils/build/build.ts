@@ -17,7 +17,7 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as {
 
 const parts: Record<string, Part> = {
   server: {
-    sources: ['server/src', 'utils/cli'],
+    sources: ['server/src', 'utils/cli', 'utils/client'],
     output: 'dist/bin/cli.js',
     make: () =>
       build({
@@ -50,7 +50,9 @@ function filesUnder(path: string): string[] {
 
 function fingerprint(sources: string[]): string {
   const hash = createHash('sha256');
-  for (const file of [...sources, 'contract/src', 'package-lock.json'].flatMap(filesUnder)) {
+  for (const file of [...sources, 'contract/src', 'package.json', 'package-lock.json'].flatMap(
+    filesUnder,
+  )) {
     hash.update(file).update(readFileSync(file));
   }
   return hash.digest('hex');

@@ -3,6 +3,8 @@ import { Command } from 'commander';
 import { existsSync } from 'node:fs';
 import { OperatorError } from '~/lib/operator-error';
 import { description, name, version } from '../../package.json';
+import { backupCommand, restoreCommand } from './commands/backup';
+import { replayCommand } from './commands/replay';
 import { demoCommand, serveCommand } from './commands/serve';
 
 if (existsSync('.env')) process.loadEnvFile();
@@ -11,7 +13,10 @@ const program = new Command(name)
   .description(`${description}\nSettings come from the environment or a .env file.`)
   .version(version)
   .addCommand(serveCommand, { isDefault: true })
-  .addCommand(demoCommand);
+  .addCommand(demoCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(replayCommand);
 
 try {
   await program.parseAsync();

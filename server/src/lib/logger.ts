@@ -1,10 +1,9 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type Logger } from 'pino';
+import { rootCause } from './db/database';
 
-/** Drizzle's errors quote a query's values, and PostgreSQL's its rows: both would log members' data. */
+/** Only these fields, because the others of a PostgreSQL error quote members' rows. */
 function describeError(error: unknown): object {
-  const root = error instanceof DrizzleQueryError ? error.cause : error;
-  if (!(root instanceof Error)) return { message: String(root) };
+  const root = rootCause(error);
   return { message: root.message, code: 'code' in root ? root.code : undefined, stack: root.stack };
 }
 

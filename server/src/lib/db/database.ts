@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
+import type { SchemaVersion } from './migrations';
 
 export type Db = NodePgDatabase & { $client: pg.Pool };
 export type Tx = Parameters<Parameters<Db['transaction']>[0]>[0];
@@ -12,11 +13,24 @@ export interface Database {
   close: () => Promise<void>;
 }
 
+export interface OpenOptions {
+  /** Stops short of the latest migration. */
+  migrateTo?: SchemaVersion;
+  /** Lifts the time limits that protect a server's callers. */
+  longQueries?: boolean;
+}
+
 const casing = 'snake_case';
 
 /** Marks a failure as the database's, as Drizzle does for the queries that it runs. */
 export function asQueryError(cause: Error): never {
   throw new DrizzleQueryError('', [], cause);
+}
+
+/** The database's own error. Drizzle's wrapper quotes the query's values, which are members' data. */
+export function rootCause(error: unknown): Error {
+  const root = error instanceof DrizzleQueryError ? error.cause : error;
+  return root instanceof Error ? root : new Error(String(root));
 }
 
 export function drizzleOver(pool: pg.Pool): Db {

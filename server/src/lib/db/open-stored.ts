@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import type { Config } from '../config';
-import type { Database } from './database';
+import type { Database, OpenOptions } from './database';
 import { openEmbedded } from './embedded';
 import { openPostgres } from './postgres';
 
@@ -8,6 +8,7 @@ import { openPostgres } from './postgres';
 export function openStoredDatabase(
   { DATABASE_URL, DATA_DIR }: Config,
   log: Logger,
+  options: OpenOptions = {},
 ): Promise<Database> {
-  return DATABASE_URL ? openPostgres(DATABASE_URL, log) : openEmbedded(DATA_DIR);
+  return DATABASE_URL ? openPostgres(DATABASE_URL, log, options) : openEmbedded(DATA_DIR, options);
 }

@@ -1,13 +1,19 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { migrationsFolder } from '~/bundled-paths';
 import { SECOND } from '../clock';
 import { OperatorError } from '../operator-error';
-import { drizzleOver, type Database } from './database';
+import { drizzleOver, type Database, type OpenOptions } from './database';
+import { migrate, type SchemaVersion } from './migrations';
 
 const migrationLock = 0x17_70_01;
+
+/** Callers hear 503 before the app gives up at 15 s, even when the database has frozen. */
+const timeLimits: pg.PoolConfig = {
+  statement_timeout: 8 * SECOND,
+  query_timeout: 9 * SECOND,
+  idle_in_transaction_session_timeout: 30 * SECOND,
+};
 
 export function connectionTo(url: string): pg.ClientConfig {
   return {
@@ -21,29 +27,26 @@ export function connectionTo(url: string): pg.ClientConfig {
 }
 
 /** Holds a lock until it disconnects, so that processes starting together migrate once. */
-async function migrateAlone(url: string): Promise<void> {
+async function migrateAlone(url: string, upTo?: SchemaVersion): Promise<void> {
   const client = new pg.Client(connectionTo(url));
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
   });
   try {
     await client.query('select pg_advisory_lock($1)', [migrationLock]);
-    await migrate(drizzle({ client }), { migrationsFolder });
+    await migrate(drizzle({ client }), upTo);
   } finally {
     await client.end();
   }
 }
 
-export async function openPostgres(url: string, log: Logger): Promise<Database> {
-  await migrateAlone(url);
-  const pool = new pg.Pool({
-    ...connectionTo(url),
-    max: 10,
-    // Callers hear 503 before the app gives up at 15 s, even when the database has frozen.
-    statement_timeout: 8 * SECOND,
-    query_timeout: 9 * SECOND,
-    idle_in_transaction_session_timeout: 30 * SECOND,
-  });
+export async function openPostgres(
+  url: string,
+  log: Logger,
+  { migrateTo, longQueries = false }: OpenOptions = {},
+): Promise<Database> {
+  await migrateAlone(url, migrateTo);
+  const pool = new pg.Pool({ ...connectionTo(url), max: 10, ...(!longQueries && timeLimits) });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   // A connection in use reports its loss to its query too. Unheard, this event ends the process.
   pool.on('connect', (client) => client.on('error', () => undefined));

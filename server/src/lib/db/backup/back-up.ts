@@ -1,0 +1,44 @@
+import { sql } from 'drizzle-orm';
+import { OperatorError } from '../../operator-error';
+import { only, type Db, type Tx } from '../database';
+import { schemaVersionOf } from '../migrations';
+import { backupFormat, writeBackupFile, type Manifest } from './backup-file';
+import { listSequences, listTables } from './catalog';
+
+async function describe(tx: Tx): Promise<Manifest> {
+  const schemaVersion = await schemaVersionOf(tx);
+  if (schemaVersion === 0) throw new OperatorError('The database holds nothing to back up');
+  const tables: Manifest['tables'] = [];
+  for (const { name } of await listTables(tx)) {
+    const { rows } = await tx.execute(sql`select count(*) from ${sql.identifier(name)}`);
+    tables.push({ name, rows: Number(only(rows).count) });
+  }
+  return { format: backupFormat, schemaVersion, tables, sequences: await listSequences(tx) };
+}
+
+/** The database writes the JSON, so that no value passes through a JavaScript number or date. */
+async function* rowBatches(tx: Tx, { tables }: Manifest): AsyncGenerator<string[]> {
+  for (const { name } of tables) {
+    await tx.execute(sql`
+      declare backup no scroll cursor for
+      select to_jsonb(stored.*)::text as json from ${sql.identifier(name)} as stored`);
+    for (;;) {
+      const { rows } = await tx.execute<{ json: string }>('fetch 1000 from backup');
+      if (rows.length === 0) break;
+      yield rows.map(({ json }) => json);
+    }
+    await tx.execute('close backup');
+  }
+}
+
+/** Every table as of one moment, while servers go on writing. */
+export function backUp(db: Db, path: string): Promise<Manifest> {
+  return db.transaction(
+    async (tx) => {
+      const manifest = await describe(tx);
+      await writeBackupFile(path, manifest, rowBatches(tx, manifest));
+      return manifest;
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+}
