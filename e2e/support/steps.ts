@@ -33,3 +33,12 @@ export async function signInOnScreen(
   await page.getByRole('textbox', { name: 'Birth year' }).fill(String(birthYear));
   await button(page, 'Create account').click();
 }
+
+export function liveDot(page: Page): Locator {
+  return shown(page, /^Live$/);
+}
+
+export async function voteOnScreen(page: Page, option: string): Promise<void> {
+  await page.getByRole('radio', { name: option }).click();
+  await button(page, 'Vote').click();
+}

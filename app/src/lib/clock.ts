@@ -1,10 +1,14 @@
 import { useSyncExternalStore } from 'react';
 
+const tickMs = 1000;
+
 let offset = 0;
+let lastTick = 0;
 let ticker: ReturnType<typeof setInterval> | undefined;
 const watchers = new Set<() => void>();
 
 function tick(): void {
+  lastTick = serverNow();
   watchers.forEach((watcher) => watcher());
 }
 
@@ -26,7 +30,7 @@ export function noteServerTime(serverTime: number, askedAt: number): void {
 
 function watch(watcher: () => void): () => void {
   watchers.add(watcher);
-  ticker ??= setInterval(tick, 1000);
+  ticker ??= setInterval(tick, tickMs);
   return () => {
     watchers.delete(watcher);
     if (watchers.size > 0) return;
@@ -35,10 +39,15 @@ function watch(watcher: () => void): () => void {
   };
 }
 
+/** Holds still between ticks, because React needs two reads within one render to agree. */
+function steadyNow(): number {
+  if (Math.abs(serverNow() - lastTick) > tickMs) lastTick = serverNow();
+  return lastTick;
+}
+
 /** Reads the shared clock each second, and renders again only when the reading changes. */
 export function useClock<Reading extends string | number | boolean | null>(
   read: (now: number) => Reading,
 ): Reading {
-  // Whole seconds, because React needs two reads within one render to agree.
-  return useSyncExternalStore(watch, () => read(Math.floor(serverNow() / 1000) * 1000));
+  return useSyncExternalStore(watch, () => read(steadyNow()));
 }

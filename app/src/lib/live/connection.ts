@@ -14,6 +14,8 @@ const pongWithinMs = 5_000;
 
 interface Handlers {
   onOpen: () => void;
+  /** The server has answered a ping. An open socket alone proves nothing: a proxy may hold it. */
+  onAlive: () => void;
   onMessage: (message: ServerMessage) => void;
   onDrop: () => void;
   onTokenRefused: () => void;
@@ -64,14 +66,15 @@ export function connect(token: string | null, handlers: Handlers): Connection {
   };
 
   socket.onopen = () => {
-    schedule(ping, pingEveryMs);
     handlers.onOpen();
+    ping();
   };
   socket.onmessage = ({ data }) => {
     const message = readMessage(data);
     if (message?.type === 'pong') {
       noteServerTime(message.now, pingedAt);
       schedule(ping, pingEveryMs);
+      handlers.onAlive();
     } else if (message) handlers.onMessage(message);
   };
   socket.onclose = ({ code }) => {

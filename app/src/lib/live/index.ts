@@ -26,10 +26,10 @@ let connection: Connection | undefined;
 function open(): Connection {
   return connect(useSession.getState().token, {
     onOpen() {
-      useLiveStatus.setState('live');
       for (const topicId of watchersByTopic.keys())
         connection?.send({ type: 'subscribe', topicId });
     },
+    onAlive: () => useLiveStatus.setState('live'),
     onMessage(message) {
       if (message.type === 'tally') applyTally(message);
       messages.emit(message);

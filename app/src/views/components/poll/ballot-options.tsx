@@ -6,6 +6,7 @@ import { Checkable } from '../checkable';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { BattleSides, sideColor } from './battle-sides';
+import { PickBar } from './split-bar';
 
 interface Props {
   topic: Pick<TopicOutline, 'title' | 'type' | 'format' | 'maxChoices' | 'options'>;
@@ -76,6 +77,7 @@ export function BallotOptions({ topic, chosen, onChoose, disabled, large }: Prop
       style={styles.list}
     >
       {battle ? <BattleSides>{options}</BattleSides> : options}
+      {battle && <PickBar picked={topic.options.map(({ id }) => chosen.includes(id))} />}
     </View>
   );
 }
@@ -95,7 +97,7 @@ const useStyles = themedStyles((colors) => ({
   label: { flex: 1 },
   large: { minHeight: 64, paddingHorizontal: space.lg },
   side: { flexDirection: 'column', gap: space.sm, paddingVertical: space.xl, overflow: 'hidden' },
-  half: { flex: 1, minHeight: 132, justifyContent: 'center' },
+  half: { flex: 1, minHeight: 132 },
   sideLabel: { alignSelf: 'stretch' },
   stripe: { position: 'absolute', top: 0, left: 0, right: 0, height: 6 },
   blocked: { borderColor: colors.divider },

@@ -6,10 +6,10 @@ import { radius, space, themedStyles, useTheme } from '~/lib/theme';
 import { spokenResult, type OptionResult } from '~/lib/topics/standing';
 import { Icon } from '../icon';
 import { Text } from '../text';
-import { Bar } from './bar';
 import { BattleSides, sideColor } from './battle-sides';
 import { ChangeFlash } from './change-flash';
 import { ResultTags } from './result-tags';
+import { SplitBar } from './split-bar';
 
 const Side = memo(function Side(result: OptionResult): ReactNode {
   const { t } = useTranslation();
@@ -30,29 +30,13 @@ const Side = memo(function Side(result: OptionResult): ReactNode {
       <Text size="secondary" color="textMuted" tabular>
         {t('{{count, number}} votes', { count })}
       </Text>
-      <View style={styles.tags}>
+      <View style={[styles.tags, !stacked && styles.level]}>
         {mine && <Icon name="checkmark-circle" size={16} color="primaryText" />}
         <ResultTags mine={mine} leading={leading} />
       </View>
     </View>
   );
 });
-
-/** Drawn from the counts, since two rounded percentages can add up to 101. */
-function SplitBar({ left, right }: { left: number; right: number }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={[styles.track, left + right > 0 && styles.rightSide]}>
-      {left > 0 && (
-        <Bar
-          percent={(left * 100) / (left + right)}
-          color="battleA"
-          style={right > 0 && styles.gap}
-        />
-      )}
-    </View>
-  );
-}
 
 export function BattleResults({ results }: { results: OptionResult[] }): ReactNode {
   const [left = 0, right = 0] = results.map(({ count }) => count);
@@ -84,13 +68,6 @@ const useStyles = themedStyles((colors) => ({
   stripe: { position: 'absolute', top: 0, left: 0, right: 0, height: 6 },
   // Growing keeps the two percentages level when one label is longer.
   label: { flexGrow: 1, alignSelf: 'stretch', marginBottom: space.xs },
-  tags: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 20 },
-  track: {
-    height: 16,
-    borderRadius: radius.card,
-    overflow: 'hidden',
-    backgroundColor: colors.track,
-  },
-  rightSide: { backgroundColor: colors.battleB },
-  gap: { borderEndWidth: 2, borderEndColor: colors.surface },
+  tags: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  level: { minHeight: 20 },
 }));

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useTheme } from '~/lib/theme';
@@ -9,10 +9,7 @@ const litMs = 300;
 export function ChangeFlash({ value }: { value: number }): ReactNode {
   const { colors, reduceMotion } = useTheme();
   const [settled, setSettled] = useState(value);
-  const latest = useRef(value);
   useEffect(() => {
-    if (latest.current === value) return;
-    latest.current = value;
     const timer = setTimeout(() => setSettled(value), litMs);
     return () => clearTimeout(timer);
   }, [value]);

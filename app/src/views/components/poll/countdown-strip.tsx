@@ -12,7 +12,11 @@ const fill = css.keyframes({ from: { width: '0%' }, to: { width: '100%' } });
 
 function Strip({ topicId }: { topicId: string }): ReactNode {
   const styles = useStyles();
-  const { dataUpdatedAt, errorUpdatedAt } = useQuery({ ...topicQuery(topicId), enabled: false });
+  const { data, dataUpdatedAt, errorUpdatedAt } = useQuery({
+    ...topicQuery(topicId),
+    enabled: false,
+  });
+  if (data?.status !== 'open') return null;
   return (
     <View testID="countdown-strip" style={styles.track}>
       <Animated.View

@@ -20,13 +20,20 @@ function Counts({ topicId }: { topicId: string }): ReactNode {
   if (!topic) return null;
 
   const results = resultsOf(topic);
-  const standing = [leadLabel(t, results), myShareLabel(t, results)].filter(Boolean).join(' · ');
+  const myShare = myShareLabel(t, results);
   return (
     <>
       <View style={styles.summary}>
-        <Text bold tabular style={styles.standing}>
-          {standing}
-        </Text>
+        <View style={styles.standing}>
+          <Text size="title" tabular style={styles.sentence}>
+            {leadLabel(t, results)}
+          </Text>
+          {!!myShare && (
+            <Text bold tabular size="secondary" color="primaryText">
+              {myShare}
+            </Text>
+          )}
+        </View>
         <Totals topicId={topicId} />
       </View>
       {topic.format === 'battle' ? (
@@ -71,7 +78,7 @@ export function Results({ topic, closed, takesFocus, children }: Props): ReactNo
       <Counts topicId={topic.id} />
       {topic.type === 'multi' && (
         <Text size="secondary" color="textMuted">
-          {t('Shown as percent of participants, so the sum can pass 100.')}
+          {t('Shares are in percent of participants.')}
         </Text>
       )}
       {children}
@@ -94,7 +101,14 @@ const useStyles = themedStyles((colors) => ({
     marginBottom: -space.sm,
   },
   summary: { gap: 2 },
-  standing: { writingDirection: 'ltr' },
+  standing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  sentence: { writingDirection: 'ltr' },
   // Rows run to the edges of the card around them.
   rows: { marginHorizontal: -space.lg, borderTopWidth: 1, borderTopColor: colors.divider },
 }));

@@ -28,7 +28,7 @@ export function CloseEarly({ topic }: { topic: TopicOutline }): ReactNode {
     <>
       <Button
         writes
-        kind="destructive"
+        kind="plain"
         icon="lock-closed-outline"
         label={t('Close early')}
         busy={isPending}

@@ -68,8 +68,8 @@ export function HowItMoved({ topic, history }: Props): ReactNode {
             <View key={position} style={styles.entry}>
               <OptionDisc position={position} />
               <Text size="secondary" style={styles.sentence}>
-                {shares.every((share) => share === words.to)
-                  ? t('{{option}}: steady at {{to}}%', words)
+                {words.from === words.to
+                  ? t('{{option}}: {{to}}%, as at the start', words)
                   : t('{{option}}: from {{from}}% to {{to}}%', words)}
               </Text>
             </View>
