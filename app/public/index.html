@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#BC4B08" />
-    <link rel="icon" type="image/svg+xml" href="/app/icon.svg" />
+    <link rel="icon" href="/app/favicon.ico" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -14,7 +14,7 @@ export interface FieldProps {
 }
 
 interface Props extends FieldProps {
-  /** Stands across from the label, or under the control when the label is hidden. */
+  /** Stands across from the label. */
   aside?: ReactNode;
   errorId?: string;
   children: ReactNode;
@@ -39,7 +39,6 @@ export function Field({
         </View>
       )}
       {children}
-      {hideLabel && aside}
       {!!hint && !error && (
         <Text size="secondary" color="textMuted">
           {hint}

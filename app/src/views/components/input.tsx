@@ -1,6 +1,6 @@
 import { cleanText, textLength } from '@live-topic-voting/contract';
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { fontSizes, radius, space, themedStyles, useTheme } from '~/lib/theme';
 import { Field, type FieldProps } from './field';
 import { Text } from './text';
@@ -36,7 +36,7 @@ export function Input({
       tabular
       bold={length > limit}
       color={length > limit ? 'danger' : 'textMuted'}
-      style={styles.counter}
+      style={[styles.counter, hideLabel && styles.onEdge]}
     >
       {`${length}/${limit}`}
     </Text>
@@ -51,30 +51,33 @@ export function Input({
       errorId={errorId}
       aside={counter}
     >
-      <TextInput
-        aria-label={label}
-        {...(error ? { 'aria-invalid': true, 'aria-describedby': errorId } : null)}
-        placeholderTextColor={colors.textMuted}
-        keyboardAppearance={dark ? 'dark' : 'light'}
-        {...props}
-        ref={inputRef}
-        onFocus={(event) => {
-          setFocused(true);
-          props.onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          props.onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          { fontSize: Math.round(fontSizes.body * textScale) },
-          props.multiline && styles.multiline,
-          focused && styles.focused,
-          !!error && styles.invalid,
-          style,
-        ]}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          {...(error ? { 'aria-invalid': true, 'aria-describedby': errorId } : null)}
+          placeholderTextColor={colors.textMuted}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          {...props}
+          ref={inputRef}
+          onFocus={(event) => {
+            setFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            props.onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            { fontSize: Math.round(fontSizes.body * textScale) },
+            props.multiline && styles.multiline,
+            focused && styles.focused,
+            !!error && styles.invalid,
+            style,
+          ]}
+        />
+        {hideLabel && counter}
+      </View>
     </Field>
   );
 }
@@ -95,5 +98,14 @@ const useStyles = themedStyles((colors) => ({
   multiline: { textAlignVertical: 'top', paddingTop: space.md },
   focused: { borderColor: colors.primary, outlineColor: colors.primary, outlineWidth: 1 },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
-  counter: { textAlign: 'right', flexShrink: 0 },
+  counter: { flexShrink: 0 },
+  // It takes no room, because a form that shifts as focus leaves makes the next tap miss.
+  onEdge: {
+    position: 'absolute',
+    end: space.md,
+    bottom: -6,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.button,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -1,10 +1,11 @@
 import type { Page } from '@live-topic-voting/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useLoadMore, type PagedQuery } from '~/hooks/load-more';
 import { recheckConnectivity, useOnline } from '~/lib/connectivity';
 import { errorMessage } from '~/lib/http/api-error';
 import { space, useTheme } from '~/lib/theme';
@@ -13,8 +14,6 @@ import { Button } from './button';
 import { Column } from './column';
 import { LoadState } from './load-state';
 import { useBottomInset } from './screen';
-
-type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>, unknown>>;
 
 type ListOptions<Row> = Pick<
   FlashListProps<Row>,
@@ -77,6 +76,7 @@ export function PagedList<Item, Row = Item>({
   const bottomInset = useBottomInset();
   const [refreshing, setRefreshing] = useState(false);
   const data = useMemo(() => rows ?? (itemsOf(query.data) as unknown as Row[]), [rows, query.data]);
+  const { canLoadMore, onEndReached } = useLoadMore(query, data.length);
   const cell = !flush && styles.cell;
 
   const refresh = async (): Promise<void> => {
@@ -85,11 +85,6 @@ export function PagedList<Item, Row = Item>({
     const { error } = await query.refetch();
     setRefreshing(false);
     if (error) showToast(errorMessage(error));
-  };
-
-  const loadMore = (): void => {
-    if (online && query.hasNextPage && !query.isFetchNextPageError)
-      void query.fetchNextPage({ cancelRefetch: false });
   };
 
   return (
@@ -102,7 +97,7 @@ export function PagedList<Item, Row = Item>({
       ListHeaderComponent={header ? <Column style={cell}>{header}</Column> : null}
       ListEmptyComponent={
         <Column style={cell}>
-          {query.data ? empty : <LoadState query={query} skeleton={skeleton} />}
+          {query.data && !canLoadMore ? empty : <LoadState query={query} skeleton={skeleton} />}
         </Column>
       }
       ListFooterComponent={
@@ -113,7 +108,7 @@ export function PagedList<Item, Row = Item>({
       // New rows arrive at the top, and should be seen there.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      onEndReached={loadMore}
+      onEndReached={onEndReached}
       refreshing={refreshing}
       onRefresh={() => void refresh()}
     />

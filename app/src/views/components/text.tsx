@@ -14,6 +14,9 @@ export interface TextProps extends NativeTextProps {
   heading?: boolean;
 }
 
+/** Lets text wrap within its parent, even in the middle of a word too long for the line. */
+const wrapping = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
+
 const headingProps = { role: 'heading', 'aria-level': 2 } as const;
 
 /** All text goes through here, so that "larger text" is applied in one place. */
@@ -34,7 +37,8 @@ export function Text({
       {...(heading && headingProps)}
       {...props}
       style={[
-        { fontSize, lineHeight: Math.round(fontSize * 1.35), color: colors[color], flexShrink: 1 },
+        wrapping,
+        { fontSize, lineHeight: Math.round(fontSize * 1.35), color: colors[color] },
         bold && { fontWeight: '700' },
         center && { textAlign: 'center' },
         tabular && { fontVariant: ['tabular-nums'] },

@@ -105,6 +105,7 @@ export function TopicForm({
           limit={limits.title.max}
           error={errorOf('title')}
           multiline
+          scrollEnabled={false}
           submitBehavior="blurAndSubmit"
           blurOnSubmit
           returnKeyType="done"
@@ -117,6 +118,7 @@ export function TopicForm({
           limit={limits.description.max}
           error={errorOf('description')}
           multiline
+          scrollEnabled={false}
         />
       </Card>
       <Card>

@@ -78,6 +78,7 @@ export function OptionsField({ draft: { options, format }, onChange, errorOf }: 
                   autoFocus={key === addedKey}
                   // A one-line input would cut off a long option, and flatten a pasted list.
                   multiline
+                  scrollEnabled={false}
                   submitBehavior="submit"
                   blurOnSubmit
                   returnKeyType="next"
