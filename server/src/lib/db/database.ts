@@ -34,6 +34,8 @@ export function rootCause(error: unknown): Error {
 }
 
 export function drizzleOver(pool: pg.Pool): Db {
+  // A connection in use reports its loss to its query too. Unheard, this event ends the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
   const db = drizzle({ client: pool, casing });
   // Drizzle's own version never returns the connection when BEGIN fails, which drains the pool.
   db.transaction = async (work, options) => {

@@ -10,5 +10,7 @@ export function openStoredDatabase(
   log: Logger,
   options: OpenOptions = {},
 ): Promise<Database> {
-  return DATABASE_URL ? openPostgres(DATABASE_URL, log, options) : openEmbedded(DATA_DIR, options);
+  return DATABASE_URL
+    ? openPostgres(DATABASE_URL, log, options)
+    : openEmbedded(DATA_DIR, log, options);
 }

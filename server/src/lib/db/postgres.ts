@@ -48,7 +48,5 @@ export async function openPostgres(
   await migrateAlone(url, migrateTo);
   const pool = new pg.Pool({ ...connectionTo(url), max: 10, ...(!longQueries && timeLimits) });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
-  // A connection in use reports its loss to its query too. Unheard, this event ends the process.
-  pool.on('connect', (client) => client.on('error', () => undefined));
   return { db: drizzleOver(pool), embedded: false, close: () => pool.end() };
 }
