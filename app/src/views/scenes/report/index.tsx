@@ -1,6 +1,85 @@
-import type { ReactNode } from 'react';
-import { Screen } from '~/views/components/screen';
+import { limits, reportReasons, textLength } from '@live-topic-voting/contract';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiForm } from '~/hooks/api-form';
+import { reloadTarget } from '~/hooks/moderation';
+import type { SceneProps } from '~/lib/nav/routes';
+import { openSignIn } from '~/lib/nav/sign-in-gate';
+import { showToast } from '~/lib/toast';
+import { useUser } from '~/store/session';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { confirm } from '~/views/components/confirm';
+import { InlineMessage } from '~/views/components/inline-message';
+import { Input } from '~/views/components/input';
+import { ListRow } from '~/views/components/list-row';
+import { reasonLabel, useAskReason } from '~/views/components/report/reasons';
+import { ScrollScreen } from '~/views/components/screen';
 
-export function ReportScene(): ReactNode {
-  return <Screen>{null}</Screen>;
+export function ReportScene({ navigation, route: { params } }: SceneProps<'Report'>): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const askReason = useAskReason();
+  const { targetType, targetId } = params;
+  // The parameters can come from a link, so they may name no reason.
+  const [reason, setReason] = useState(
+    reportReasons.find((known) => 'reason' in params && known === params.reason),
+  );
+  const [note, setNote] = useState('');
+  const [sent, setSent] = useState(false);
+
+  const form = useApiForm('POST /reports', (report) => {
+    setSent(true);
+    reloadTarget(report);
+    showToast(t('Thank you. A moderator will review your report'));
+  });
+
+  usePreventRemove(textLength(note) > 0 && !sent, ({ data }) => {
+    const question = {
+      title: t('Discard this report?'),
+      message: t('What you have written will be lost.'),
+      action: t('Discard'),
+    };
+    void confirm(question).then((discard) => discard && navigation.dispatch(data.action));
+  });
+
+  // In an effect, so that the guard above has been lifted first.
+  useEffect(() => {
+    if (sent) navigation.goBack();
+  }, [sent, navigation]);
+
+  const send = (): void => {
+    if (!user) openSignIn();
+    else if (!reason) askReason(setReason);
+    else form.submit({ targetType, targetId, reason, note });
+  };
+  const brokenLink = form.errorOf('targetType') ?? form.errorOf('targetId');
+
+  return (
+    <ScrollScreen>
+      <Card flush>
+        <ListRow
+          icon="flag-outline"
+          label={t('Reason')}
+          value={reason ? reasonLabel(t, reason) : t('Choose a reason')}
+          onPress={() => askReason(setReason)}
+        />
+      </Card>
+      <Card>
+        <Input
+          label={t('Note')}
+          placeholder={t('Optional')}
+          hint={t('Moderators read the reason and the note. Nobody is told who sent them.')}
+          value={note}
+          onChangeText={setNote}
+          limit={limits.reportNote.max}
+          error={form.errorOf('note')}
+          multiline
+        />
+      </Card>
+      <InlineMessage message={brokenLink ? t('Not found') : form.problem} />
+      <Button writes label={t('Send report')} busy={form.busy} onPress={send} />
+    </ScrollScreen>
+  );
 }

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { persistedStore } from './persisted';
+import { whenMemberLeaves } from './session';
+
+const draftsKept = 20;
+
+const draftSchema = z.object({
+  body: z.string(),
+  replyTo: z.object({ id: z.string(), handle: z.string() }).nullable(),
+  /** Set by sending and dropped by any edit, so that only a true retry repeats it. */
+  idempotencyKey: z.string().nullable(),
+});
+type CommentDraft = z.infer<typeof draftSchema>;
+
+const blank: CommentDraft = { body: '', replyTo: null, idempotencyKey: null };
+
+/** Comments that are not yet sent, by topic id, oldest first. */
+const useDrafts = persistedStore(
+  'comment-drafts',
+  z.object({ byTopic: z.record(z.string(), draftSchema) }),
+  { byTopic: {} },
+);
+
+whenMemberLeaves(() => useDrafts.setState({ byTopic: {} }));
+
+export function useCommentDraft(topicId: string): CommentDraft {
+  return useDrafts(({ byTopic }) => byTopic[topicId] ?? blank);
+}
+
+export function commentDraft(topicId: string): CommentDraft {
+  return useDrafts.getState().byTopic[topicId] ?? blank;
+}
+
+export function editCommentDraft(topicId: string, changes: Partial<CommentDraft>): void {
+  const draft = { ...commentDraft(topicId), idempotencyKey: null, ...changes };
+  const drafts = Object.entries(useDrafts.getState().byTopic).filter(([id]) => id !== topicId);
+  if (draft.body || draft.replyTo) drafts.push([topicId, draft]);
+  useDrafts.setState({ byTopic: Object.fromEntries(drafts.slice(-draftsKept)) });
+}

@@ -1,0 +1,2 @@
+// A phone has the BackHandler that the action sheet listens to. See the web twin.
+export {};

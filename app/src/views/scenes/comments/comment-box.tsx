@@ -1,0 +1,147 @@
+import { commentBodySchema, limits } from '@live-topic-voting/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, type TextInput } from 'react-native';
+import { usePostComment } from '~/hooks/comments';
+import type { TopicOutline } from '~/hooks/topic';
+import { errorMessage, hasCode } from '~/lib/http/api-error';
+import { isolate } from '~/lib/i18n/isolate';
+import { space, themedStyles } from '~/lib/theme';
+import { editCommentDraft, useCommentDraft } from '~/store/comment-drafts';
+import { useUser } from '~/store/session';
+import { Button } from '~/views/components/button';
+import { Column } from '~/views/components/column';
+import { IconButton } from '~/views/components/icon-button';
+import { InlineMessage } from '~/views/components/inline-message';
+import { Input } from '~/views/components/input';
+import { useBottomInset } from '~/views/components/screen';
+import { Text } from '~/views/components/text';
+
+/** A Debate tag makes a private vote public, so the box says so before anything is sent. */
+function DebateWarning({ topic }: { topic: TopicOutline }): ReactNode {
+  const { t } = useTranslation();
+  const choice = topic.options.find(({ id }) => topic.myOptionIds?.includes(id));
+  return (
+    <Text size="secondary" color="info">
+      {choice
+        ? t('Everyone will see your choice on your comment: {{option}}', {
+            option: isolate(choice.label),
+          })
+        : t('In a Debate, a comment written after voting shows its writer’s choice.')}
+    </Text>
+  );
+}
+
+interface Props {
+  topic: TopicOutline;
+  /** The box takes the keyboard as soon as its screen is in front, and calls `onFocused`. */
+  wantsFocus: boolean;
+  onFocused: () => void;
+  onGuest: () => void;
+  onNewThread: (id: string) => void;
+}
+
+export function CommentBox({
+  topic,
+  wantsFocus,
+  onFocused,
+  onGuest,
+  onNewThread,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const user = useUser();
+  const inFront = useIsFocused();
+  const paddingBottom = useBottomInset() + space.sm;
+  const input = useRef<TextInput>(null);
+  const { body, replyTo } = useCommentDraft(topic.id);
+  const { mutate, isPending, error } = usePostComment(topic.id);
+  const [tried, setTried] = useState(false);
+  const invalid = commentBodySchema.safeParse(body).error?.issues[0]?.message;
+
+  useEffect(() => {
+    if (!wantsFocus || !inFront) return;
+    input.current?.focus();
+    onFocused();
+  }, [wantsFocus, inFront, onFocused]);
+
+  const send = (): void => {
+    if (!user) return onGuest();
+    setTried(invalid !== undefined);
+    if (invalid) return;
+    mutate(undefined, {
+      onSuccess: ({ id, parentId }) => {
+        if (!parentId) onNewThread(id);
+      },
+    });
+  };
+
+  const failure = error && !hasCode(error, 'sign_in_required') ? errorMessage(error) : null;
+  const suspension = user?.status === 'suspended' ? t('Your account is suspended') : null;
+
+  return (
+    // With large text and the keyboard up, the box can be taller than the room that is left.
+    <ScrollView style={styles.bar} keyboardShouldPersistTaps="handled">
+      <Column style={[styles.content, { paddingBottom }]}>
+        {replyTo && (
+          <View style={styles.replyTo}>
+            <Text bold size="secondary">
+              {t('Replying to {{handle}}', { handle: isolate(replyTo.handle) })}
+            </Text>
+            <IconButton
+              icon="close"
+              label={t('Cancel reply')}
+              onPress={() => editCommentDraft(topic.id, { replyTo: null })}
+            />
+          </View>
+        )}
+        {topic.format === 'debate' && <DebateWarning topic={topic} />}
+        <InlineMessage message={failure ?? suspension} />
+        <View style={styles.form}>
+          <View style={styles.field}>
+            <Input
+              ref={input}
+              hideLabel
+              label={t('Your comment')}
+              placeholder={t('Write a comment')}
+              value={body}
+              onChangeText={(typed) => editCommentDraft(topic.id, { body: typed })}
+              limit={limits.comment.max}
+              error={tried && invalid ? t(invalid) : null}
+              style={styles.input}
+              multiline
+            />
+          </View>
+          <Button writes label={t('Comment')} busy={isPending} onPress={send} />
+        </View>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexGrow: 0,
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  content: { padding: space.sm, gap: space.sm },
+  replyTo: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -space.sm,
+  },
+  form: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+  },
+  field: { flexGrow: 1, flexBasis: 170 },
+  input: { maxHeight: 132 },
+}));
