@@ -1,0 +1,30 @@
+import { notificationSchema } from '@live-topic-voting/contract';
+import { z } from 'zod';
+import { persistedStore } from './persisted';
+
+const ledgerEntrySchema = notificationSchema.pick({ id: true, kind: true }).extend({
+  /** When it was or will be shown, in epoch ms on the server's clock. */
+  at: z.number(),
+  /** Once true it stays so, even if the clock is then corrected backwards. */
+  shown: z.boolean(),
+});
+export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+
+/** The notifications that this device has shown or has waiting, without their text. */
+export const useLedger = persistedStore(
+  'notification-ledger',
+  z.object({ entries: z.array(ledgerEntrySchema) }),
+  { entries: [] },
+);
+
+export const useInstallation = persistedStore(
+  'push-installation',
+  z.object({
+    /** Whether the system's prompt for permission has been shown. */
+    asked: z.boolean(),
+    token: z.string().nullable(),
+    /** The member whose settings hold this device's token. */
+    tokenSavedFor: z.string().nullable(),
+  }),
+  { asked: false, token: null, tokenSavedFor: null },
+);
