@@ -1,4 +1,4 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { useSession } from '~/store/session';
 
@@ -18,8 +18,21 @@ focusManager.setEventListener((setFocused) => {
   return () => subscription.remove();
 });
 
+/** `resetQueries` would not do: it puts back a query's initial data, which was the member's too. */
+function forgetEverything(): void {
+  const cache = queryClient.getQueryCache();
+  notifyManager.batch(() => {
+    for (const query of cache.getAll()) {
+      query.reset();
+      query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
+      if (query.getObserversCount() === 0) cache.remove(query);
+    }
+  });
+}
+
 // What a guest saw is public, so it may stay on screen while it reloads. What a member saw may not.
 useSession.subscribe(({ user }, before) => {
   if (user?.id === before.user?.id) return;
-  void (before.user ? queryClient.resetQueries() : queryClient.invalidateQueries());
+  if (before.user) forgetEverything();
+  void queryClient.invalidateQueries();
 });

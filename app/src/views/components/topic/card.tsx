@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { toggleSaved } from '~/lib/archive/saving';
 import { space, themedStyles, touchTarget } from '~/lib/theme';
 import { Badge } from '../badge';
 import { Card } from '../card';
@@ -10,13 +11,14 @@ import { Skeleton } from '../skeleton';
 import { Text } from '../text';
 import { TopicBadges } from './badges';
 import { Fact, Facts } from './fact';
+import { Bookmark } from './save-button';
 import { TimeLeft } from './time-left';
 
 interface Props {
   topic: Topic;
   /** More lines under the facts, inside the tappable area. */
   footer?: ReactNode;
-  /** A control of its own in the top corner, such as Save. */
+  /** A control for the top corner, in place of Save. */
   action?: ReactNode;
   /** In place of opening the topic. */
   onPress?: () => void;
@@ -31,6 +33,9 @@ export const TopicCard = memo(function TopicCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const corner =
+    action ??
+    (!topic.isPulse && <Bookmark saved={topic.saved} onPress={() => toggleSaved(topic)} />);
   return (
     <Card flush>
       <Pressable
@@ -38,7 +43,7 @@ export const TopicCard = memo(function TopicCard({
         onPress={onPress ?? (() => navigation.navigate('Topic', { id: topic.id }))}
         style={({ pressed }) => [styles.body, pressed && styles.pressed]}
       >
-        <View style={!!action && styles.besideAction}>
+        <View style={!!corner && styles.besideAction}>
           <TopicBadges topic={topic} />
         </View>
         <Text size="title">{topic.title}</Text>
@@ -51,7 +56,7 @@ export const TopicCard = memo(function TopicCard({
         </Facts>
         {footer}
       </Pressable>
-      {!!action && <View style={styles.action}>{action}</View>}
+      {!!corner && <View style={styles.action}>{corner}</View>}
     </Card>
   );
 });

@@ -1,29 +1,36 @@
-import type { Topic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetSaved } from '~/hooks/saves';
+import { toggleSaved, type Savable } from '~/lib/archive/saving';
 import { useOnline } from '~/lib/connectivity';
-import { asMember } from '~/lib/nav/sign-in-gate';
-import { showToast } from '~/lib/toast';
+import { IconButton } from '../icon-button';
 import { ActionButton } from './action-button';
 
-export function SaveButton({
-  topic,
-}: {
-  topic: Pick<Topic, 'id' | 'saved' | 'savedAt'>;
-}): ReactNode {
+/** In the row under a topic. */
+export function SaveButton({ topic }: { topic: Savable }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const { mutate } = useSetSaved(topic.id);
   const label = topic.saved ? t('Saved') : t('Save');
   return (
     <ActionButton
       icon={topic.saved ? 'bookmark' : 'bookmark-outline'}
       label={online ? label : t('Connect to vote')}
       muted={!online}
-      onPress={() =>
-        online ? asMember(() => mutate(!topic.saved)) : showToast(t('Connect to vote'))
-      }
+      onPress={() => toggleSaved(topic)}
+    />
+  );
+}
+
+/** In the corner of a card. */
+export function Bookmark({ saved, onPress }: { saved: boolean; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const label = saved ? t('Unsave') : t('Save');
+  return (
+    <IconButton
+      icon={saved ? 'bookmark' : 'bookmark-outline'}
+      label={online ? label : t('Connect to vote')}
+      color={online ? 'primaryText' : 'outline'}
+      onPress={onPress}
     />
   );
 }

@@ -1,6 +1,65 @@
-import type { ReactNode } from 'react';
-import { Screen } from '~/views/components/screen';
+import { cleanLine } from '@live-topic-voting/contract';
+import { hashKey } from '@tanstack/react-query';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { archiveKeys, type ArchiveView } from '~/lib/archive/keys';
+import { useUser } from '~/store/session';
+import { Screen, ScrollScreen } from '~/views/components/screen';
+import { SignInInvitation } from '~/views/components/sign-in-invitation';
+import { FilterBar, type Filters } from './filter-bar';
+import { ArchiveList } from './list';
+import { useMarksClearOnLeaving } from './new-outcome-mark';
+import { SearchBand } from './search-band';
+
+const typingPauseMs = 300;
+
+function MemberArchive(): ReactNode {
+  const [filters, setFilters] = useState<Filters>({
+    segment: 'joined',
+    range: 'all',
+    unvoted: false,
+  });
+  const [search, setSearch] = useState('');
+  const [pausedOn] = useDebounce(cleanLine(search), typingPauseMs);
+  useMarksClearOnLeaving();
+
+  const { segment, range, unvoted } = filters;
+  const q = search === '' ? '' : pausedOn;
+  const view = useMemo<ArchiveView>(
+    () => ({ segment, range, q, filter: segment === 'saved' && unvoted ? 'unvoted' : undefined }),
+    [segment, range, q, unvoted],
+  );
+  const change = (changes: Partial<Filters>): void => setFilters({ ...filters, ...changes });
+
+  return (
+    <>
+      <SearchBand value={search} onChange={setSearch} />
+      <Screen>
+        <FilterBar filters={filters} onChange={change} />
+        <ArchiveList
+          // Another view is another list, and starts at its top.
+          key={hashKey(archiveKeys.list(view))}
+          view={view}
+          onChangeFilters={change}
+          onClearSearch={() => setSearch('')}
+        />
+      </Screen>
+    </>
+  );
+}
 
 export function ArchiveScene(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const user = useUser();
+  if (user) return <MemberArchive key={user.id} />;
+  return (
+    <ScrollScreen>
+      <SignInInvitation
+        icon="albums-outline"
+        title={t('Keep track of your votes')}
+        hint={t('Sign in to find the topics you joined or saved, and see how they turned out.')}
+      />
+    </ScrollScreen>
+  );
 }

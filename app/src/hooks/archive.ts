@@ -1,0 +1,121 @@
+import { archiveSegments, type ListedTopic, type ReplyOf } from '@live-topic-voting/contract';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  infiniteQueryOptions,
+  partialMatchKey,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  type Query,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { archiveKeys, isNarrowed, wholeSegment, type ArchiveView } from '~/lib/archive/keys';
+import { narrow, type ArchivePages } from '~/lib/archive/listing';
+import { placeInArchive, restartReads } from '~/lib/archive/lists';
+import { rowsByDay, type ArchiveRow } from '~/lib/archive/rows';
+import { serverNow } from '~/lib/clock';
+import { useOnline } from '~/lib/connectivity';
+import { api } from '~/lib/http/api';
+import { cursorPaging } from '~/lib/http/paging';
+import { queryClient } from '~/lib/query-client';
+import { ballotCounted } from '~/lib/topics/events';
+import { topicKeys } from '~/lib/topics/keys';
+import { markOutcomesSeen, startWatchingOutcomes } from '~/store/seen-outcomes';
+import { useUser } from '~/store/session';
+
+const freshMsPerPage = 30_000;
+
+// Its type is React Query's to infer: it ties the key to the data.
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type
+function listQuery(view: ArchiveView) {
+  return infiniteQueryOptions({
+    ...cursorPaging,
+    // Each search has a key of its own, so a slow reply cannot land on a later one.
+    queryKey: archiveKeys.list(view),
+    queryFn: ({ pageParam, signal }) =>
+      api('GET /archive', { ...view, q: view.q || undefined, cursor: pageParam }, { signal }),
+    // Reloading takes a request for each page, so a long list does it less often.
+    staleTime: ({ state }) => freshMsPerPage * (state.data?.pages.length ?? 1),
+  });
+}
+
+const summaryQuery = queryOptions({
+  queryKey: archiveKeys.summary,
+  queryFn: ({ signal }) => api('GET /archive/summary', {}, { signal }),
+});
+
+ballotCounted.add((topic) => {
+  if (topic.isPulse) return;
+  placeInArchive('joined', topic);
+  void restartReads(archiveKeys.segment('joined'));
+  void queryClient.invalidateQueries({ queryKey: archiveKeys.summary });
+});
+
+// Opening a closed topic is looking at its outcome, whichever screen led there.
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type !== 'updated' || event.action.type !== 'success') return;
+  const query = event.query as Query<ListedTopic>;
+  const topic = query.state.data;
+  if (topic?.status !== 'closed' || !topic.myOptionIds) return;
+  if (query.isActive() && partialMatchKey(query.queryKey, topicKeys.one(topic.id)))
+    markOutcomesSeen([topic]);
+});
+
+export interface ArchiveListing {
+  query: UseInfiniteQueryResult<ArchivePages>;
+  rows: ArchiveRow[];
+  /** The segment has nothing in it, whatever the filters. */
+  segmentIsEmpty: boolean;
+}
+
+function topicsIn(list: ArchivePages | undefined): ListedTopic[] {
+  return list?.pages.flatMap(({ items }) => items) ?? [];
+}
+
+/** Until the server answers a search or filter, and offline, the stored segment answers it. */
+export function useArchive(view: ArchiveView): ArchiveListing {
+  const online = useOnline();
+  // A covered list need not draw the tallies of the topic above it. It catches up on return.
+  const subscribed = useIsFocused();
+  const asked = useInfiniteQuery({ ...listQuery(view), subscribed });
+  const whole = useInfiniteQuery({ ...listQuery(wholeSegment(view.segment)), subscribed });
+
+  const failed = online && asked.isError;
+  const fromDevice = isNarrowed(view) && !asked.data && !failed;
+  const source = fromDevice ? whole.data : asked.data;
+  const rows = useMemo(() => {
+    const topics = topicsIn(source);
+    return rowsByDay(fromDevice ? narrow(topics, view, serverNow()) : topics, view);
+  }, [source, fromDevice, view]);
+
+  return {
+    query: fromDevice && !online ? whole : asked,
+    rows,
+    segmentIsEmpty: whole.isSuccess && topicsIn(whole.data).length === 0,
+  };
+}
+
+export function useArchiveSummary(): ReplyOf<'GET /archive/summary'> | undefined {
+  return useQuery({ ...summaryQuery, subscribed: useIsFocused() }).data;
+}
+
+/** Loads what the device lacks of a member's archive, so that it reads offline unvisited. */
+export function useArchiveOnDevice(): void {
+  const memberId = useUser()?.id;
+  const online = useOnline();
+  useEffect(() => {
+    if (!memberId || !online) return;
+    Promise.all([
+      queryClient.ensureQueryData(summaryQuery),
+      ...archiveSegments.map((segment) =>
+        queryClient.ensureInfiniteQueryData(listQuery(wholeSegment(segment))),
+      ),
+    ]).then(
+      // By now a reply has corrected the clock.
+      () => startWatchingOutcomes(serverNow()),
+      // The Archive tab asks again, and says so if that fails too.
+      () => undefined,
+    );
+  }, [memberId, online]);
+}
