@@ -32,11 +32,9 @@ export const ballotBox = perServer((context) => {
 
   async function drain(): Promise<void> {
     writing = true;
-    while (queue.length > 0) {
-      // The embedded database answers without yielding, so a batch fills only during this turn.
-      await nextTurn();
-      await writeBatch(queue.splice(0, maxBatch));
-    }
+    // Lets the other ballots of this turn join. Later batches fill while the one before is written.
+    await nextTurn();
+    while (queue.length > 0) await writeBatch(queue.splice(0, maxBatch));
     writing = false;
   }
 
