@@ -1,5 +1,6 @@
 import { userSchema, type SignedIn, type User } from '@live-topic-voting/contract';
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 import { secretStorage } from '~/lib/secret-storage';
 import { persistedStore } from './persisted';
 
@@ -21,6 +22,12 @@ export function useUser(): User | null {
 
 export function startSession({ token, user }: SignedIn): void {
   useSession.setState({ token, user, ownerId: user.id });
+}
+
+/** Takes the server's word on the member's role and suspension, unless they have since left. */
+export function refreshUser(user: User): void {
+  const held = useSession.getState().user;
+  if (held?.id === user.id && !shallow(held, user)) useSession.setState({ user });
 }
 
 /** The server no longer accepts the token. */

@@ -7,6 +7,7 @@ import {
 } from '@live-topic-voting/contract';
 import { getLocales } from 'expo-localization';
 import { persistedStore } from './persisted';
+import { useSession, whenMemberLeaves } from './session';
 
 function deviceLanguage(): Language {
   const spoken = getLocales().flatMap(({ languageCode }) =>
@@ -20,6 +21,33 @@ export const useSettings = persistedStore('settings', settingsSchema, {
   language: deviceLanguage(),
 });
 
+/** A member's changes that their account has yet to acknowledge. */
+export const useUnsentSettings = persistedStore<Partial<Settings>>(
+  'unsent-settings',
+  settingsSchema.partial(),
+  {},
+);
+
+/** Takes effect at once. A member's change goes on to their account, and a guest's stays here. */
 export function changeSettings(changes: Partial<Settings>): void {
   useSettings.setState(changes);
+  if (useSession.getState().ownerId) useUnsentSettings.setState(changes);
 }
+
+/** Takes the account's settings, as they stood after `sent`. What has changed here since then wins. */
+export function adoptSettings(account: Settings, sent: Partial<Settings>): void {
+  const changedSince: Partial<Settings> = Object.fromEntries(
+    Object.entries(useUnsentSettings.getState()).filter(
+      ([name, value]) => value !== sent[name as keyof Settings],
+    ),
+  );
+  useUnsentSettings.setState(changedSince, true);
+  useSettings.setState({ ...account, ...changedSince });
+}
+
+// Whoever holds the phone must still be able to read it, so its look and language stay.
+whenMemberLeaves(() => {
+  const { theme, language, largeText, reduceMotion } = useSettings.getState();
+  useSettings.setState({ ...defaultSettings, theme, language, largeText, reduceMotion });
+  useUnsentSettings.setState({}, true);
+});

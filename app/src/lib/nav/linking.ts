@@ -6,7 +6,7 @@ import type { StackRoutes } from './routes';
 
 export function linkingOptions(): LinkingOptions<StackRoutes> {
   return {
-    prefixes: [createURL('/'), 'livetopicvoting://', serverUrl()],
+    prefixes: [createURL(''), serverUrl()],
     config: {
       // The server serves the web build under /app/.
       path: Platform.OS === 'web' ? 'app' : undefined,
@@ -25,6 +25,7 @@ export function linkingOptions(): LinkingOptions<StackRoutes> {
         PulseComposer: 'moderation/pulse/new',
         Mutes: 'mutes',
         MyTopics: 'my-topics',
+        Passkeys: 'passkeys',
         Language: 'language',
       },
     },

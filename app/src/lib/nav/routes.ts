@@ -23,6 +23,7 @@ export type StackRoutes = {
   PulseComposer: undefined;
   Mutes: undefined;
   MyTopics: undefined;
+  Passkeys: undefined;
   Language: undefined;
 };
 

@@ -2,6 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { linkingOptions } from '~/lib/nav/linking';
+import { navigationRef } from '~/lib/nav/navigation-ref';
+import type { StackRoutes } from '~/lib/nav/routes';
 import { useTheme } from '~/lib/theme';
 import { useOnboarding } from '~/store/onboarding';
 import { IconButton } from '~/views/components/icon-button';
@@ -12,20 +15,25 @@ import { ModerationScene } from '~/views/scenes/moderation';
 import { MutesScene } from '~/views/scenes/mutes';
 import { MyTopicsScene } from '~/views/scenes/my-topics';
 import { OnboardingScene } from '~/views/scenes/onboarding';
+import { PasskeysScene } from '~/views/scenes/passkeys';
 import { PulseComposerScene } from '~/views/scenes/pulse-composer';
 import { PulseScheduleScene } from '~/views/scenes/pulse-schedule';
 import { ReportScene } from '~/views/scenes/report';
 import { SignInScene } from '~/views/scenes/sign-in';
 import { TopicScene } from '~/views/scenes/topic';
 import { headerOptions } from './header-options';
-import { linkingOptions } from '~/lib/nav/linking';
-import { navigationRef } from '~/lib/nav/navigation-ref';
-import type { StackRoutes } from '~/lib/nav/routes';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-export function Router(): ReactNode {
+const home = { routes: [{ name: 'Tabs' }] };
+
+interface Props {
+  /** Starts at Home, whatever link the app was opened by. */
+  atHome: boolean;
+}
+
+export function Router({ atHome }: Props): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const onboarded = useOnboarding(({ done }) => done);
@@ -38,7 +46,12 @@ export function Router(): ReactNode {
   }, [theme]);
 
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      initialState={atHome ? home : undefined}
+      theme={navigationTheme}
+    >
       <Stack.Navigator
         // A link opened on first launch is followed once Onboarding is done.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
@@ -86,6 +99,11 @@ export function Router(): ReactNode {
               name="MyTopics"
               component={MyTopicsScene}
               options={{ title: t('My topics') }}
+            />
+            <Stack.Screen
+              name="Passkeys"
+              component={PasskeysScene}
+              options={{ title: t('Passkeys') }}
             />
             <Stack.Group
               screenOptions={({ navigation }) => ({

@@ -1,6 +1,61 @@
+import type { ListedTopic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMyTopics } from '~/hooks/my-topics';
+import type { SceneProps } from '~/lib/nav/routes';
+import { useUser } from '~/store/session';
+import { Card } from '~/views/components/card';
+import { EmptyState } from '~/views/components/empty-state';
+import { PagedList } from '~/views/components/paged-list';
 import { Screen } from '~/views/components/screen';
+import { SignInInvitation } from '~/views/components/sign-in-invitation';
+import { Text } from '~/views/components/text';
+import { TopicCard, TopicCardsSkeleton } from '~/views/components/topic/card';
 
-export function MyTopicsScene(): ReactNode {
-  return <Screen>{null}</Screen>;
+function Row({ topic }: { topic: ListedTopic }): ReactNode {
+  const { t } = useTranslation();
+  if (topic.status !== 'hidden') return <TopicCard topic={topic} />;
+  return (
+    <Card>
+      <Text size="title" color="textMuted">
+        {t('Topic unavailable')}
+      </Text>
+      <Text size="secondary" color="textMuted">
+        {t('It was hidden after reports or by a moderator.')}
+      </Text>
+    </Card>
+  );
+}
+
+function MyTopics({ onCreate }: { onCreate: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={useMyTopics()}
+      keyOf={({ id }) => id}
+      renderRow={(topic) => <Row topic={topic} />}
+      skeleton={<TopicCardsSkeleton />}
+      empty={
+        <EmptyState
+          icon="create-outline"
+          title={t('You have not asked anything yet')}
+          hint={t('The topics you publish show here.')}
+          action={{ label: t('Create topic'), onPress: onCreate }}
+        />
+      }
+    />
+  );
+}
+
+export function MyTopicsScene({ navigation }: SceneProps<'MyTopics'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      {useUser() ? (
+        <MyTopics onCreate={() => navigation.navigate('Create')} />
+      ) : (
+        <SignInInvitation icon="create-outline" title={t('Sign in to continue')} />
+      )}
+    </Screen>
+  );
 }

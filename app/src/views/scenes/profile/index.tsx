@@ -1,30 +1,22 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { api } from '~/lib/http/api';
-import { endSession, useUser } from '~/store/session';
-import { ListRow, SectionLabel } from '~/views/components/list-row';
+import { syncAccount } from '~/lib/account/sync';
+import { useUser } from '~/store/session';
 import { ScrollScreen } from '~/views/components/screen';
-import { SignInInvitation } from '~/views/components/sign-in-invitation';
-
-function signOut(): void {
-  // The device forgets the token even if the server cannot be told.
-  api('POST /auth/signout', {}).catch(() => undefined);
-  endSession();
-}
+import { AccountActions } from './account-actions';
+import { DisplaySettings } from './display-settings';
+import { Identity } from './identity';
+import { MemberLinks } from './member-links';
 
 export function ProfileScene(): ReactNode {
-  const { t } = useTranslation();
   const user = useUser();
+  useFocusEffect(syncAccount);
   return (
     <ScrollScreen flush>
-      {user ? (
-        <>
-          <SectionLabel>{user.handle}</SectionLabel>
-          <ListRow destructive navigates={false} label={t('Sign out')} onPress={signOut} />
-        </>
-      ) : (
-        <SignInInvitation icon="person-outline" title={t('Have your say')} />
-      )}
+      <Identity user={user} />
+      {user && <MemberLinks user={user} />}
+      <DisplaySettings />
+      {user && <AccountActions />}
     </ScrollScreen>
   );
 }

@@ -1,0 +1,39 @@
+import { categoryIds, type CategoryId } from '@live-topic-voting/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '~/lib/theme';
+import { categoryLabel } from '~/lib/topics/labels';
+import { changeSettings, useSettings } from '~/store/settings';
+import { Chip } from '~/views/components/chip';
+import { Field } from '~/views/components/field';
+
+export function Interests(): ReactNode {
+  const { t } = useTranslation();
+  const interests = useSettings((settings) => settings.interests);
+  const toggle = (id: CategoryId): void =>
+    changeSettings({
+      interests: interests.includes(id)
+        ? interests.filter((other) => other !== id)
+        : [...interests, id],
+    });
+
+  return (
+    <Field label={t('Your interests')} hint={t('These come first when you choose a category.')}>
+      <View role="group" aria-label={t('Your interests')} style={styles.chips}>
+        {categoryIds.map((id) => (
+          <Chip
+            key={id}
+            label={categoryLabel(t, id)}
+            selected={interests.includes(id)}
+            onPress={() => toggle(id)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

@@ -1,0 +1,24 @@
+import type { User } from '@live-topic-voting/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, SectionLabel } from '~/views/components/list-row';
+
+export function MemberLinks({ user }: { user: User }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionLabel>{t('Content')}</SectionLabel>
+      <ListRow label={t('My topics')} onPress={() => navigation.navigate('MyTopics')} />
+      <ListRow
+        label={t('Mutes')}
+        detail={t('Categories and keywords')}
+        onPress={() => navigation.navigate('Mutes')}
+      />
+      {user.role === 'moderator' && (
+        <ListRow label={t('Moderation')} onPress={() => navigation.navigate('Moderation')} />
+      )}
+    </>
+  );
+}
