@@ -39,7 +39,8 @@ export const authRoutes = {
     input: z.object({
       signupToken: z.string().max(512),
       handle: lineSchema(limits.handle, fieldMessages.handle).regex(
-        /^[\p{L}\p{M}\p{N}._-]+$/u,
+        // Some letters and marks are invisible, and would let one handle pass for another.
+        /^(?:(?!\p{Default_Ignorable_Code_Point})[\p{L}\p{M}\p{N}._-])+$/u,
         fieldMessages.handle,
       ),
       birthYear: z

@@ -19,7 +19,11 @@ const targetRefSchema = z.object({ targetType: z.enum(['topic', 'comment']), tar
 export type TargetRef = z.infer<typeof targetRefSchema>;
 
 export const newReportSchema = targetRefSchema.extend({
-  reason: z.enum(reportReasons),
+  reason: z.union([
+    z.enum(reportReasons),
+    // The reason's full name, for clients that send it as it is shown.
+    z.literal('sexual content').transform((): ReportReason => 'sexual'),
+  ]),
   note: paragraphSchema(limits.reportNote, fieldMessages.reportNote).nullish(),
 });
 

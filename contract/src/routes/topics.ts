@@ -12,8 +12,8 @@ export const topicRoutes = {
   'POST /topics/:id/votes': {
     summary: 'Cast a ballot',
     access: 'active',
-    // Loose on purpose: "already voted" and "closed" are said before "invalid".
-    input: z.object({ id: idSchema, optionIds: z.array(z.string()) }),
+    // Anything malformed reads as an empty ballot: "already voted" and "closed" come before "invalid".
+    input: z.object({ id: idSchema, optionIds: z.array(z.string()).catch([]) }),
     output: topicSchema,
     status: 201,
   },

@@ -13,7 +13,7 @@ export interface MuteFilter {
 const wordCharacter = /[\p{L}\p{M}\p{N}]/u;
 // Scripts written without spaces, Korean (whose particles attach), kana signs and the emoji keycap.
 const ownBoundary =
-  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}\p{Extended_Pictographic}\u30FC\uFF70]|\u20E3/u;
+  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}\p{Extended_Pictographic}\u30FC\uFF70\uFF9E\uFF9F]|\u20E3/u;
 
 function continuesWord(character: string | undefined): boolean {
   return character !== undefined && wordCharacter.test(character) && !ownBoundary.test(character);

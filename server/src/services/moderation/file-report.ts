@@ -14,7 +14,7 @@ import { Refusal } from '~/lib/refusal';
 import { asMember } from '../accounts/member';
 import { enforceRate, type RateLimit } from '../accounts/rate-limit';
 import { reachableComment } from '../comments/comment-row';
-import { knownTopic } from '../topics/topic-row';
+import { visibleTopic } from '../topics/topic-row';
 import { announceTarget, lockTarget, openReportsOn, setHiddenBy } from './target';
 
 const dailyReports: RateLimit = {
@@ -37,13 +37,13 @@ async function authorOf(
   { targetType, targetId }: TargetRef,
   reporter: User,
 ): Promise<string | null> {
-  if (targetType === 'topic') return (await knownTopic(context, targetId, reporter)).authorId;
+  if (targetType === 'topic') return (await visibleTopic(context, targetId, reporter)).authorId;
   const { body, authorId } = await reachableComment(context, targetId, reporter);
   if (body === null) throw new Refusal('comment_unavailable');
   return authorId;
 }
 
-/** A target that was hidden while its reporter was writing still takes the report. */
+/** A comment that was hidden while its reporter was writing still takes the report. */
 export async function fileReport(
   context: Context,
   reporter: User,
