@@ -1,11 +1,10 @@
 import { afterAll, expect, test } from 'vitest';
 import { connectLive } from '../support/live-client';
+import { countsOf } from '../support/replies';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
 afterAll(server.stop);
-
-const countsOf = ({ options }) => options.map(({ voteCount }) => voteCount);
 
 test('a member publishes and votes, and a second device sees the bars move', async () => {
   const [author, watcher, ...crowd] = await server.members(32);

@@ -62,6 +62,12 @@ export function caller(url: string, { token, user, email } = {}) {
     vote: (topic, ...positions: number[]) => ok('POST /topics/:id/votes', ballot(topic, positions)),
     tryVote: (topic, ...positions: number[]) =>
       call('POST /topics/:id/votes', ballot(topic, positions)),
+    read: ({ id }) => ok('GET /topics/:id', { id }),
+    close: ({ id }) => ok('POST /topics/:id/close', { id }),
+    save: ({ id }) => ok('POST /saves', { topicId: id }),
+    comment: ({ id }, body = 'Tea, every time', parent = undefined) =>
+      ok('POST /topics/:id/comments', { id, body, parentId: parent?.id }),
+    publishPulse: (overrides = {}) => ok('POST /moderation/pulse', topicInput(overrides)),
     /** Every item of a paged list. */
     async all(name: RouteName, input = {}) {
       const items = [];

@@ -1,3 +1,4 @@
+import { limits } from '@live-topic-voting/contract';
 import { inject } from 'vitest';
 import { readConfig } from '~/lib/config';
 import { openInMemory } from '~/lib/db/embedded';
@@ -21,6 +22,8 @@ export async function startTestServer({ env = {}, parts = {} } = {}) {
     : openInMemory());
   const server = await startServer({ ...standInParts(config, database), ...parts });
   const { url } = server;
+  const query = async (text: string, values = []) =>
+    (await database.db.$client.query(text, values)).rows;
   return {
     ...server,
     guest: caller(url),
@@ -29,7 +32,25 @@ export async function startTestServer({ env = {}, parts = {} } = {}) {
     moderator: () => signIn(url, 'moderator'),
     advance: (minutes: number) => advanceClock(url, minutes),
     /** Resolves to the rows of a statement, for checking what is stored. */
-    query: async (text: string, values = []) =>
-      (await database.db.$client.query(text, values)).rows,
+    query,
+    /** Every row of every table, as one text to search. */
+    async everythingStored() {
+      const tables = await query("select tablename from pg_tables where schemaname = 'public'");
+      const dumps = tables.map(({ tablename }) => query(`select * from "${tablename}"`));
+      return JSON.stringify(await Promise.all(dumps));
+    },
+    /** The server's time, some minutes from now. */
+    timeIn: (minutes: number) =>
+      new Date(server.context.clock.now().getTime() + minutes * 60_000).toISOString(),
+    /** Publishes each draft in turn, with as many authors as the daily limit calls for. */
+    async publishAll(drafts) {
+      const topics = [];
+      let author;
+      for (const draft of drafts) {
+        if (topics.length % limits.topicsPerDay === 0) author = await signIn(url);
+        topics.push(await author.publish(draft));
+      }
+      return topics;
+    },
   };
 }
