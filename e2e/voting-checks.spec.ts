@@ -84,7 +84,7 @@ test('check 5: a vote on one device moves the bars on another', async ({ device,
   await button(voter, 'Vote').click();
 
   const coffee = result(watcher, 'Coffee, 1 vote, 50 percent');
-  await expect(coffee.getByTestId('bar')).toHaveAttribute('style', /width: 50%/);
+  await expect(coffee.getByTestId('bar')).toHaveAttribute('style', /translateX\(-50%\)/);
   await expect(result(watcher, 'Tea, 1 vote, 50 percent, your choice')).toBeVisible();
 });
 

@@ -1,11 +1,13 @@
 import type { ListedTopic, Topic, TopicOption } from '@live-topic-voting/contract';
 import {
+  QueryObserver,
   useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { startTransition, useEffect, useState } from 'react';
 import { useClock } from '~/lib/clock';
 import { api } from '~/lib/http/api';
 import { hasCode } from '~/lib/http/api-error';
@@ -64,10 +66,24 @@ export function useTopic(id: string): UseQueryResult<Outlined> {
   });
 }
 
-/** The topic with its counts, for the few parts that draw them. It follows `useTopic` and loads nothing. */
+function countedTopic(id: string): Topic | undefined {
+  const topic = queryClient.getQueryData<ListedTopic>(topicKeys.one(id));
+  return topic?.status === 'hidden' ? undefined : topic;
+}
+
+/**
+ * The topic with its counts, for the few parts that draw them. It follows `useTopic` and loads
+ * nothing. Tallies render as transitions, which yield to a touch. With `useQuery` each would be
+ * urgent, and on a slow phone would keep restarting the render of the one before.
+ */
 export function useCountedTopic(id: string): Topic | undefined {
-  const { data } = useQuery({ ...topicQuery(id), enabled: false });
-  return data?.status === 'hidden' ? undefined : data;
+  const [topic, setTopic] = useState(() => countedTopic(id));
+  useEffect(() => {
+    const follow = (): void => startTransition(() => setTopic(countedTopic(id)));
+    follow();
+    return new QueryObserver(queryClient, { ...topicQuery(id), enabled: false }).subscribe(follow);
+  }, [id]);
+  return topic?.id === id ? topic : countedTopic(id);
 }
 
 export function useIsClosed(topic: Deadline): boolean {

@@ -13,7 +13,7 @@ import { InlineMessage } from '../inline-message';
 import { Text } from '../text';
 import { BallotOptions } from './ballot-options';
 import { LiveStatus } from './live-status';
-import { Totals } from './totals';
+import { LiveTotals } from './totals';
 
 interface Props {
   topic: TopicOutline;
@@ -84,7 +84,7 @@ export function Ballot({ topic, voting: { cast, stage, problem }, large }: Props
       <InlineMessage
         message={problem ?? (user?.status === 'suspended' ? t(refusals.suspended.message) : null)}
       />
-      <Totals topicId={id} center />
+      <LiveTotals topicId={id} />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import Animated, { css } from 'react-native-reanimated';
 import { useTheme, type ColorName } from '~/lib/theme';
 
 const easeMs = 450;
-const grow = css.keyframes({ from: { width: '0%' } });
+const grow = css.keyframes({ from: { transform: [{ translateX: '-100%' }] } });
 
 export function barColor({ mine, leading }: { mine: boolean; leading: boolean }): ColorName {
   if (mine) return 'barMine';
@@ -17,20 +17,27 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Fills a share of its parent's width. It eases off the JavaScript thread, or jumps under reduced motion. */
+/**
+ * Fills a share of a parent that clips it. It slides rather than resizes, so that easing needs
+ * neither JavaScript nor layout. Under reduced motion it jumps.
+ */
 export function Bar({ percent, color, style }: Props): ReactNode {
   const { colors, reduceMotion } = useTheme();
   return (
     <Animated.View
       testID="bar"
       style={[
-        { height: '100%', width: `${percent}%`, backgroundColor: colors[color] },
+        {
+          height: '100%',
+          backgroundColor: colors[color],
+          transform: [{ translateX: `${percent - 100}%` }],
+        },
         style,
         !reduceMotion && {
           animationName: grow,
           animationDuration: easeMs,
           animationTimingFunction: 'ease-out',
-          transitionProperty: 'width',
+          transitionProperty: 'transform',
           transitionDuration: easeMs,
           transitionTimingFunction: 'ease-out',
         },

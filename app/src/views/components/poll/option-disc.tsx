@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '~/lib/theme';
 import { optionLetter } from '~/lib/topics/labels';
@@ -6,7 +6,13 @@ import { Icon } from '../icon';
 import { Text } from '../text';
 
 /** An option's letter, or a tick for my pick. */
-export function OptionDisc({ position, mine }: { position: number; mine?: boolean }): ReactNode {
+export const OptionDisc = memo(function OptionDisc({
+  position,
+  mine,
+}: {
+  position: number;
+  mine?: boolean;
+}): ReactNode {
   const { colors, textScale } = useTheme();
   const size = Math.round(26 * textScale * useWindowDimensions().fontScale);
   return (
@@ -30,4 +36,4 @@ export function OptionDisc({ position, mine }: { position: number; mine?: boolea
       )}
     </View>
   );
-}
+});

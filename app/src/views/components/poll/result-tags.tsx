@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '~/lib/theme';
@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** The words that keep colour from being the only cue. */
-export function ResultTags({ mine, leading }: Props): ReactNode {
+export const ResultTags = memo(function ResultTags({ mine, leading }: Props): ReactNode {
   const { t } = useTranslation();
   if (!mine && !leading) return null;
   return (
@@ -27,7 +27,7 @@ export function ResultTags({ mine, leading }: Props): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },

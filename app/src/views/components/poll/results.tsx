@@ -34,7 +34,7 @@ function Counts({ topicId }: { topicId: string }): ReactNode {
             </Text>
           )}
         </View>
-        <Totals topicId={topicId} />
+        <Totals topic={topic} />
       </View>
       {topic.format === 'battle' ? (
         <BattleResults results={results} />

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, themedStyles, useTheme } from '~/lib/theme';
+import { radius, space, themedStyles, useTheme } from '~/lib/theme';
 import { Bar } from './bar';
 import { sideColor } from './battle-sides';
-
-const gap = 2;
 
 /** Drawn from the counts, since two rounded percentages can add up to 101. Empty with no votes. */
 export function SplitBar({ left, right }: { left: number; right: number }): ReactNode {
@@ -28,11 +26,11 @@ export function PickBar({ picked }: { picked: boolean[] }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.frame, styles.halves]}>
+    <View aria-hidden style={styles.halves}>
       {picked.map((lit, position) => (
         <View
           key={position}
-          style={{ flex: 1, backgroundColor: colors[lit ? sideColor(position) : 'track'] }}
+          style={[styles.half, { backgroundColor: colors[lit ? sideColor(position) : 'track'] }]}
         />
       ))}
     </View>
@@ -43,6 +41,8 @@ const useStyles = themedStyles((colors) => ({
   frame: { height: 16, borderRadius: radius.card, overflow: 'hidden' },
   empty: { backgroundColor: colors.track },
   rightSide: { backgroundColor: colors[sideColor(1)] },
-  parted: { borderEndWidth: gap, borderEndColor: colors.surface },
-  halves: { flexDirection: 'row', gap },
+  parted: { borderEndWidth: 2, borderEndColor: colors.surface },
+  // Well apart, so that a lit half is not read as 50%.
+  halves: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1, height: 8, borderRadius: 4 },
 }));

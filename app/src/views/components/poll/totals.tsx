@@ -1,13 +1,12 @@
+import type { Topic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCountedTopic } from '~/hooks/topic';
 import { Text } from '../text';
 
 /** Votes and participants, which anyone may see. */
-export function Totals({ topicId, center }: { topicId: string; center?: boolean }): ReactNode {
+export function Totals({ topic, center }: { topic: Topic; center?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const topic = useCountedTopic(topicId);
-  if (!topic) return null;
   const votes = t('{{count, number}} votes', { count: topic.voteCount });
   const participants = t('{{count, number}} participants', { count: topic.participantCount });
   return (
@@ -15,4 +14,10 @@ export function Totals({ topicId, center }: { topicId: string; center?: boolean 
       {`${votes} · ${participants}`}
     </Text>
   );
+}
+
+/** Follows the tallies by itself, so that the ballot around it need not. */
+export function LiveTotals({ topicId }: { topicId: string }): ReactNode {
+  const topic = useCountedTopic(topicId);
+  return topic && <Totals topic={topic} center />;
 }
