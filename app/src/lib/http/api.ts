@@ -25,6 +25,10 @@ export interface FailedCall {
 const failures = createListeners<FailedCall>();
 export const onFailedCall = failures.add;
 
+const successes = createListeners<RouteName>();
+/** Hears the route of each call that the server accepted. */
+export const onAcceptedCall = successes.add;
+
 function readReply({ output }: Route, { status, data }: AxiosResponse<unknown>): unknown {
   if (status >= 300) {
     const refusal = refusalSchema.safeParse(data).data?.error;
@@ -49,6 +53,7 @@ export async function api<Name extends RouteName>(
   const isSameCaller = (): boolean => useSession.getState().token === token;
   try {
     const reply = readReply(routes[name], await exchange(toHttpRequest(name, input), options));
+    successes.emit(name);
     return (isSameCaller() ? absorbTopics(reply) : reply) as ReplyOf<Name>;
   } catch (error) {
     if (error instanceof ApiError)
