@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { cleanLine, cleanText, foldCase, foldForSearch, lineSchema, textLength } from '../src';
+import {
+  cleanLine,
+  cleanText,
+  foldCase,
+  foldForSearch,
+  lineSchema,
+  searchWords,
+  textLength,
+} from '../src';
 
 const seeded = { seed: 2, numRuns: 2000 };
 const anyText = fc.oneof(
@@ -51,6 +59,11 @@ test.each([
   ['قَهْوَة', 'قهوة'],
 ])('search reads %s as %s', (text, folded) => {
   expect(foldForSearch(text)).toBe(folded);
+});
+
+test('a search is split at any kind of space', () => {
+  expect(searchWords(' Thé\u3000パン\n100% ')).toEqual(['the', 'パン', '100%']);
+  expect(searchWords(' ')).toEqual([]);
 });
 
 test('a field takes its limit in graphemes, and refuses what cannot be stored', () => {

@@ -46,6 +46,11 @@ export function foldForSearch(text: string): string {
   );
 }
 
+/** A search matches a topic whose `searchableText` holds every one of these. */
+export function searchWords(search: string): string[] {
+  return foldForSearch(search).split(' ').filter(Boolean);
+}
+
 /** What archive search looks through. A folded query has no line break, so it never spans two parts. */
 export function searchableText(
   title: string,
