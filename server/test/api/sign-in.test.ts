@@ -82,12 +82,12 @@ test('codes are throttled for each address', async () => {
   expect(await outcome(ask('patient@example.com'))).toBe('204');
 });
 
-test('sign-in steps are throttled for each client behind a proxy', async () => {
+test('sign-in steps are throttled for each client network behind a proxy', async () => {
   const from = (client) =>
     server.guest.call('POST /auth/passkeys/assert/options', {}, { 'x-forwarded-for': client });
-  const answers = await outcomes(times(301, () => from('192.0.2.1')));
+  const answers = await outcomes(times(301, (n) => from(`2001:db8::${n}`)));
   expect(answers.slice(299)).toEqual(['200', '429 too_many_attempts']);
-  expect(await outcome(from('192.0.2.2'))).toBe('200');
+  expect(await outcome(from('2001:db8:1::1'))).toBe('200');
 });
 
 test('no reply reveals whether an address has an account', async () => {
