@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePulseCount } from '~/hooks/pulse';
+import type { TabRoutes } from '~/lib/nav/routes';
 import { fontSizes, useTheme } from '~/lib/theme';
 import { Icon } from '~/views/components/icon';
 import { ArchiveScene } from '~/views/scenes/archive';
@@ -9,18 +11,19 @@ import { HomeScene } from '~/views/scenes/home';
 import { ProfileScene } from '~/views/scenes/profile';
 import { PulseScene } from '~/views/scenes/pulse';
 import { headerOptions } from './header-options';
-import type { TabRoutes } from '~/lib/nav/routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const icons = { Home: 'home', Pulse: 'flash', Archive: 'albums', Profile: 'person' } as const;
 const tabBarHeight = 56;
+const largestCount = 99;
 
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const { bottom } = useSafeAreaInsets();
   const { colors } = theme;
+  const waiting = usePulseCount();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -43,7 +46,22 @@ export function Tabs(): ReactNode {
       })}
     >
       <Tab.Screen name="Home" component={HomeScene} options={{ title: t('Home') }} />
-      <Tab.Screen name="Pulse" component={PulseScene} options={{ title: t('Pulse') }} />
+      <Tab.Screen
+        name="Pulse"
+        component={PulseScene}
+        options={{
+          title: t('Pulse'),
+          ...(waiting > 0 && {
+            tabBarBadge: waiting > largestCount ? `${largestCount}+` : waiting,
+            tabBarAccessibilityLabel: t('Pulse, {{count, number}} waiting', { count: waiting }),
+          }),
+          tabBarBadgeStyle: {
+            backgroundColor: colors.onChrome,
+            color: colors.chrome,
+            fontWeight: '700',
+          },
+        }}
+      />
       <Tab.Screen name="Archive" component={ArchiveScene} options={{ title: t('Archive') }} />
       <Tab.Screen name="Profile" component={ProfileScene} options={{ title: t('Profile') }} />
     </Tab.Navigator>

@@ -1,6 +1,71 @@
+import type { Topic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
-import { Screen } from '~/views/components/screen';
+import { useTranslation } from 'react-i18next';
+import { publishPulse } from '~/hooks/pulse-schedule';
+import { serverNow, useClock } from '~/lib/clock';
+import type { SceneProps } from '~/lib/nav/routes';
+import { dayAndTimeLabel, daysFrom, morningOf } from '~/lib/pulse/calendar';
+import { showToast } from '~/lib/toast';
+import { setDraftTime, usePulseDraft, usePulseDraftTime } from '~/store/pulse-draft';
+import { Card } from '~/views/components/card';
+import { Field } from '~/views/components/field';
+import { ModeratorsOnly } from '~/views/components/moderators-only';
+import { TimeFields } from '~/views/components/pulse/time-fields';
+import { Segments } from '~/views/components/segments';
+import { TopicForm } from '~/views/components/topic-form';
+import { Preview } from './preview';
 
-export function PulseComposerScene(): ReactNode {
-  return <Screen>{null}</Screen>;
+function When({ pulseAt }: { pulseAt: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const choose = (when: 'now' | 'later'): void => {
+    const [, tomorrow = 0] = daysFrom(serverNow(), 2);
+    setDraftTime(when === 'now' ? null : (pulseAt ?? morningOf(tomorrow)));
+  };
+  return (
+    <Card>
+      <Field label={t('Goes out')}>
+        <Segments
+          role="radio"
+          label={t('Goes out')}
+          choices={[
+            { value: 'now', label: t('Now') },
+            { value: 'later', label: t('Later') },
+          ]}
+          value={pulseAt === null ? 'now' : 'later'}
+          onChange={choose}
+        />
+      </Field>
+      {pulseAt !== null && <TimeFields time={pulseAt} onChange={setDraftTime} />}
+    </Card>
+  );
+}
+
+export function PulseComposerScene({ navigation }: SceneProps<'PulseComposer'>): ReactNode {
+  const { t } = useTranslation();
+  const pulseAt = usePulseDraftTime((draft) => draft.pulseAt);
+  const isLater = useClock((now) => pulseAt !== null && pulseAt > now);
+
+  const finish = ({ opensAt }: Topic): void => {
+    const when = dayAndTimeLabel(t, opensAt, serverNow());
+    showToast(isLater ? t('Scheduled: {{when}}', { when }) : t('The question is now in Pulse'));
+    navigation.popTo('PulseSchedule');
+  };
+
+  return (
+    <ModeratorsOnly>
+      <TopicForm
+        useDraft={usePulseDraft}
+        publish={publishPulse}
+        onPublished={finish}
+        submitLabel={isLater ? t('Schedule') : undefined}
+      >
+        {(topic) => (
+          <>
+            <When pulseAt={pulseAt} />
+            <Preview topic={topic} />
+          </>
+        )}
+      </TopicForm>
+    </ModeratorsOnly>
+  );
 }

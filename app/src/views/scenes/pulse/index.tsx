@@ -1,6 +1,33 @@
 import type { ReactNode } from 'react';
-import { Screen } from '~/views/components/screen';
+import { useTranslation } from 'react-i18next';
+import { usePulseLine } from '~/store/pulse-line';
+import { useUser } from '~/store/session';
+import { Screen, ScrollScreen } from '~/views/components/screen';
+import { SignInInvitation } from '~/views/components/sign-in-invitation';
+import { Answered } from './answered';
+import { Today } from './today';
+import { ViewTabs } from './view-tabs';
 
 export function PulseScene(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const user = useUser();
+  const view = usePulseLine((line) => line.view);
+
+  if (!user) {
+    return (
+      <ScrollScreen>
+        <SignInInvitation
+          icon="flash-outline"
+          title={t('Sign in to answer Pulse')}
+          hint={t('Fresh questions, one at a time. Answer in seconds and see where you stand.')}
+        />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen>
+      <ViewTabs view={view} />
+      {view === 'today' ? <Today /> : <Answered />}
+    </Screen>
+  );
 }

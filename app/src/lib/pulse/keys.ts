@@ -1,0 +1,5 @@
+export const pulseKeys = {
+  line: ['pulse', 'line'] as const,
+  answered: ['pulse', 'answered'] as const,
+  schedule: ['pulse', 'schedule'] as const,
+};

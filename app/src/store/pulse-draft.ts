@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { persistedStore } from './persisted';
+import { whenMemberLeaves } from './session';
+import { draftStore } from './topic-draft';
+
+export const usePulseDraft = draftStore('pulse-draft');
+
+/** When the draft goes out, in epoch ms. Null means as soon as it is published. */
+export const usePulseDraftTime = persistedStore(
+  'pulse-draft-time',
+  z.object({ pulseAt: z.number().nullable() }),
+  { pulseAt: null },
+);
+
+export function setDraftTime(pulseAt: number | null): void {
+  usePulseDraftTime.setState({ pulseAt });
+  // With another time, Publish is no longer a retry of the last one.
+  usePulseDraft.setState({ idempotencyKey: null });
+}
+
+whenMemberLeaves(() => setDraftTime(null));

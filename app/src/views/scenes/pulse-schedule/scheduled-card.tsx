@@ -1,0 +1,117 @@
+import type { Topic } from '@live-topic-voting/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMovePulse, useWithdrawPulse } from '~/hooks/pulse-schedule';
+import { serverNow, useClock } from '~/lib/clock';
+import { errorMessage } from '~/lib/http/api-error';
+import { isolate } from '~/lib/i18n/isolate';
+import { dayAndTimeLabel } from '~/lib/pulse/calendar';
+import { space } from '~/lib/theme';
+import { showToast } from '~/lib/toast';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { confirm } from '~/views/components/confirm';
+import { TimeFields } from '~/views/components/pulse/time-fields';
+import { Text } from '~/views/components/text';
+import { TopicBadges } from '~/views/components/topic/badges';
+
+/** A toast, because a question that has just gone out takes its card with it. */
+const tellFailure = (error: Error): void => showToast(errorMessage(error));
+
+function TimeChange({ topic, onDone }: { topic: Topic; onDone: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [time, setTime] = useState(Date.parse(topic.opensAt));
+  const { mutateAsync: move, isPending } = useMovePulse(topic.id);
+  const confirmMove = ({ opensAt }: Topic): void => {
+    showToast(t('Scheduled: {{when}}', { when: dayAndTimeLabel(t, opensAt, serverNow()) }));
+    onDone();
+  };
+  return (
+    <>
+      <TimeFields time={time} onChange={setTime} />
+      <View style={styles.buttons}>
+        <Button small kind="secondary" label={t('Cancel')} onPress={onDone} style={styles.button} />
+        <Button
+          small
+          writes
+          label={t('Save time')}
+          busy={isPending}
+          onPress={() => void move(time).then(confirmMove, tellFailure)}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+function Withdraw({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const { mutateAsync: withdraw, isPending } = useWithdrawPulse(id);
+  const ask = async (): Promise<void> => {
+    const question = {
+      title: t('Withdraw this question?'),
+      message: t('It will be deleted before any member sees it.'),
+      action: t('Withdraw'),
+    };
+    if (await confirm(question))
+      await withdraw().then(() => showToast(t('Question withdrawn')), tellFailure);
+  };
+  return (
+    <Button
+      small
+      writes
+      kind="destructive"
+      label={t('Withdraw')}
+      busy={isPending}
+      onPress={() => void ask()}
+      style={styles.button}
+    />
+  );
+}
+
+interface Props {
+  topic: Topic;
+  /** Whether its time is being changed. */
+  moving: boolean;
+  onMoving: (moving: boolean) => void;
+}
+
+export function ScheduledCard({ topic, moving, onMoving }: Props): ReactNode {
+  const { t } = useTranslation();
+  const when = useClock((now) => dayAndTimeLabel(t, topic.opensAt, now));
+  return (
+    <Card role="group" aria-label={topic.title}>
+      <View style={styles.text}>
+        <Text bold color="primaryText">
+          {when}
+        </Text>
+        <Text size="title">{topic.title}</Text>
+        <Text size="secondary" color="textMuted">
+          {topic.options.map(({ label }) => isolate(label)).join(' · ')}
+        </Text>
+        <TopicBadges topic={topic} />
+      </View>
+      {moving ? (
+        <TimeChange topic={topic} onDone={() => onMoving(false)} />
+      ) : (
+        <View style={styles.buttons}>
+          <Button
+            small
+            kind="secondary"
+            label={t('Change time')}
+            onPress={() => onMoving(true)}
+            style={styles.button}
+          />
+          <Withdraw id={topic.id} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { gap: space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});
