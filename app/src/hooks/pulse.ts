@@ -20,6 +20,7 @@ import { ballotCounted } from '~/lib/topics/events';
 import { holdQuestion, usePulseLine } from '~/store/pulse-line';
 import { useSession } from '~/store/session';
 import { pollEveryMs } from './live-topic';
+import { mutesChanged } from './mutes';
 
 /** With this few loaded, the next page is fetched, so that Next never waits for it. */
 const lowWater = 5;
@@ -54,6 +55,7 @@ export function usePulseCount(): number {
   useEffect(() => {
     const stops = [
       onPulseChange(reloadLine),
+      mutesChanged.add(reloadLine),
       // What was announced while the socket was down is not announced again.
       useLiveStatus.subscribe((status, before) => {
         if (status === 'live' && before === 'paused') reloadLine();

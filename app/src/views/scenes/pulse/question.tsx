@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import { useTopic } from '~/hooks/topic';
 import { useClock } from '~/lib/clock';
 import type { LineQuestion } from '~/lib/pulse/line';
 import { radius, space, themedStyles, useTheme } from '~/lib/theme';
+import { reloadListsHolding } from '~/lib/topics/cache';
 import { isClosed } from '~/lib/topics/deadline';
 import { holdQuestion, skipQuestion } from '~/store/pulse-line';
 import { Button } from '~/views/components/button';
@@ -64,6 +65,11 @@ export function Question({ id, upNext, others, nextAt, takesFocus, onMove }: Pro
   const topic = query.data?.status === 'hidden' ? undefined : query.data;
   const closed = useClock((now) => !!topic && isClosed(topic, now));
   const finished = hidden || closed || !!topic?.myOptionIds;
+
+  // The line may have been loaded before the question was hidden, and would offer it again.
+  useEffect(() => {
+    if (hidden) reloadListsHolding(id);
+  }, [hidden, id]);
 
   const next = (): void => {
     onMove();
