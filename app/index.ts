@@ -5,6 +5,6 @@ import { startCrashReports } from '~/lib/crash-reports';
 import { Root } from '~/root';
 
 startCrashReports();
-// Root hides it once the stored theme and language are known.
+// Root hides it once the stored settings and cache are read.
 void SplashScreen.preventAutoHideAsync();
 registerRootComponent(Root);

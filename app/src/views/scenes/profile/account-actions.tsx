@@ -17,6 +17,7 @@ function ExportRow(): ReactNode {
   return (
     <ListRow
       navigates={false}
+      icon="download-outline"
       label={t('Export my data')}
       detail={
         isPending ? t('Preparing your file…') : t('Everything held about you, as a JSON file')
@@ -47,6 +48,7 @@ function DeleteRow(): ReactNode {
     <ListRow
       destructive
       navigates={false}
+      icon="trash-outline"
       label={t('Delete account')}
       detail={isPending ? t('Sending your request…') : undefined}
       onPress={() => isPending || void ask()}
@@ -60,9 +62,13 @@ export function AccountActions(): ReactNode {
   return (
     <>
       <SectionLabel>{t('Account')}</SectionLabel>
-      <ListRow label={t('Passkeys')} onPress={() => navigation.navigate('Passkeys')} />
+      <ListRow
+        icon="key-outline"
+        label={t('Passkeys')}
+        onPress={() => navigation.navigate('Passkeys')}
+      />
       <ExportRow />
-      <ListRow navigates={false} label={t('Sign out')} onPress={signOut} />
+      <ListRow navigates={false} icon="log-out-outline" label={t('Sign out')} onPress={signOut} />
       <DeleteRow />
     </>
   );

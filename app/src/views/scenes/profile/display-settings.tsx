@@ -31,6 +31,7 @@ export function DisplaySettings(): ReactNode {
         />
       </View>
       <ListRow
+        icon="language-outline"
         label={t('Language')}
         value={languageNames[settings.language]}
         onPress={() => navigation.navigate('Language')}
@@ -38,12 +39,14 @@ export function DisplaySettings(): ReactNode {
 
       <SectionLabel>{t('Accessibility')}</SectionLabel>
       <SwitchRow
+        icon="text-outline"
         label={t('Larger text')}
         detail={t('On top of your system’s text size')}
         value={settings.largeText}
         onChange={(largeText) => changeSettings({ largeText })}
       />
       <SwitchRow
+        icon="pause-circle-outline"
         label={t('Reduced motion')}
         detail={t('Always on when your system asks for it')}
         value={settings.reduceMotion}

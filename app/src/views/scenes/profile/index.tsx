@@ -7,6 +7,7 @@ import { AccountActions } from './account-actions';
 import { DisplaySettings } from './display-settings';
 import { Identity } from './identity';
 import { MemberLinks } from './member-links';
+import { NotificationSettings } from './notification-settings';
 
 export function ProfileScene(): ReactNode {
   const user = useUser();
@@ -15,6 +16,7 @@ export function ProfileScene(): ReactNode {
     <ScrollScreen flush>
       <Identity user={user} />
       {user && <MemberLinks user={user} />}
+      {user && <NotificationSettings />}
       <DisplaySettings />
       {user && <AccountActions />}
     </ScrollScreen>

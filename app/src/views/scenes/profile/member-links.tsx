@@ -10,14 +10,23 @@ export function MemberLinks({ user }: { user: User }): ReactNode {
   return (
     <>
       <SectionLabel>{t('Content')}</SectionLabel>
-      <ListRow label={t('My topics')} onPress={() => navigation.navigate('MyTopics')} />
       <ListRow
+        icon="create-outline"
+        label={t('My topics')}
+        onPress={() => navigation.navigate('MyTopics')}
+      />
+      <ListRow
+        icon="eye-off-outline"
         label={t('Mutes')}
         detail={t('Categories and keywords')}
         onPress={() => navigation.navigate('Mutes')}
       />
       {user.role === 'moderator' && (
-        <ListRow label={t('Moderation')} onPress={() => navigation.navigate('Moderation')} />
+        <ListRow
+          icon="shield-checkmark-outline"
+          label={t('Moderation')}
+          onPress={() => navigation.navigate('Moderation')}
+        />
       )}
     </>
   );

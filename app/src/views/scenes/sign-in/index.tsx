@@ -19,7 +19,7 @@ function finish(session: SignedIn): void {
 
 /** A new account starts with what the guest chose. An existing one brings its own settings. */
 function finishSignUp(session: SignedIn): void {
-  const chosen = useSettings.getState();
+  const { pushToken, ...chosen } = useSettings.getState();
   finish(session);
   changeSettings(chosen);
 }
