@@ -13,12 +13,10 @@ afterAll(async () => {
   await rm(DATA_DIR, { recursive: true });
 });
 
-const printedCode = async (email) =>
-  (await server.printed(RegExp(`^.*${email}.*(\\d{6})$`, 'm')))[1];
-
 test('with no SMTP server the code is printed, and the token never is', async () => {
-  const member = await signIn(server.url, 'first', printedCode);
+  const member = await signIn(server.url, 'first', server.codeFor);
   expect((await member.ok('GET /me')).role).toBe('member');
+  expect(server.output()).toMatch(/^.*first@example\.com.*\d{6}$/m);
   expect(server.output()).not.toContain(member.token);
 });
 
@@ -29,7 +27,10 @@ test('stored data has no fixed code, built-in moderator or movable clock', async
   expect(await outcome(guest.call('POST /auth/verify', { email, code: '000000' }))).toBe(
     '401 wrong_code',
   );
-  const verified = await guest.ok('POST /auth/verify', { email, code: await printedCode(email) });
+  const verified = await guest.ok('POST /auth/verify', {
+    email,
+    code: await server.codeFor(email),
+  });
   expect(Object.keys(verified)).toEqual(['signupToken']);
 
   const moving = send(`${server.url}/stand-in/clock`, {
