@@ -8,12 +8,27 @@ import { build } from 'esbuild';
 interface Part {
   sources: string[];
   output: string;
-  make: () => unknown;
+  /** A setting that is built in. */
+  setting?: string;
+  make: (settingChanged: boolean) => unknown;
 }
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as {
   dependencies: object;
 };
+
+if (existsSync('.env')) process.loadEnvFile();
+
+function exportWebApp(settingChanged: boolean): void {
+  // Metro's cache would keep the old value.
+  const clear = settingChanged ? '--clear' : '';
+  execSync(`npx expo export --platform web --output-dir ../dist/web ${clear}`, {
+    cwd: 'app',
+    stdio: ['ignore', 'ignore', 'inherit'],
+    // The web app talks to the server that serves it, whatever address phone builds are given.
+    env: { ...process.env, EXPO_PUBLIC_SERVER_URL: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
 
 const parts: Record<string, Part> = {
   server: {
@@ -33,12 +48,8 @@ const parts: Record<string, Part> = {
   web: {
     sources: ['app/src', 'app/assets', 'app/public', 'app/index.ts', 'app/app.config.ts'],
     output: 'dist/web/index.html',
-    make: () =>
-      execSync('npx expo export --platform web --output-dir ../dist/web', {
-        cwd: 'app',
-        stdio: ['ignore', 'ignore', 'inherit'],
-        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      }),
+    setting: process.env.EXPO_PUBLIC_SENTRY_DSN?.trim(),
+    make: exportWebApp,
   },
 };
 
@@ -61,13 +72,16 @@ function fingerprint(sources: string[]): string {
 const wanted = process.argv.slice(2);
 mkdirSync('dist', { recursive: true });
 
-for (const [name, { sources, output, make }] of Object.entries(parts)) {
+for (const [name, { sources, output, setting = '', make }] of Object.entries(parts)) {
   if (wanted.length > 0 && !wanted.includes(name)) continue;
-  const stamp = `dist/${name}.sha256`;
+  const stamp = `dist/${name}.stamp`;
   const current = fingerprint(sources);
-  if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current) continue;
+  const [builtFrom, builtWith = ''] = existsSync(stamp)
+    ? readFileSync(stamp, 'utf8').split('\n')
+    : [];
+  if (existsSync(output) && builtFrom === current && builtWith === setting) continue;
   // On standard error, because `npm pack` prints the tarball's name on standard output.
   console.error(`Building the ${name} bundle…`);
-  await make();
-  writeFileSync(stamp, current);
+  await make(builtWith !== setting);
+  writeFileSync(stamp, `${current}\n${setting}`);
 }
