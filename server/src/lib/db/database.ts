@@ -40,10 +40,16 @@ export function drizzleOver(pool: pg.Pool): Db {
   // Drizzle's own version never returns the connection when BEGIN fails, which drains the pool.
   db.transaction = async (work, options) => {
     const client = await pool.connect().catch(asQueryError);
+    let mayBeInTransaction = false;
     try {
       return await drizzle({ client, casing }).transaction(work, options);
+    } catch (error) {
+      mayBeInTransaction =
+        error instanceof DrizzleQueryError && /^(begin|rollback)/.test(error.query);
+      throw error;
     } finally {
-      client.release();
+      // Were it reused, the next caller's write would be acknowledged and never committed.
+      client.release(mayBeInTransaction);
     }
   };
   return db;

@@ -8,6 +8,7 @@ import { paced } from '../paced';
 import { connectionTo } from './postgres';
 
 const channel = 'live_topic_voting';
+const heartbeatMs = 5 * SECOND;
 
 /** Apart from the writes, and merged: NOTIFY inside a transaction makes all commits take turns. */
 function announceChanges({ bus, db, log }: Context, self: string): void {
@@ -39,6 +40,7 @@ export async function startRelay(context: Context, url: string): Promise<() => P
     listener = new pg.Client({
       ...connectionTo(url),
       application_name: 'live-topic-voting listener',
+      query_timeout: heartbeatMs,
     });
     listener.on('error', (err) => log.warn({ err }, 'The database listener was cut off'));
     listener.once('end', () => {
@@ -60,7 +62,14 @@ export async function startRelay(context: Context, url: string): Promise<() => P
 
   announceChanges(context, self);
   await listen();
+  // A listener only waits, so it would never learn that the network had lost its connection.
+  const heartbeat = setInterval(() => {
+    const checked = listener;
+    checked.query(`listen ${channel}`).catch(() => checked.end());
+  }, heartbeatMs);
+
   return async () => {
+    clearInterval(heartbeat);
     clearTimeout(retry);
     await listener.removeAllListeners('end').end();
   };
