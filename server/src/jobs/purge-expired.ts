@@ -1,4 +1,4 @@
-import { lt } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import { HOUR, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import {
@@ -20,5 +20,10 @@ export async function purgeExpired({ db, clock }: Context): Promise<void> {
     await db.delete(table).where(lt(table.expiresAt, now));
   await db.delete(throttles).where(lt(throttles.expire, now.getTime()));
   await db.delete(rankings).where(lt(rankings.rankedAt, shifted(now, -rankingLifeMs)));
-  await db.delete(notifications).where(lt(notifications.dueAt, shifted(now, -replyNoticeLifeMs)));
+  // A member's last Pulse notice stays, as the record of what has been announced.
+  const oldReplies = and(
+    eq(notifications.kind, 'reply'),
+    lt(notifications.dueAt, shifted(now, -replyNoticeLifeMs)),
+  );
+  await db.delete(notifications).where(oldReplies);
 }
