@@ -191,15 +191,16 @@ CREATE INDEX "notifications_age" ON "notifications" USING btree ("due_at");--> s
 CREATE INDEX "passkeys_of_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rankings_age" ON "rankings" USING btree ("ranked_at");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("target_id","created_at") WHERE "reports"."status" = 'open';--> statement-breakpoint
-CREATE INDEX "saves_in_order" ON "saves" USING btree ("user_id","created_at","topic_id");--> statement-breakpoint
+CREATE INDEX "saves_in_order" ON "saves" USING btree ("user_id","created_at","topic_id") WHERE "saves"."created_at" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_of_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "topics_newest" ON "topics" USING btree ("created_at","id") WHERE not "topics"."is_pulse" and "topics"."hidden_by" is null;--> statement-breakpoint
 CREATE INDEX "topics_by_format" ON "topics" USING btree ("format","created_at","id","closes_at") WHERE not "topics"."is_pulse" and "topics"."hidden_by" is null;--> statement-breakpoint
+CREATE INDEX "topics_closing" ON "topics" USING btree ("closes_at") WHERE not "topics"."is_pulse" and "topics"."hidden_by" is null;--> statement-breakpoint
 CREATE INDEX "topics_of_author" ON "topics" USING btree ("author_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "topics_pulse" ON "topics" USING btree ("closes_at") WHERE "topics"."is_pulse";--> statement-breakpoint
 CREATE INDEX "topics_hidden" ON "topics" USING btree ("hidden_at") WHERE "topics"."hidden_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("suspended_at","id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_leaving" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
 CREATE INDEX "votes_of_user" ON "votes" USING btree ("user_id","is_pulse","created_at","topic_id");--> statement-breakpoint
-CREATE INDEX "votes_in_order" ON "votes" USING btree ("topic_id","created_at","ballots_before");
+CREATE INDEX "votes_in_order" ON "votes" USING btree ("topic_id","created_at","ballots_before") WHERE "votes"."created_at" is not null;

@@ -1,6 +1,6 @@
 import {
-  foldForSearch,
   rangeStart,
+  searchWords,
   type InputOf,
   type ListedTopic,
   type Page,
@@ -52,7 +52,7 @@ export function votesOf(member: User, kind: 'pulse' | 'topics'): SQL | undefined
 
 /** A hidden topic never matches, or searching would spell out its text. */
 function matching(search: string): SQL | undefined {
-  const words = foldForSearch(search).split(' ').filter(Boolean);
+  const words = searchWords(search);
   if (words.length === 0) return undefined;
   return and(
     isNull(topics.hiddenBy),

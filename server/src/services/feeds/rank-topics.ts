@@ -7,14 +7,14 @@ export type RankedView = (typeof rankings.$inferSelect)['view'];
 
 interface Formula {
   windowMs: number;
-  only?: (now: Date) => SQL;
+  openOnly?: boolean;
   score: (ballots: SQL, now: Date) => SQL;
 }
 
 const formulas: Record<RankedView, Formula> = {
   live: {
     windowMs: 15 * MINUTE,
-    only: (now) => sql`${topics.closesAt} > ${now}`,
+    openOnly: true,
     score: (ballots) => ballots,
   },
   trend: {
@@ -38,11 +38,13 @@ function ballotsSince(start: Date): SQL {
 
 /** An array of the view's best `depth` topic ids, among those that `also` admits. */
 export function rankedIds(view: RankedView, now: Date, depth: number, also: SQL = sql`true`): SQL {
-  const { windowMs, only, score } = formulas[view];
+  const { windowMs, openOnly, score } = formulas[view];
   const start = shifted(now, -windowMs);
+  // A topic that closed before the window has no ballot in it, so the index leaves out history.
+  const closesAfter = openOnly ? now : start;
   return sql`array(
     select ${topics.id} from ${topics}
-    where ${onHome} and ${topics.lastVoteAt} > ${start} and ${only?.(now) ?? sql`true`} and ${also}
+    where ${onHome} and ${topics.closesAt} > ${closesAfter} and ${topics.lastVoteAt} > ${start} and ${also}
     order by ${score(ballotsSince(start), now)} desc, ${topics.id} desc
     limit ${depth})`;
 }

@@ -1,5 +1,5 @@
 import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { forTimeRanges, instant } from './columns';
 import { ofTopic } from './topics';
 import { owner } from './users';
 
@@ -16,6 +16,8 @@ export const saves = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.topicId] }),
-    index('saves_in_order').on(table.userId, table.createdAt, table.topicId),
+    index('saves_in_order')
+      .on(table.userId, table.createdAt, table.topicId)
+      .where(forTimeRanges(table.createdAt)),
   ],
 );

@@ -55,6 +55,7 @@ export const topics = pgTable(
       index('topics_by_format')
         .on(table.format, table.createdAt, table.id, table.closesAt)
         .where(onHome),
+      index('topics_closing').on(table.closesAt).where(onHome),
       index('topics_of_author').on(table.authorId, table.createdAt, table.id),
       index('topics_pulse')
         .on(table.closesAt)

@@ -1,5 +1,5 @@
 import { boolean, index, integer, pgTable, smallint, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { forTimeRanges, instant } from './columns';
 import { ofTopic } from './topics';
 import { contributor } from './users';
 
@@ -22,6 +22,8 @@ export const votes = pgTable(
   (table) => [
     unique('votes_one_each').on(table.topicId, table.userId),
     index('votes_of_user').on(table.userId, table.isPulse, table.createdAt, table.topicId),
-    index('votes_in_order').on(table.topicId, table.createdAt, table.ballotsBefore),
+    index('votes_in_order')
+      .on(table.topicId, table.createdAt, table.ballotsBefore)
+      .where(forTimeRanges(table.createdAt)),
   ],
 );
