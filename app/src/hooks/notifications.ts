@@ -1,13 +1,15 @@
+import type { RouteName } from '@live-topic-voting/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDebouncedCallback, type DebouncedState } from 'use-debounce';
+import { onAcceptedCall } from '~/lib/http/api';
 import { holdLive, onLiveMessage, useLiveStatus } from '~/lib/live';
 import { onPulseChange } from '~/lib/pulse/changes';
 import { openDestination } from '~/lib/push/destination';
+import { toggleOf } from '~/lib/push/kinds';
 import { askPermissionOnce, readPermission, usePushPermission } from '~/lib/push/permission';
 import { cancelTurnedOff, clearSchedule, noteArrival, syncSchedule } from '~/lib/push/schedule';
 import { pushService } from '~/lib/push/service';
-import { queryClient } from '~/lib/query-client';
 import { ballotCounted } from '~/lib/topics/events';
 import { useStoresReady } from '~/store/persisted';
 import { useSession } from '~/store/session';
@@ -16,6 +18,16 @@ import { useSettings } from '~/store/settings';
 type Sync = DebouncedState<() => void>;
 
 const settleMs = 1_000;
+
+const writesThatMatter: RouteName[] = [
+  'POST /saves',
+  'DELETE /saves/:topicId',
+  'POST /topics/:id/close',
+  'POST /mutes',
+  'DELETE /mutes/:id',
+  'PUT /settings',
+];
+const settingsThatMatter = [...Object.values(toggleOf), 'language'] as const;
 
 function syncIfOnline(): void {
   // The next reason to sync tries again, and the API has reported the failure.
@@ -51,11 +63,10 @@ function followChanges(sync: Sync): (() => void)[] {
       void askPermissionOnce();
       sync();
     }),
-    queryClient.getMutationCache().subscribe((event) => {
-      if (event.type === 'updated' && event.action.type === 'success') sync();
-    }),
+    onAcceptedCall((route) => writesThatMatter.includes(route) && sync()),
     usePushPermission.subscribe(() => sync()),
-    useSettings.subscribe(() => {
+    useSettings.subscribe((settings, before) => {
+      if (!settingsThatMatter.some((name) => settings[name] !== before[name])) return;
       void cancelTurnedOff();
       sync();
     }),

@@ -11,7 +11,7 @@ import { useEffect } from 'react';
 import { serverNow, useClock } from '~/lib/clock';
 import { api } from '~/lib/http/api';
 import { cursorPaging } from '~/lib/http/paging';
-import { useLiveStatus } from '~/lib/live';
+import { holdLive, useLiveStatus } from '~/lib/live';
 import { crowdDelayMs, onPulseChange } from '~/lib/pulse/changes';
 import { pulseKeys } from '~/lib/pulse/keys';
 import { inTurn, lineOf, openQuestions, type Line, type LineQuestion } from '~/lib/pulse/line';
@@ -29,12 +29,16 @@ function reloadLine(): void {
   void queryClient.invalidateQueries({ queryKey: pulseKeys.line });
 }
 
+function useIsMember(): boolean {
+  return useSession(({ user }) => user !== null);
+}
+
 function useLine(pollMs: number | false = false): UseQueryResult<Line> {
   return useQuery({
     queryKey: pulseKeys.line,
     queryFn: ({ signal }) => api('GET /pulse/next', {}, { signal }),
     select: lineOf,
-    enabled: useSession(({ user }) => user !== null),
+    enabled: useIsMember(),
     refetchOnWindowFocus: 'always',
     refetchInterval: pollMs,
   });
@@ -46,6 +50,7 @@ function useOpenCount(line: Line | undefined): number {
 
 /** How many questions are waiting. The tab bar calls this, and so keeps the line current for all. */
 export function usePulseCount(): number {
+  const isMember = useIsMember();
   const { data: line, dataUpdatedAt } = useLine();
   const loaded = useOpenCount(line);
   const unloaded = line?.unloaded ?? 0;
@@ -53,7 +58,9 @@ export function usePulseCount(): number {
   const runningLow = unloaded > 0 && loaded <= lowWater;
 
   useEffect(() => {
+    if (!isMember) return;
     const stops = [
+      holdLive(),
       onPulseChange(reloadLine),
       mutesChanged.add(reloadLine),
       // What was announced while the socket was down is not announced again.
@@ -65,7 +72,7 @@ export function usePulseCount(): number {
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, []);
+  }, [isMember]);
 
   useEffect(() => {
     if (!nextIsDue) return;

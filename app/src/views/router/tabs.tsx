@@ -56,6 +56,7 @@ export function Tabs(): ReactNode {
             tabBarAccessibilityLabel: t('Pulse, {{count, number}} waiting', { count: waiting }),
           }),
           tabBarBadgeStyle: {
+            end: -12,
             backgroundColor: colors.onChrome,
             color: colors.chrome,
             fontWeight: '700',

@@ -97,7 +97,7 @@ const useStyles = themedStyles((colors) => ({
     columnGap: space.sm,
     padding: space.sm,
   },
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
   day: {
     flexGrow: 1,
     flexBasis: touchTarget,
