@@ -22,7 +22,7 @@ import { queryClient } from '~/lib/query-client';
 import { ballotCounted } from '~/lib/topics/events';
 import { topicKeys } from '~/lib/topics/keys';
 import { markOutcomesSeen, startWatchingOutcomes } from '~/store/seen-outcomes';
-import { useUser } from '~/store/session';
+import { useSession, useUser } from '~/store/session';
 
 const freshMsPerPage = 30_000;
 
@@ -45,11 +45,15 @@ const summaryQuery = queryOptions({
   queryFn: ({ signal }) => api('GET /archive/summary', {}, { signal }),
 });
 
+function reloadSummary(): void {
+  void queryClient.invalidateQueries({ queryKey: archiveKeys.summary });
+}
+
 ballotCounted.add((topic) => {
   if (topic.isPulse) return;
   placeInArchive('joined', topic);
   void restartReads(archiveKeys.segment('joined'));
-  void queryClient.invalidateQueries({ queryKey: archiveKeys.summary });
+  reloadSummary();
 });
 
 // Opening a closed topic is looking at its outcome, whichever screen led there.
@@ -81,6 +85,12 @@ export function useArchive(view: ArchiveView): ArchiveListing {
   const asked = useInfiniteQuery({ ...listQuery(view), subscribed });
   const whole = useInfiniteQuery({ ...listQuery(wholeSegment(view.segment)), subscribed });
 
+  // The summary sits on top of Joined, so pulling the list down refreshes it too.
+  const reloadingJoined = view.segment === 'joined' && whole.isRefetching;
+  useEffect(() => {
+    if (reloadingJoined) reloadSummary();
+  }, [reloadingJoined]);
+
   const failed = online && asked.isError;
   const fromDevice = isNarrowed(view) && !asked.data && !failed;
   const source = fromDevice ? whole.data : asked.data;
@@ -92,7 +102,7 @@ export function useArchive(view: ArchiveView): ArchiveListing {
   return {
     query: fromDevice && !online ? whole : asked,
     rows,
-    segmentIsEmpty: whole.isSuccess && topicsIn(whole.data).length === 0,
+    segmentIsEmpty: !!whole.data && topicsIn(whole.data).length === 0,
   };
 }
 
@@ -106,16 +116,14 @@ export function useArchiveOnDevice(): void {
   const online = useOnline();
   useEffect(() => {
     if (!memberId || !online) return;
-    Promise.all([
+    // If these fail, the Archive tab asks again. If not, their replies have corrected the clock.
+    void Promise.allSettled([
       queryClient.ensureQueryData(summaryQuery),
       ...archiveSegments.map((segment) =>
         queryClient.ensureInfiniteQueryData(listQuery(wholeSegment(segment))),
       ),
-    ]).then(
-      // By now a reply has corrected the clock.
-      () => startWatchingOutcomes(serverNow()),
-      // The Archive tab asks again, and says so if that fails too.
-      () => undefined,
-    );
+    ]).then(() => {
+      if (useSession.getState().user?.id === memberId) startWatchingOutcomes(serverNow());
+    });
   }, [memberId, online]);
 }

@@ -19,7 +19,6 @@ export function isNarrowed({ range, q, filter }: ArchiveView): boolean {
 
 export const archiveKeys = {
   summary: ['archive-summary'] as const,
-  lists: ['archive'] as const,
   segment: (segment: ArchiveSegment) => ['archive', segment] as const,
   list: (view: ArchiveView) =>
     ['archive', view.segment, isNarrowed(view) ? view : 'whole'] as const,

@@ -1,8 +1,8 @@
 // The server's archive query, over topics that the app already holds.
 import {
-  foldForSearch,
   rangeStart,
   searchableText,
+  searchWords,
   type ListedTopic,
   type Page,
   type Topic,
@@ -35,9 +35,7 @@ function matchesSearch({ title, description, options }: Topic, search: string): 
   if (search === '') return true;
   const labels = options.map(({ label }) => label);
   const text = searchableText(title, description, labels);
-  return foldForSearch(search)
-    .split(' ')
-    .every((word) => text.includes(word));
+  return searchWords(search).every((word) => text.includes(word));
 }
 
 function belongsIn(view: ArchiveView, topic: Topic, now: number): boolean {

@@ -1,7 +1,7 @@
 // Saves show at once and are confirmed afterwards. This lives outside React, because Undo and a
 // refusal both come after the card that was tapped has left its list.
 import type { Topic } from '@live-topic-voting/contract';
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, partialMatchKey, type Query } from '@tanstack/react-query';
 import { serverNow } from '~/lib/clock';
 import { api } from '~/lib/http/api';
 import { errorMessage, isRefusal } from '~/lib/http/api-error';
@@ -10,6 +10,7 @@ import { asMember } from '~/lib/nav/sign-in-gate';
 import { queryClient } from '~/lib/query-client';
 import { showToast } from '~/lib/toast';
 import { cachedTopic, reloadListsHolding, updateTopic } from '~/lib/topics/cache';
+import { topicKeys } from '~/lib/topics/keys';
 import { findTopic } from '~/lib/topics/map-topics';
 import { useSession } from '~/store/session';
 import { archiveKeys } from './keys';
@@ -39,6 +40,11 @@ function send(topicId: string, { wanted, restores }: Change): Promise<undefined>
   return api('POST /saves', { topicId, savedAt: restores ? wanted : undefined });
 }
 
+function mayBring(query: Query, id: string): boolean {
+  const isList = [savedLists, topicKeys.feeds].some((key) => partialMatchKey(query.queryKey, key));
+  return isList || findTopic(query.state.data, id) !== undefined;
+}
+
 /** One request at a time, so that quick taps end as the last one asked. A failure ends them all. */
 async function settle(id: string, change: Change): Promise<void> {
   const isCurrent = (): boolean => unsettled.get(id) === change;
@@ -56,8 +62,7 @@ async function settle(id: string, change: Change): Promise<void> {
 
   unsettled.delete(id);
   show(id, change.confirmed);
-  void restartReads(savedLists);
-  void restartReads([], ({ state }) => findTopic(state.data, id) !== undefined);
+  void restartReads([], (query) => mayBring(query, id));
   if (!failure) return;
   showToast(errorMessage(failure));
   // A write whose reply was lost may have been stored.

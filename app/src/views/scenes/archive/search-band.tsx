@@ -26,10 +26,9 @@ export function SearchBand({ value, onChange }: Props): ReactNode {
           <Input
             hideLabel
             label={t('Search the archive')}
-            placeholder={t('Search questions and options')}
+            placeholder={t('Search')}
             value={value}
             onChangeText={(text) => onChange([...text].slice(0, limits.search.max).join(''))}
-            inputMode="search"
             enterKeyHint="search"
             autoCapitalize="none"
             autoCorrect={false}

@@ -9,22 +9,29 @@ import { Text } from '~/views/components/text';
 interface Props {
   topicId: string;
   onUnsave: () => void;
+  /** True from the start of a swipe until the card is back in place. */
+  onSwiping: (swiping: boolean) => void;
   children: ReactNode;
 }
 
 /** A shortcut for the card's own Unsave button, and so hidden from screen readers. */
-export function SwipeToUnsave({ topicId, onUnsave, children }: Props): ReactNode {
+export function SwipeToUnsave({ topicId, onUnsave, onSwiping, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   // The list hands a swiped row on to another topic.
-  useLayoutEffect(() => swipeable.current?.reset(), [topicId]);
+  useLayoutEffect(() => {
+    swipeable.current?.reset();
+    onSwiping(false);
+  }, [topicId, onSwiping]);
 
   return (
     <Swipeable
       ref={swipeable}
       overshootRight={false}
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => onSwiping(true)}
+      onSwipeableClose={() => onSwiping(false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onUnsave();

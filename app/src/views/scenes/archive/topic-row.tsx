@@ -1,5 +1,6 @@
 import type { ArchiveSegment, ListedTopic } from '@live-topic-voting/contract';
-import { memo, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toggleSaved, unsaveHidden } from '~/lib/archive/saving';
@@ -32,6 +33,14 @@ interface Props {
 }
 
 export const TopicRow = memo(function TopicRow({ topic, segment }: Props): ReactNode {
+  const navigation = useNavigation();
+  const swiping = useRef(false);
+  const noteSwiping = useCallback((now: boolean) => void (swiping.current = now), []);
+  const open = (): void => {
+    // A browser ends a swipe by mouse with a click.
+    if (!swiping.current) navigation.navigate('Topic', { id: topic.id });
+  };
+
   const inSaved = segment === 'saved';
   const unsave = (): void =>
     topic.status === 'hidden' ? unsaveHidden(topic.id) : toggleSaved(topic);
@@ -41,6 +50,7 @@ export const TopicRow = memo(function TopicRow({ topic, segment }: Props): React
     ) : (
       <TopicCard
         topic={topic}
+        onPress={open}
         footer={topic.myOptionIds && hasResults(topic) && <Outcome topic={topic} />}
       />
     );
@@ -48,7 +58,7 @@ export const TopicRow = memo(function TopicRow({ topic, segment }: Props): React
   return (
     <View style={styles.row}>
       {inSaved ? (
-        <SwipeToUnsave topicId={topic.id} onUnsave={unsave}>
+        <SwipeToUnsave topicId={topic.id} onUnsave={unsave} onSwiping={noteSwiping}>
           {card}
         </SwipeToUnsave>
       ) : (
