@@ -60,7 +60,9 @@ test('a draft survives a switch to Battle and a restart, until it is discarded',
   await choose(page, 'Battle');
   await expect(page.getByRole('radio', { name: 'Single choice' })).toBeChecked();
   await button(page, 'Publish').click();
-  await expect(shown(page, 'A Battle has exactly 2 options')).toBeVisible();
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'A Battle has exactly 2 options' }),
+  ).toBeInViewport();
 
   await page.reload();
   await choose(page, 'Standard');

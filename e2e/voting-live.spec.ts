@@ -84,6 +84,32 @@ test('one socket serves topic after topic, each only while it is in front', asyn
   expect(link.sockets).toHaveLength(1);
 });
 
+test('in the background the socket is let go, and on return results catch up', async ({
+  device,
+  member,
+  server,
+}) => {
+  const ada = await member();
+  const topic = await ada.publish();
+  await ada.vote(topic, 0);
+  const page = await device({ as: ada, path: `topic/${topic.id}` });
+  const setVisibility = (value: string) =>
+    page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  await expect(liveDot(page)).toBeVisible();
+
+  await setVisibility('hidden');
+  await expect(liveDot(page)).toHaveCount(0);
+  await castBallots(server.url, topic, [[1]]);
+  await expect(result(page, 'Coffee, 0 votes, 0 percent')).toBeVisible();
+
+  await setVisibility('visible');
+  await expect(result(page, 'Coffee, 1 vote, 50 percent')).toBeVisible();
+  await expect(liveDot(page)).toBeVisible();
+});
+
 test('a vote on one of my devices moves the other to results, and marks its card', async ({
   device,
   member,

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { getItemAsync } from 'expo-secure-store';
+import { AccessibilityInfo } from 'react-native';
 import { launch, withServer } from './support/app';
 
 const server = withServer();
@@ -29,6 +30,8 @@ test('a guest signs up, publishes, votes, and sees another member’s vote arriv
   await press('radio', 'Bus');
   await press('button', 'Vote');
   expect(await screen.findByLabelText('Bus, 1 vote, 100 percent, your choice')).toBeOnTheScreen();
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(expect.anything(), 'focus');
 
   const ben = await server.member();
   const [topic] = await ben.all('GET /topics');

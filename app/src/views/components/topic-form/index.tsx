@@ -50,6 +50,7 @@ export function TopicForm({
   const categories = useCategoryIds();
   const defaultCategory = useSettings(({ interests }) => interests[0] ?? 'life');
   const scroller = useRef<ScrollView>(null);
+  const optionsTop = useRef(0);
   const [tried, setTried] = useState(false);
   const { topic, errors } = checkDraft(draft, defaultCategory);
 
@@ -72,7 +73,8 @@ export function TopicForm({
 
   const submit = (): void => {
     setTried(true);
-    if (!topic) scroller.current?.scrollTo({ y: 0, animated: !reduceMotion });
+    const firstErrorAt = errors.title || errors.description ? 0 : optionsTop.current;
+    if (!topic) scroller.current?.scrollTo({ y: firstErrorAt, animated: !reduceMotion });
     else if (!user) openSignIn();
     else mutate(topic, { onSuccess: (published) => onPublished(published) });
   };
@@ -96,7 +98,7 @@ export function TopicForm({
 
   return (
     <ScrollScreen ref={scroller}>
-      <Card>
+      <Card onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.height)}>
         <Input
           label={t('Question')}
           placeholder={t('What do you want to ask?')}

@@ -29,7 +29,8 @@ export function OptionsField({ draft: { options, format }, onChange, errorOf }: 
   const inputs = useRef(new Map<number, TextInput | null>());
   const [reordering, setReordering] = useState(false);
   const [addedKey, setAddedKey] = useState<number>();
-  const canAdd = options.length < (format === 'battle' ? limits.options.min : limits.options.max);
+  const most = format === 'battle' ? limits.options.min : limits.options.max;
+  const canAdd = options.length < most;
 
   const add = (): void => {
     const key = nextOptionKey(options);
@@ -53,7 +54,11 @@ export function OptionsField({ draft: { options, format }, onChange, errorOf }: 
     <>
       <Field
         label={t('Options')}
-        hint={t('Paste a list to add several at once.')}
+        hint={
+          options.length > most
+            ? t(fieldMessages.battleOptions)
+            : t('Paste a list to add several at once.')
+        }
         error={errorOf('options')}
       >
         {options.map(({ key, label }, position) => {
