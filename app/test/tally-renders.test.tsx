@@ -30,7 +30,7 @@ test('a run of tallies renders the result rows and their totals, and nothing els
 
   const rendered = new Set(jest.mocked(Text).mock.calls.map(([{ children }]) => String(children)));
   const inChangedRows = /^(Tea|Coffee|B|Your vote|Leading|\d+%|\d+ votes?)$/;
-  const inSummary = /^(Coffee leads by \d|\d votes · \d participants)/;
+  const inSummary = /^(Coffee leads by \d|You are with \d+%|\d votes · \d participants)$/;
   expect(rendered).toContain('89%');
   expect(
     [...rendered].filter((text) => !inChangedRows.test(text) && !inSummary.test(text)),
