@@ -43,7 +43,7 @@ export function SignUpStep({ signupToken, onSignedUp, onExpired }: Props): React
         value={handle}
         onChangeText={setHandle}
         error={handleTaken ? form.problem : form.errorOf('handle')}
-        autoComplete="username-new"
+        autoComplete="nickname"
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus

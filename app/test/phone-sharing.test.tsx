@@ -1,0 +1,42 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform, Share } from 'react-native';
+import { launch, withServer } from './support/app';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+const server = withServer();
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+test('a link survives a first launch, and Share hands it to the system with the title', async () => {
+  const topic = await (await server.member()).publish();
+  const url = `${server.url()}/t/${topic.id}`;
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(url);
+
+  await launch({ onboarded: false });
+  await press('Continue');
+  await press('Share');
+
+  expect(share).toHaveBeenCalledWith(
+    Platform.OS === 'ios'
+      ? { message: topic.title, url }
+      : { title: topic.title, message: `${topic.title}\n${url}` },
+  );
+});
+
+test('Export shares a JSON file, which signing out removes', async () => {
+  await launch({ as: await server.member('ada'), path: 'profile' });
+  await press(/Export my data/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+
+  const [uri, { mimeType }] = jest.mocked(shareAsync).mock.calls[0];
+  expect(mimeType).toBe('application/json');
+  expect(JSON.parse(await new File(uri).text()).user.email).toBe('ada@example.com');
+
+  await press('Sign out');
+  expect(new File(uri).exists).toBe(false);
+});
