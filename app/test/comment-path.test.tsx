@@ -1,0 +1,66 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ActionSheetIOS, Alert, Platform } from 'react-native';
+import { launch, withServer } from './support/app';
+
+const server = withServer();
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** iOS draws the sheet of reasons itself. On Android it ignores taps until it has slid in. */
+async function reportAs(reason: string): Promise<void> {
+  if (Platform.OS === 'ios') {
+    jest
+      .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+      .mockImplementation(({ options }, choose) => choose(options.indexOf(reason)));
+    return press('Report');
+  }
+  await press('Report');
+  await waitFor(() => {
+    const option = screen.queryByRole('button', { name: reason });
+    if (option) fireEvent.press(option);
+    expect(screen.getByLabelText('Note')).toBeOnTheScreen();
+  });
+}
+
+test('a guest signs in to reply, then likes, deletes the reply and reports', async () => {
+  const [ada, moderator] = [await server.member('ada'), await server.member('moderator')];
+  await server.member('ben');
+  const topic = await ada.publish();
+  await ada.ok('POST /topics/:id/comments', { id: topic.id, body: 'Tea is best' });
+  const threads = () => ada.all('GET /topics/:id/comments', topic);
+  await launch({ path: `topic/${topic.id}/comments` });
+
+  await type('Your comment', 'Coffee, surely');
+  await press('Reply');
+  await type('Email', 'ben@example.com');
+  await press('Send code');
+  await type('Code', '000000');
+  await press('Continue');
+  expect(await screen.findByText('Replying to ada')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('Coffee, surely');
+  expect(await threads()).toMatchObject([{ replies: [] }]);
+
+  await press('Like, 0 likes');
+  expect(await screen.findByRole('button', { name: 'Unlike, 1 like' })).toBeOnTheScreen();
+  await press('Comment');
+  expect(await screen.findByText('Coffee, surely')).toBeOnTheScreen();
+
+  const alert = jest.spyOn(Alert, 'alert');
+  await press('Delete');
+  await act(async () =>
+    alert.mock.lastCall?.[2]?.find(({ text }) => text === 'Delete')?.onPress?.(),
+  );
+  expect(await screen.findByText('[deleted]')).toBeOnTheScreen();
+  expect(await threads()).toMatchObject([{ likeCount: 1, replies: [{ status: 'deleted' }] }]);
+
+  await reportAs('Spam');
+  await type('Note', 'Sells tea');
+  await press('Send report');
+  expect(await screen.findByText(/A moderator will review/)).toBeOnTheScreen();
+  expect(await moderator.all('GET /moderation/queue')).toMatchObject([
+    { reports: [{ reason: 'spam', note: 'Sells tea' }] },
+  ]);
+});

@@ -1,0 +1,247 @@
+import { limits } from '@live-topic-voting/contract';
+import { advanceClock } from '../server/test/support/api-client';
+import {
+  comment,
+  commentBox,
+  commentsPath,
+  postOnScreen,
+  row,
+  rowButton,
+} from './support/discussion';
+import { expect, test } from './support/fixtures';
+import { button, shown, signInOnScreen } from './support/steps';
+
+test('check 12: a guest who taps Comment signs in and returns to the box, the draft unsent', async ({
+  device,
+  member,
+}) => {
+  const ada = await member();
+  const topic = await ada.publish();
+  const page = await device({ path: `topic/${topic.id}` });
+  await button(page, 'Comments').click();
+  await expect(shown(page, 'No comments yet')).toBeVisible();
+
+  await postOnScreen(page, 'Tea, always');
+  await signInOnScreen(page, 'ben', 2000);
+  await expect(commentBox(page)).toBeFocused();
+  await expect(commentBox(page)).toHaveValue('Tea, always');
+  expect(await ada.all('GET /topics/:id/comments', topic)).toEqual([]);
+
+  await button(page, 'Comment').click();
+  await expect(row(page, 'Tea, always')).toContainText('ben');
+  await expect(commentBox(page)).toHaveValue('');
+  await page.goBack();
+  await expect(button(page, 'Comments (1)')).toBeVisible();
+});
+
+test('a like moves a comment up in Top, and can be taken back', async ({ device, member }) => {
+  const ada = await member();
+  const topic = await ada.publish();
+  await comment(ada, topic, 'The earlier one');
+  await comment(ada, topic, 'The later one');
+  const page = await device({ as: await member(), path: commentsPath(topic) });
+  await expect(page.getByRole('article')).toContainText(['The later one', 'The earlier one']);
+
+  const stored = async () => (await ada.all('GET /topics/:id/comments', topic))[1].likeCount;
+  await rowButton(page, 'The earlier one', 'Like, 0 likes').click();
+  await expect.poll(stored).toBe(1);
+  await page.getByRole('tab', { name: 'Top' }).click();
+  // The list reuses its rows, so their order in the page says nothing.
+  const heightOf = async (text: string) => (await row(page, text).boundingBox())?.y ?? NaN;
+  await expect
+    .poll(async () => (await heightOf('The earlier one')) < (await heightOf('The later one')))
+    .toBe(true);
+
+  await rowButton(page, 'The earlier one', 'Unlike, 1 like').click();
+  await expect(rowButton(page, 'The earlier one', 'Like, 0 likes')).toBeVisible();
+  await expect.poll(stored).toBe(0);
+});
+
+test('a reply to a reply joins the same thread, which outlives its deleted start', async ({
+  device,
+  member,
+}) => {
+  const [ada, ben] = [await member('ada'), await member('ben')];
+  const topic = await ada.publish();
+  const thread = await comment(ada, topic, 'Tea is best');
+  await comment(ben, topic, 'Coffee, surely', thread.id);
+  const page = await device({ as: ada, path: commentsPath(topic) });
+
+  await rowButton(page, 'Coffee, surely', 'Reply').click();
+  await expect(shown(page, 'Replying to ben')).toBeVisible();
+  await expect(commentBox(page)).toBeFocused();
+  await postOnScreen(page, 'Never');
+  await expect(row(page, 'Never').getByRole('img', { name: 'In reply' })).toBeVisible();
+  await expect(shown(page, 'Replying to ben')).toHaveCount(0);
+
+  await expect(rowButton(page, 'Coffee, surely', 'Delete')).toHaveCount(0);
+  await expect(rowButton(page, 'Tea is best', 'Report')).toHaveCount(0);
+  await rowButton(page, 'Tea is best', 'Delete').click();
+  await button(page, 'Cancel').click();
+  await rowButton(page, 'Tea is best', 'Delete').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(row(page, '[deleted]')).toBeVisible();
+  await expect(row(page, 'Never')).toBeVisible();
+  expect(await ben.all('GET /topics/:id/comments', topic)).toMatchObject([
+    { status: 'deleted', replies: [{ body: 'Coffee, surely' }, { body: 'Never' }] },
+  ]);
+});
+
+test('"More replies" loads the rest of a long thread, with my new reply once and last', async ({
+  device,
+  member,
+  server,
+}) => {
+  const ada = await member();
+  const topic = await ada.publish();
+  const thread = await comment(ada, topic, 'The start');
+  for (let count = 1; count <= limits.pageSize + 1; count++) {
+    if (count % limits.commentsPerMinute === 0) await advanceClock(server.url, 2);
+    await comment(ada, topic, `Answer ${count}.`, thread.id);
+  }
+  const viewport = { width: 390, height: 3000 };
+  const page = await device({ as: ada, path: commentsPath(topic), viewport });
+  await rowButton(page, 'The start', 'Reply').click();
+  await postOnScreen(page, 'The last word');
+  await expect(row(page, 'The last word')).toBeVisible();
+  await expect(row(page, 'Answer 21.')).toHaveCount(0);
+
+  await button(page, 'More replies').click();
+  await expect(row(page, 'Answer 21.')).toBeVisible();
+  await expect(button(page, 'More replies')).toHaveCount(0);
+  await expect(page.getByRole('article')).toHaveCount(23);
+  const earlier = await row(page, 'Answer 21.').boundingBox();
+  const mine = await row(page, 'The last word').boundingBox();
+  expect(mine?.y).toBeGreaterThan(earlier?.y ?? Infinity);
+});
+
+test('a Debate warns that my choice will show, and tags only what follows my vote', async ({
+  device,
+  member,
+}) => {
+  const ada = await member();
+  const topic = await ada.publish({ format: 'debate' });
+  const page = await device({ as: ada, path: commentsPath(topic) });
+  await expect(shown(page, 'a comment written after voting shows')).toBeVisible();
+  await postOnScreen(page, 'Still thinking');
+  await expect(row(page, 'Still thinking')).toBeVisible();
+
+  await ada.vote(topic, 1);
+  await page.reload();
+  await expect(shown(page, 'Everyone will see your choice on your comment: Coffee')).toBeVisible();
+  await postOnScreen(page, 'Decided');
+  await expect(row(page, 'Decided')).toContainText('Chose Coffee');
+  await expect(row(page, 'Still thinking')).not.toContainText('Chose');
+});
+
+test('a blank, overlong or too hasty comment is refused in place, and its text kept', async ({
+  device,
+  member,
+}) => {
+  const ada = await member();
+  const topic = await ada.publish();
+  const page = await device({ as: ada, path: commentsPath(topic) });
+  for (const body of ['  ', 'a'.repeat(limits.comment.max + 1)]) {
+    await postOnScreen(page, body);
+    await expect(page.getByRole('alert')).toContainText('Write a comment of 1 to 500 characters');
+  }
+
+  for (let sent = 0; sent < limits.commentsPerMinute; sent++) await comment(ada, topic, 'Again');
+  await postOnScreen(page, 'One too many');
+  await expect(page.getByRole('alert')).toContainText('You can post 10 comments a minute');
+  await page.reload();
+  await expect(commentBox(page)).toHaveValue('One too many');
+});
+
+test('a comment whose reply was lost is stored once when sent again', async ({
+  device,
+  member,
+}) => {
+  const ada = await member();
+  const topic = await ada.publish();
+  const page = await device({ as: ada, path: commentsPath(topic) });
+  await expect(shown(page, 'No comments yet')).toBeVisible();
+  await page.route(
+    `**/topics/${topic.id}/comments`,
+    async (route) => {
+      await route.fetch();
+      await route.fulfill({ status: 502, json: {} });
+    },
+    { times: 1 },
+  );
+  await postOnScreen(page, 'Only once');
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await button(page, 'Comment').click();
+  await expect(commentBox(page)).toHaveValue('');
+  await expect(row(page, 'Only once')).toHaveCount(1);
+  expect(await ada.all('GET /topics/:id/comments', topic)).toHaveLength(1);
+});
+
+test('offline, comments stay readable and nothing is sent, then or later', async ({
+  device,
+  member,
+}) => {
+  const ada = await member();
+  const topic = await ada.publish();
+  await comment(ada, topic, 'Already here');
+  const page = await device({ as: await member(), path: commentsPath(topic) });
+  await expect(row(page, 'Already here')).toBeVisible();
+  await commentBox(page).fill('From a tunnel');
+
+  await page.context().setOffline(true);
+  await button(page, 'Connect to vote').click();
+  await rowButton(page, 'Already here', 'Like, 0 likes').click();
+  await expect(shown(page, 'Connect to vote')).toHaveCount(2);
+
+  await page.context().setOffline(false);
+  await expect(button(page, 'Comment')).toBeVisible();
+  await expect(commentBox(page)).toHaveValue('From a tunnel');
+  expect(await ada.all('GET /topics/:id/comments', topic)).toMatchObject([{ likeCount: 0 }]);
+});
+
+test('a suspended member reads comments, and is told why they cannot write or like', async ({
+  device,
+  member,
+}) => {
+  const [ada, ben, moderator] = [await member(), await member(), await member('moderator')];
+  const topic = await ada.publish();
+  await comment(ada, topic, 'Readable');
+  await moderator.ok('POST /moderation/suspend', { userId: ben.user.id });
+  const page = await device({ as: ben, path: commentsPath(topic) });
+
+  await postOnScreen(page, 'Let me in');
+  await expect(page.getByRole('alert')).toContainText('Your account is suspended');
+  await rowButton(page, 'Readable', 'Like, 0 likes').click();
+  await expect(row(page, 'Readable')).toContainText('Your account is suspended');
+  await expect(rowButton(page, 'Readable', 'Like, 0 likes')).toBeVisible();
+  await expect(commentBox(page)).toHaveValue('Let me in');
+});
+
+test('the box and its button stay in the room that a keyboard leaves on a small phone', async ({
+  device,
+  member,
+}) => {
+  const ada = await member();
+  const topic = await ada.publish();
+  const page = await device({
+    as: ada,
+    path: commentsPath(topic),
+    viewport: { width: 320, height: 300 },
+  });
+  await commentBox(page).fill('Many lines\n'.repeat(20));
+  await expect(commentBox(page)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Comment')).toBeInViewport({ ratio: 1 });
+});
+
+test('a link to the comments of a hidden topic reads "Topic unavailable"', async ({
+  device,
+  member,
+}) => {
+  const moderator = await member('moderator');
+  const topic = await moderator.publish();
+  await moderator.ok('POST /moderation/hide', { targetType: 'topic', targetId: topic.id });
+  const page = await device({ path: commentsPath(topic) });
+  await expect(shown(page, 'Topic unavailable')).toBeVisible();
+  await expect(commentBox(page)).toHaveCount(0);
+});
