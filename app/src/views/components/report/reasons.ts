@@ -2,7 +2,7 @@ import { useActionSheet } from '@expo/react-native-action-sheet';
 import { reportReasons, type ReportReason } from '@live-topic-voting/contract';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnWidth, fontSizes, useTheme } from '~/lib/theme';
 import './back-button';
@@ -22,7 +22,8 @@ export function reasonLabel(t: TFunction, reason: ReportReason): string {
 export function useAskReason(): (onChosen: (reason: ReportReason) => void) => void {
   const { t } = useTranslation();
   const { colors, dark, textScale } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const { showActionSheetWithOptions } = useActionSheet();
   const fontSize = Math.round(fontSizes.body * textScale);
 
@@ -42,6 +43,7 @@ export function useAskReason(): (onChosen: (reason: ReportReason) => void) => vo
         containerStyle: {
           width: '100%',
           maxWidth: columnWidth,
+          maxHeight: height - top,
           alignSelf: 'center',
           paddingBottom: bottom,
           backgroundColor: colors.surface,
