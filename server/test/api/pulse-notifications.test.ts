@@ -52,6 +52,12 @@ test('a week of questions makes notifications at least 24 hours apart', async ()
     expect(time - times[n]).toBeGreaterThanOrEqual(days(1) * 60_000);
 });
 
+test('a question left unanswered is announced once, however long it stays open', async () => {
+  const member = await server.member();
+  await schedule(0, { durationMinutes: days(30) });
+  expect(await shownOver(member, days(20), { every: days(2) })).toHaveLength(1);
+});
+
 test('there is none when the toggle is off, or all is answered or muted', async () => {
   const [optedOut, answered, muted] = await server.members(3);
   const question = await schedule(0);
