@@ -29,6 +29,23 @@ async function codeSentTo(email) {
   return mail.codeFor(email.toLowerCase());
 }
 
+// Throttles run on the system's clock. Once the server's has moved ahead, its purge job can clear
+// one in mid-test, so these two come first.
+test('codes are throttled for each address', async () => {
+  const answers = await outcomes(times(6, () => ask('eager@example.com')));
+  expect(answers).toEqual([...times(5, () => '204'), '429 too_many_attempts']);
+  expect(Number((await ask('EAGER@example.com')).headers['retry-after'])).toBeGreaterThan(0);
+  expect(await outcome(ask('patient@example.com'))).toBe('204');
+});
+
+test('sign-in steps are throttled for each client network behind a proxy', async () => {
+  const from = (client) =>
+    server.guest.call('POST /auth/passkeys/assert/options', {}, { 'x-forwarded-for': client });
+  const answers = await outcomes(times(301, (n) => from(`2001:db8::${n}`)));
+  expect(answers.slice(299)).toEqual(['200', '429 too_many_attempts']);
+  expect(await outcome(from('2001:db8:1::1'))).toBe('200');
+});
+
 test('a mailed code signs in, whatever the case of the address', async () => {
   const { user, token } = await join('ada');
   const { body } = await verify(' ADA@example.COM', await codeSentTo('Ada@Example.com'));
@@ -73,21 +90,6 @@ test.each([
     times(tries, () => wrong),
   );
   expect(await outcome(verify(email, code))).toBe(expected);
-});
-
-test('codes are throttled for each address', async () => {
-  const answers = await outcomes(times(6, () => ask('eager@example.com')));
-  expect(answers).toEqual([...times(5, () => '204'), '429 too_many_attempts']);
-  expect(Number((await ask('EAGER@example.com')).headers['retry-after'])).toBeGreaterThan(0);
-  expect(await outcome(ask('patient@example.com'))).toBe('204');
-});
-
-test('sign-in steps are throttled for each client network behind a proxy', async () => {
-  const from = (client) =>
-    server.guest.call('POST /auth/passkeys/assert/options', {}, { 'x-forwarded-for': client });
-  const answers = await outcomes(times(301, (n) => from(`2001:db8::${n}`)));
-  expect(answers.slice(299)).toEqual(['200', '429 too_many_attempts']);
-  expect(await outcome(from('2001:db8:1::1'))).toBe('200');
 });
 
 test('no reply reveals whether an address has an account', async () => {
