@@ -58,7 +58,9 @@ export async function api<Name extends RouteName>(
   } catch (error) {
     if (error instanceof ApiError)
       failures.emit({ route: name, code: error.code, status: error.status });
-    if (hasCode(error, 'sign_in_required') && isSameCaller() && name !== 'POST /auth/signout') {
+    // Neither signing out, nor a read that it left running without a token, should ask to sign in.
+    const isSigningOut = token ? name === 'POST /auth/signout' : name.startsWith('GET ');
+    if (hasCode(error, 'sign_in_required') && isSameCaller() && !isSigningOut) {
       expireSession();
       openSignIn();
     }
