@@ -1,4 +1,5 @@
 import { limits } from '@live-topic-voting/contract';
+import { topicInput } from '../server/test/support/api-client';
 import { comment, commentsPath, pickFromSheet, row, rowButton } from './support/discussion';
 import { expect, test } from './support/fixtures';
 import { button, shown, signInOnScreen, topicCard } from './support/steps';
@@ -124,4 +125,16 @@ test('a link lets neither a member nor a guest into Moderation', async ({ device
     }
     expect(asked.filter((path) => path.startsWith('/moderation'))).toEqual([]);
   }
+});
+
+test('a Pulse question can be reported from the Pulse tab', async ({ device, member }) => {
+  const moderator = await member('moderator');
+  const question = await moderator.ok('POST /moderation/pulse', topicInput());
+  const page = await device({ as: await member(), path: 'pulse' });
+  await button(page, 'Report').click();
+  await pickFromSheet(page, 'Harassment');
+  await button(page, 'Send report').click();
+  await expect(shown(page, 'A moderator will review your report')).toBeVisible();
+  await expect(shown(page, question.title)).toBeVisible();
+  expect(await moderator.all('GET /moderation/queue')).toMatchObject([{ targetId: question.id }]);
 });
