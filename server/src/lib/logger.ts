@@ -1,4 +1,4 @@
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 import { rootCause } from './db/database';
 
 /** Only these fields, because the others of a PostgreSQL error quote members' rows. */
@@ -8,5 +8,7 @@ function describeError(error: unknown): object {
 }
 
 export function createLogger(level: string): Logger {
-  return pino({ level, serializers: { err: describeError } });
+  // A log on a full disk loses lines. It must not end the server, or pile up in memory.
+  const output = destination({ dest: 1, maxLength: 2 ** 20 }).on('error', () => undefined);
+  return pino({ level, serializers: { err: describeError } }, output);
 }

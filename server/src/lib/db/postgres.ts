@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../clock';
 import { OperatorError } from '../operator-error';
-import { drizzleOver, type Database, type OpenOptions } from './database';
+import { drizzleOver, rootCause, type Database, type OpenOptions } from './database';
 import { migrate, type SchemaVersion } from './migrations';
 
 const migrationLock = 0x17_70_01;
@@ -26,15 +26,27 @@ export function connectionTo(url: string): pg.ClientConfig {
   };
 }
 
+async function connect(url: string): Promise<pg.Client> {
+  try {
+    const client = new pg.Client(connectionTo(url)).on('error', () => undefined);
+    await client.connect();
+    return client;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`Cannot connect to DATABASE_URL: ${message || code}`);
+  }
+}
+
 /** Holds a lock until it disconnects, so that processes starting together migrate once. */
 async function migrateAlone(url: string, upTo?: SchemaVersion): Promise<void> {
-  const client = new pg.Client(connectionTo(url));
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
-  });
+  const client = await connect(url);
   try {
+    const utf8 = await client.query("select where getdatabaseencoding() = 'UTF8'");
+    if (utf8.rowCount === 0) throw new Error('Its encoding must be UTF8');
     await client.query('select pg_advisory_lock($1)', [migrationLock]);
     await migrate(drizzle({ client }), upTo);
+  } catch (error) {
+    throw new OperatorError(`Cannot use DATABASE_URL: ${rootCause(error).message}`);
   } finally {
     await client.end();
   }
