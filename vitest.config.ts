@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
-const bothDatabases = 'server/test/api/**/*.test.ts';
+const bothDatabases = 'server/test/{api,faults}/**/*.test.ts';
 
 export default defineConfig({
   resolve: { alias: { '~': fileURLToPath(new URL('server/src', import.meta.url)) } },

@@ -14,7 +14,7 @@ import { Election, type Answer } from './election';
 import { serveStorage, type Storage } from './storage';
 
 const diskMegabytes = 200;
-/** Long enough for the embedded database's checkpoint, which runs each minute, to meet the fault. */
+/** Long enough for the jobs, which run each minute, to meet the fault too. */
 const fullForMs = 1.25 * MINUTE;
 
 async function onSmallDisk(work: (disk: string) => Promise<void>): Promise<void> {

@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { newStorage, runToEnd, withQuery } from '../support/storage';
+
+/** Prepares a database, and expects the server to refuse the address that `addressOf` makes of it. */
+async function expectRefusal(statement, addressOf, reason) {
+  const storage = await newStorage();
+  await withQuery(storage, (query) => query(statement));
+  const DATABASE_URL = addressOf(storage.DATABASE_URL);
+  expect(await runToEnd([], { DATABASE_URL })).toEqual({
+    code: 1,
+    output: `Cannot use DATABASE_URL: ${reason}\n`,
+  });
+}
+
+test('a database that a newer release has migrated is refused', () =>
+  expectRefusal(
+    "insert into drizzle.__drizzle_migrations (hash, created_at) values ('next', 9e12)",
+    (url) => url,
+    'The database was written by a newer release. Upgrade to open it',
+  ));
+
+test('a database that cannot hold every language is refused', () =>
+  expectRefusal(
+    "create database western encoding 'LATIN1' template template0",
+    (url) => new URL('/western', url).href,
+    'Its encoding must be UTF8',
+  ));
+
+test('a user without rights is one line', () =>
+  expectRefusal(
+    'create user visitor',
+    (url) => url.replace('//postgres@', '//visitor@'),
+    'permission denied for schema drizzle',
+  ));

@@ -1,0 +1,37 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect } from 'vitest';
+import { readConfig } from '~/lib/config';
+import { startServer } from '~/server';
+import { standInParts } from '~/stand-ins/demo-server';
+import { openStorage } from '../../../utils/soak/storage';
+import { caller, signIn } from './api-client';
+
+const fixtures = join(import.meta.dirname, '../fixtures');
+
+/** What make-release-fixture.ts kept of each release. Never remake one that has shipped. */
+export const releases = readdirSync(fixtures);
+export const fixtureOf = (release, file) => join(fixtures, release, file);
+
+/** Serves stored data at the time that its fixture was made, and expects the same answers. */
+export async function expectDataWhole(release, storage) {
+  const { madeAt, token, topicId, replies } = JSON.parse(
+    readFileSync(fixtureOf(release, 'replies.json'), 'utf8'),
+  );
+  const { url, stop } = await startServer({
+    ...standInParts(readConfig({ PORT: '0' }), await openStorage(storage)),
+    clock: { now: () => new Date(madeAt) },
+    prepare: undefined,
+  });
+  try {
+    const member = caller(url, { token });
+    for (const { route, input, reply } of replies)
+      expect(await member.ok(route, input), route).toMatchObject(reply);
+
+    const topic = await member.read({ id: topicId });
+    const voted = await (await signIn(url)).vote(topic, 0);
+    expect(voted.participantCount).toBe(topic.participantCount + 1);
+  } finally {
+    await stop();
+  }
+}
