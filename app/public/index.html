@@ -22,6 +22,12 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. Under display: none a list measures
+         every row as 0 high, mounts them all and loses its scroll position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #121113;
