@@ -165,6 +165,23 @@ test('offline, questions can be read and skipped, and answering waits', async ({
   await expect(result(page, 'Tea, 1 vote, 100 percent, your choice')).toBeVisible();
 });
 
+test('a stored question that was answered since gives way at the next launch', async ({
+  member,
+  device,
+}) => {
+  const [moderator, me] = [await member('moderator'), await member()];
+  const answered = await askPulse(moderator, first);
+  await askPulse(moderator, second);
+  const page = await device({ as: me, path: 'pulse' });
+  await expect.poll(() => page.evaluate(() => localStorage['query-cache'])).toContain(second);
+  await page.goto('about:blank');
+  await me.vote(answered, 0);
+
+  await page.goto('/app/pulse');
+  await expect(question(page, second)).toBeVisible();
+  await expect(shown(page, '1 left')).toBeVisible();
+});
+
 test('a suspended member is told why, and can still read on', async ({ member, device }) => {
   const [moderator, me] = [await member('moderator'), await member()];
   for (const title of [first, second]) await askPulse(moderator, title);

@@ -2,6 +2,7 @@ import type { ListedTopic, Page } from '@live-topic-voting/contract';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
+  useIsMutating,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -17,6 +18,7 @@ import { pulseKeys } from '~/lib/pulse/keys';
 import { inTurn, lineOf, openQuestions, type Line, type LineQuestion } from '~/lib/pulse/line';
 import { queryClient } from '~/lib/query-client';
 import { ballotCounted } from '~/lib/topics/events';
+import { topicKeys } from '~/lib/topics/keys';
 import { holdQuestion, usePulseLine } from '~/store/pulse-line';
 import { useSession } from '~/store/session';
 import { pollEveryMs } from './live-topic';
@@ -24,6 +26,8 @@ import { mutesChanged } from './mutes';
 
 /** With this few loaded, the next page is fetched, so that Next never waits for it. */
 const lowWater = 5;
+
+const launchedAt = Date.now();
 
 function reloadLine(): void {
   void queryClient.invalidateQueries({ queryKey: pulseKeys.line });
@@ -110,12 +114,15 @@ export function useTurn(): Turn {
   const currentId = heldId ?? waiting[0]?.id;
   const behind = waiting.filter(({ id }) => id !== currentId);
   const isWaiting = behind.length < waiting.length;
+  const isVoting = useIsMutating({ mutationKey: topicKeys.one(currentId ?? '') }) > 0;
+  // A line stored by an earlier launch may lead with a question answered since, which should just go.
+  const mayHold = query.dataUpdatedAt >= launchedAt || isVoting;
 
   // Out of sight, an unanswered question is let go, so that one muted or closed meanwhile is gone.
   useEffect(() => {
-    if (focused && currentId) holdQuestion(currentId);
-    else if (isWaiting) holdQuestion(null);
-  }, [focused, currentId, isWaiting]);
+    if (!focused && isWaiting) holdQuestion(null);
+    else if (focused && mayHold && currentId) holdQuestion(currentId);
+  }, [focused, currentId, isWaiting, mayHold]);
 
   return { query, currentId, upNext: behind[0], others: behind.length + (line?.unloaded ?? 0) };
 }
