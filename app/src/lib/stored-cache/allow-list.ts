@@ -2,6 +2,7 @@ import { archiveSegments, listedTopicSchema, routes } from '@live-topic-voting/c
 import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { archiveKeys, wholeSegment } from '~/lib/archive/keys';
+import { pulseKeys } from '~/lib/pulse/keys';
 import { topicKeys } from '~/lib/topics/keys';
 
 export interface StoredKind {
@@ -31,6 +32,12 @@ export const storedKinds: StoredKind[] = [
     maxPages: 10,
   })),
   { prefix: archiveKeys.summary, schema: routes['GET /archive/summary'].output },
+  { prefix: pulseKeys.line, schema: routes['GET /pulse/next'].output },
+  {
+    prefix: pulseKeys.answered,
+    schema: pagesOf(routes['GET /pulse/answered'].output),
+    maxPages: 2,
+  },
   { prefix: topicKeys.one('').slice(0, 1), schema: listedTopicSchema },
 ];
 

@@ -9,7 +9,7 @@ export const maxAgeMs = 14 * 24 * 60 * 60 * 1000;
 /** Android cannot read back a stored value of 2 MB. */
 export const maxBytes = 1_500_000;
 
-/** Entries that are not lists: the topics opened, and the archive's summary. */
+/** Entries that are not lists: above all, the topics opened. */
 const maxSingles = 200;
 
 const entrySchema = z.object({
