@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Appearance, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useNotifications } from '~/hooks/notifications';
@@ -13,6 +14,7 @@ import { runLive } from '~/lib/live';
 import { ThemeProvider } from '~/lib/theme';
 import { useOnboarding } from '~/store/onboarding';
 import { useStoresReady } from '~/store/persisted';
+import { useSettings } from '~/store/settings';
 import { ConfirmHost } from '~/views/components/confirm';
 import { CrashBoundary } from '~/views/components/crash-boundary';
 import { StoredCacheProvider } from '~/views/components/stored-cache-provider';
@@ -26,8 +28,18 @@ function MemberServices(): ReactNode {
   return null;
 }
 
+/** Alerts, pickers and share sheets are the system's, and must be told the chosen theme. */
+function useThemedSystemUi(): void {
+  const theme = useSettings((settings) => settings.theme);
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
+}
+
 function App(): ReactNode {
   const onboarded = useOnboarding(({ done }) => done);
+  useThemedSystemUi();
   useEffect(() => SplashScreen.hide(), []);
   return (
     <>

@@ -14,7 +14,14 @@ function CrashScreen({ onLeave }: { onLeave: () => void }): ReactNode {
   return (
     <>
       <SafeAreaView edges={['top']} style={styles.header}>
-        <Text role="heading" center size="title" color="onChrome" style={styles.title}>
+        <Text
+          role="heading"
+          aria-level={1}
+          center
+          size="title"
+          color="onChrome"
+          style={styles.title}
+        >
           Live Topic Voting
         </Text>
       </SafeAreaView>
