@@ -7,6 +7,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setItemAsync } from 'expo-secure-store';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { queryClient } from '~/lib/query-client';
 import firstRelease from './fixtures/storage-first-release.json';
 import { launch } from './support/app';
 
@@ -43,13 +44,17 @@ afterAll(() => void deadServer.close());
 
 test('the app opens offline on what the first release stored, and loses none of it', async () => {
   await install(firstRelease);
-  const { 'query-cache': _, ...written } = { ...firstRelease.keychain, ...firstRelease.storage };
+  const { 'query-cache': cache, ...written } = {
+    ...firstRelease.keychain,
+    ...firstRelease.storage,
+  };
   for (const [name, { state }] of Object.entries(written))
     expect({ [name]: stores.get(name)?.getState() }).toMatchObject({ [name]: state });
 
   await launch();
   expect(await screen.findByText('What do you drink in the morning?')).toBeOnTheScreen();
-  fireEvent.press(screen.getByLabelText(/^Archive/));
+  for (const { key } of cache.entries) expect(queryClient.getQueryData(key)).toBeDefined();
+  fireEvent.press(screen.getByText('Archive'));
   expect(await screen.findByText('Your vote · Finished first')).toBeOnTheScreen();
   expect(screen.getByLabelText('Topics joined, 1')).toBeOnTheScreen();
 
