@@ -61,7 +61,7 @@ const likelyValues = {
 /** Any choice that the schema lists, or else a likely value. A field with neither is only spoiled. */
 function fieldsOf({ input }) {
   const { properties } = z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' });
-  const arbitraryOf = (name, { enum: choices }) =>
+  const arbitraryOf = (name, { anyOf, enum: choices = anyOf?.[0].enum }) =>
     choices ? fc.constantFrom(...choices) : (likelyValues[name] ?? fc.constant(undefined));
   return Object.fromEntries(
     Object.entries(properties).map(([name, field]) => [name, arbitraryOf(name, field)]),
