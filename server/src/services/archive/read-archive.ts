@@ -16,9 +16,11 @@ import type { Viewer } from '../accounts/member';
 import { presentPage } from '../topics/present-topic';
 import { loadTopicRows, openAndUnvoted } from '../topics/topic-row';
 
+/** What ties a member to a topic. */
+type Links = typeof votes | typeof saves;
+
 interface Listing {
-  /** The member's votes or saves. */
-  links: typeof votes | typeof saves;
+  links: Links;
   where: SQL | undefined;
   closingSoonest?: boolean;
   cursor: string | undefined;
@@ -32,10 +34,10 @@ export async function listLinkedTopics(
 ): Promise<Page<ListedTopic>> {
   const time = closingSoonest ? topics.closesAt : links.createdAt;
   const order = keyset(closingSoonest ? 'asc' : 'desc', [time, links.topicId]);
-  const keys = await context.db
-    .select({ time, id: topics.id })
-    .from(links)
-    .innerJoin(topics, eq(topics.id, links.topicId))
+  const linked = context.db.select({ time, id: links.topicId }).from(links);
+  const keys = await (
+    closingSoonest ? linked.innerJoin(topics, eq(topics.id, links.topicId)) : linked
+  )
     .where(and(where, order.after(cursor)))
     .orderBy(...order.orderBy)
     .limit(pageProbe);
@@ -51,13 +53,16 @@ export function votesOf(member: User, kind: 'pulse' | 'topics'): SQL | undefined
 }
 
 /** A hidden topic never matches, or searching would spell out its text. */
-function matching(search: string): SQL | undefined {
+function matching(links: Links, search: string): SQL | undefined {
   const words = searchWords(search);
   if (words.length === 0) return undefined;
-  return and(
+  const matches = and(
+    eq(topics.id, links.topicId),
     isNull(topics.hiddenBy),
     ...words.map((word) => sql`strpos(${topics.searchText}, ${word}) > 0`),
   );
+  // OFFSET 0 keeps it a probe for each of the member's topics, never a scan of the community's.
+  return sql`exists (select from ${topics} where ${matches} offset 0)`;
 }
 
 export function readArchive(
@@ -71,7 +76,7 @@ export function readArchive(
   const where = and(
     segment === 'joined' ? votesOf(member, 'topics') : eq(saves.userId, member.id),
     gte(links.createdAt, new Date(rangeStart(range, now.getTime()))),
-    matching(q),
+    matching(links, q),
     closingSoonest ? openAndUnvoted(member.id, now) : undefined,
   );
   return listLinkedTopics(context, member, { links, where, closingSoonest, cursor });
