@@ -53,8 +53,11 @@ export async function visibleTopic(
   return row;
 }
 
-/** The topics that still await this member's ballot, or will once they open. */
+/**
+ * The topics that still await this member's ballot, or will once they open. OFFSET 0 keeps it a
+ * probe for each topic, never a read of the member's whole history.
+ */
 export function openAndUnvoted(userId: string, now: Date): SQL {
   return sql`${topics.hiddenBy} is null and ${topics.closesAt} > ${now} and not exists (
-    select from votes as mine where mine.topic_id = ${topics}.id and mine.user_id = ${userId})`;
+    select from votes as mine where mine.topic_id = ${topics}.id and mine.user_id = ${userId} offset 0)`;
 }
