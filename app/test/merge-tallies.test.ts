@@ -123,6 +123,20 @@ describe('the cache', () => {
     expect(cachedTopic('topic')).toEqual(three);
   });
 
+  test.each([
+    ['its own read', { id: 'topic', status: 'hidden' }],
+    ['one of my lists', { pages: [{ items: [{ id: 'topic', status: 'hidden' }] }] }],
+  ])('a topic that %s finds hidden is reloaded wherever else it shows', async (_, reply) => {
+    queryClient.setQueryData(['holding'], [two]);
+    queryClient.setQueryData(['other'], [topicAfter([], { id: 'another' })]);
+    queryClient.setQueryData(['finder'], [two]);
+
+    await queryClient.fetchQuery({ queryKey: ['finder'], queryFn: () => reply });
+
+    const due = queryClient.getQueryCache().findAll({ predicate: (q) => q.state.isInvalidated });
+    expect(due.map(({ queryKey }) => queryKey)).toEqual([['holding']]);
+  });
+
   test('a fresh load replaces a higher copy from an earlier launch, but not from this one', () => {
     queryClient.setQueryData(['restored'], [three]);
     absorbTopics(two);

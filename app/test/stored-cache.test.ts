@@ -4,6 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, focusManager, QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { archiveKeys, wholeSegment } from '~/lib/archive/keys';
+import { commentKeys } from '~/lib/comments/cache';
+import { muteKeys } from '~/lib/mutes/keys';
 import { queryClient } from '~/lib/query-client';
 import { keepCacheStored, restoreCache } from '~/lib/stored-cache';
 import { deserialize, serialize } from '~/lib/stored-cache/format';
@@ -114,6 +116,17 @@ describe('on the device', () => {
       data: listOf([validTopic(1)]),
       isInvalidated: true,
     });
+  });
+
+  test('mutes are stored, and comments are not', async () => {
+    const mutes = [{ id: idOf(4), kind: 'keyword', value: 'pizza' }];
+    queryClient.setQueryData(muteKeys.mine, mutes);
+    queryClient.setQueryData(commentKeys.sorted(idOf(1), 'newest'), listOf([validTopic(2)]));
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(await stored()).not.toContain(idOf(2));
+
+    await restart();
+    expect(queryClient.getQueryData(muteKeys.mine)).toEqual(mutes);
   });
 
   test('a minute of tallies, ten a second, is two writes, and leaving the app stores the last', async () => {

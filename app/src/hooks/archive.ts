@@ -7,22 +7,22 @@ import {
   useInfiniteQuery,
   useQuery,
   type Query,
-  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { archiveKeys, isNarrowed, wholeSegment, type ArchiveView } from '~/lib/archive/keys';
-import { narrow, type ArchivePages } from '~/lib/archive/listing';
+import { narrow } from '~/lib/archive/listing';
 import { placeInArchive, restartReads } from '~/lib/archive/lists';
 import { rowsByDay, type ArchiveRow } from '~/lib/archive/rows';
 import { serverNow } from '~/lib/clock';
 import { useOnline } from '~/lib/connectivity';
 import { api } from '~/lib/http/api';
-import { cursorPaging } from '~/lib/http/paging';
+import { cursorPaging, itemsOf } from '~/lib/http/paging';
 import { queryClient } from '~/lib/query-client';
 import { ballotCounted } from '~/lib/topics/events';
 import { topicKeys } from '~/lib/topics/keys';
 import { markOutcomesSeen, startWatchingOutcomes } from '~/store/seen-outcomes';
 import { useSession, useUser } from '~/store/session';
+import type { PagedQuery } from './load-more';
 
 const freshMsPerPage = 30_000;
 
@@ -66,15 +66,11 @@ queryClient.getQueryCache().subscribe((event) => {
     markOutcomesSeen([topic]);
 });
 
-export interface ArchiveListing {
-  query: UseInfiniteQueryResult<ArchivePages>;
+interface ArchiveListing {
+  query: PagedQuery<ListedTopic>;
   rows: ArchiveRow[];
   /** The segment has nothing in it, whatever the filters. */
   segmentIsEmpty: boolean;
-}
-
-function topicsIn(list: ArchivePages | undefined): ListedTopic[] {
-  return list?.pages.flatMap(({ items }) => items) ?? [];
 }
 
 /** Until the server answers a search or filter, and offline, the stored segment answers it. */
@@ -95,14 +91,14 @@ export function useArchive(view: ArchiveView): ArchiveListing {
   const fromDevice = isNarrowed(view) && !asked.data && !failed;
   const source = fromDevice ? whole.data : asked.data;
   const rows = useMemo(() => {
-    const topics = topicsIn(source);
+    const topics = itemsOf(source);
     return rowsByDay(fromDevice ? narrow(topics, view, serverNow()) : topics, view);
   }, [source, fromDevice, view]);
 
   return {
     query: fromDevice && !online ? whole : asked,
     rows,
-    segmentIsEmpty: !!whole.data && topicsIn(whole.data).length === 0,
+    segmentIsEmpty: !!whole.data && itemsOf(whole.data).length === 0,
   };
 }
 

@@ -1,16 +1,5 @@
-import {
-  deletedCommentBody,
-  type Comment,
-  type CommentSort,
-  type Page,
-} from '@live-topic-voting/contract';
-import {
-  useInfiniteQuery,
-  useMutation,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { deletedCommentBody, type Comment, type CommentSort } from '@live-topic-voting/contract';
+import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { addComment, changeComment, commentKeys } from '~/lib/comments/cache';
 import { withLike, withReplies } from '~/lib/comments/threads';
@@ -20,12 +9,10 @@ import { cursorPaging } from '~/lib/http/paging';
 import { queryClient } from '~/lib/query-client';
 import { topicKeys } from '~/lib/topics/keys';
 import { commentDraft, editCommentDraft } from '~/store/comment-drafts';
+import type { PagedQuery } from './load-more';
 import { useMutes } from './mutes';
 
-export function useComments(
-  topicId: string,
-  sort: CommentSort,
-): UseInfiniteQueryResult<InfiniteData<Page<Comment>>> {
+export function useComments(topicId: string, sort: CommentSort): PagedQuery<Comment> {
   return useInfiniteQuery({
     ...cursorPaging,
     queryKey: commentKeys.sorted(topicId, sort),

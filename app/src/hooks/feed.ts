@@ -1,15 +1,12 @@
-import type { FeedView, Page, Topic } from '@live-topic-voting/contract';
+import type { FeedView, Topic } from '@live-topic-voting/contract';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { api } from '~/lib/http/api';
 import { cursorPaging } from '~/lib/http/paging';
 import { topicKeys } from '~/lib/topics/keys';
+import type { PagedQuery } from './load-more';
 
-export function useFeed(view: FeedView): UseInfiniteQueryResult<InfiniteData<Page<Topic>>> {
+export function useFeed(view: FeedView): PagedQuery<Topic> {
   return useInfiniteQuery({
     ...cursorPaging,
     queryKey: topicKeys.feed(view),

@@ -1,10 +1,10 @@
-import type { Page } from '@live-topic-voting/contract';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useOnline } from '~/lib/connectivity';
 import { hasCode } from '~/lib/http/api-error';
+import type { Pages } from '~/lib/http/paging';
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>, unknown>>;
+export type PagedQuery<Item> = UseInfiniteQueryResult<Pages<Item>>;
 
 interface LoadMore {
   canLoadMore: boolean;

@@ -1,26 +1,19 @@
-import type { Page, QueueItem, TargetRef, User } from '@live-topic-voting/contract';
-import {
-  useInfiniteQuery,
-  useMutation,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import type { QueueItem, TargetRef, User } from '@live-topic-voting/contract';
+import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { commentKeys } from '~/lib/comments/cache';
 import { api } from '~/lib/http/api';
 import { cursorPaging } from '~/lib/http/paging';
 import { queryClient } from '~/lib/query-client';
 import { reloadListsHolding } from '~/lib/topics/cache';
 import { topicKeys } from '~/lib/topics/keys';
+import type { PagedQuery } from './load-more';
 
 export type TargetList = 'queue' | 'hidden';
 export type Decision = 'hide' | 'unhide' | 'dismiss';
 
 const moderationKey = 'moderation';
 
-export function useTargets(
-  list: TargetList,
-): UseInfiniteQueryResult<InfiniteData<Page<QueueItem>>> {
+export function useTargets(list: TargetList): PagedQuery<QueueItem> {
   return useInfiniteQuery({
     ...cursorPaging,
     queryKey: [moderationKey, list],
@@ -30,7 +23,7 @@ export function useTargets(
   });
 }
 
-export function useSuspended(): UseInfiniteQueryResult<InfiniteData<Page<User>>> {
+export function useSuspended(): PagedQuery<User> {
   return useInfiniteQuery({
     ...cursorPaging,
     queryKey: [moderationKey, 'suspended'],

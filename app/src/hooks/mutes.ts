@@ -1,26 +1,21 @@
-import {
-  muteFilter,
-  type Mute,
-  type MuteFilter,
-  type Page,
-  type Topic,
-} from '@live-topic-voting/contract';
+import { muteFilter, type Mute, type MuteFilter, type Topic } from '@live-topic-voting/contract';
 import {
   useMutation,
   useQuery,
-  type InfiniteData,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '~/lib/http/api';
 import { hasCode } from '~/lib/http/api-error';
+import { mapPages, type Pages } from '~/lib/http/paging';
 import { createListeners } from '~/lib/listeners';
+import { muteKeys } from '~/lib/mutes/keys';
 import { queryClient } from '~/lib/query-client';
 import { topicKeys } from '~/lib/topics/keys';
 import { useUser } from '~/store/session';
 
-const queryKey = ['mutes'] as const;
+const queryKey = muteKeys.mine;
 
 /** Fires after I add or remove a mute, with the filter as it now stands. */
 export const mutesChanged = createListeners<MuteFilter>();
@@ -41,16 +36,9 @@ export function useMuteFilter(): MuteFilter {
 /** Muted cards go at once, even if the connection then drops. Only a reload brings any back. */
 function filterFeeds({ hidesTopic }: MuteFilter): void {
   const feeds = { queryKey: topicKeys.feeds };
-  queryClient.setQueriesData<InfiniteData<Page<Topic>>>(
+  queryClient.setQueriesData<Pages<Topic>>(
     feeds,
-    (feed) =>
-      feed && {
-        ...feed,
-        pages: feed.pages.map((page) => ({
-          ...page,
-          items: page.items.filter((topic) => !hidesTopic(topic)),
-        })),
-      },
+    (feed) => feed && mapPages(feed, (topics) => topics.filter((topic) => !hidesTopic(topic))),
   );
   void queryClient.invalidateQueries(feeds);
 }

@@ -1,15 +1,12 @@
-import type { ListedTopic, Page } from '@live-topic-voting/contract';
+import type { ListedTopic } from '@live-topic-voting/contract';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { api } from '~/lib/http/api';
 import { cursorPaging } from '~/lib/http/paging';
 import { topicKeys } from '~/lib/topics/keys';
+import type { PagedQuery } from './load-more';
 
-export function useMyTopics(): UseInfiniteQueryResult<InfiniteData<Page<ListedTopic>>> {
+export function useMyTopics(): PagedQuery<ListedTopic> {
   return useInfiniteQuery({
     ...cursorPaging,
     queryKey: topicKeys.mine,

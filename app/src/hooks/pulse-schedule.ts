@@ -1,11 +1,5 @@
-import type { NewTopic, Page, Topic } from '@live-topic-voting/contract';
-import {
-  useInfiniteQuery,
-  useMutation,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import type { NewTopic, Topic } from '@live-topic-voting/contract';
+import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useClock } from '~/lib/clock';
 import { api } from '~/lib/http/api';
@@ -14,8 +8,7 @@ import { onPulseChange } from '~/lib/pulse/changes';
 import { pulseKeys } from '~/lib/pulse/keys';
 import { queryClient } from '~/lib/query-client';
 import { setDraftTime, usePulseDraftTime } from '~/store/pulse-draft';
-
-export type ScheduleQuery = UseInfiniteQueryResult<InfiniteData<Page<Topic>>>;
+import type { PagedQuery } from './load-more';
 
 async function reloadSchedule(): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: pulseKeys.line });
@@ -23,7 +16,7 @@ async function reloadSchedule(): Promise<void> {
 }
 
 /** The questions still to come. `complete` says that every one before `until` is loaded. */
-export function useSchedule(until: number): { query: ScheduleQuery; complete: boolean } {
+export function useSchedule(until: number): { query: PagedQuery<Topic>; complete: boolean } {
   const query = useInfiniteQuery({
     ...cursorPaging,
     queryKey: pulseKeys.schedule,

@@ -1,11 +1,9 @@
-import type { ListedTopic, Page } from '@live-topic-voting/contract';
+import type { ListedTopic } from '@live-topic-voting/contract';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useIsMutating,
   useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -20,8 +18,9 @@ import { queryClient } from '~/lib/query-client';
 import { ballotCounted } from '~/lib/topics/events';
 import { topicKeys } from '~/lib/topics/keys';
 import { holdQuestion, usePulseLine } from '~/store/pulse-line';
-import { useSession } from '~/store/session';
+import { useUser } from '~/store/session';
 import { pollEveryMs } from './live-topic';
+import type { PagedQuery } from './load-more';
 import { mutesChanged } from './mutes';
 
 /** With this few loaded, the next page is fetched, so that Next never waits for it. */
@@ -34,7 +33,7 @@ function reloadLine(): void {
 }
 
 function useIsMember(): boolean {
-  return useSession(({ user }) => user !== null);
+  return useUser() !== null;
 }
 
 function useLine(pollMs: number | false = false): UseQueryResult<Line> {
@@ -91,7 +90,7 @@ export function usePulseCount(): number {
   return loaded + unloaded;
 }
 
-export interface Turn {
+interface Turn {
   query: UseQueryResult<Line>;
   /** The question to show. Answered, closed or hidden on screen, it stays until the member moves on. */
   currentId: string | undefined;
@@ -127,7 +126,7 @@ export function useTurn(): Turn {
   return { query, currentId, upNext: behind[0], others: behind.length + (line?.unloaded ?? 0) };
 }
 
-export function useAnsweredPulse(): UseInfiniteQueryResult<InfiniteData<Page<ListedTopic>>> {
+export function useAnsweredPulse(): PagedQuery<ListedTopic> {
   return useInfiniteQuery({
     ...cursorPaging,
     queryKey: pulseKeys.answered,

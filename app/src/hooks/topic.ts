@@ -1,4 +1,9 @@
-import type { ListedTopic, Topic, TopicOption } from '@live-topic-voting/contract';
+import type {
+  ListedTopic,
+  Topic,
+  TopicOption,
+  UnavailableTopic,
+} from '@live-topic-voting/contract';
 import {
   QueryObserver,
   useMutation,
@@ -24,9 +29,9 @@ export interface TopicOutline extends Omit<Topic, 'voteCount' | 'participantCoun
   hasResults: boolean;
 }
 
-type Outlined = TopicOutline | Exclude<ListedTopic, Topic>;
+type Outlined = TopicOutline | UnavailableTopic;
 
-export function outlineOf(topic: Topic): TopicOutline {
+function outlineOf(topic: Topic): TopicOutline {
   const { voteCount, participantCount, options, ...rest } = topic;
   return {
     ...rest,

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '~/lib/http/api';
 import { errorMessage, hasCode, isRefusal } from '~/lib/http/api-error';
-import { queryClient } from '~/lib/query-client';
+import { setTopic } from '~/lib/topics/cache';
 import { ballotCounted } from '~/lib/topics/events';
 import { topicKeys } from '~/lib/topics/keys';
 import { setSelection } from '~/store/selections';
@@ -27,7 +27,7 @@ ballotCounted.add(({ id }) => setSelection(id, []));
 async function reload(id: string): Promise<ListedTopic | undefined> {
   try {
     const topic = await loadTopic(id);
-    queryClient.setQueryData(topicKeys.one(id), topic);
+    setTopic(topic);
     return topic;
   } catch {
     return undefined;

@@ -1,6 +1,6 @@
-import { focusManager, notifyManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { useSession } from '~/store/session';
+import { whenUserChanges } from '~/store/session';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -18,6 +18,14 @@ focusManager.setEventListener((setFocused) => {
   return () => subscription.remove();
 });
 
+/** Hears of each query whose own request has just brought its data. */
+export function onQueryLoaded(listener: (query: Query) => void): void {
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success' && !event.action.manual)
+      listener(event.query as Query);
+  });
+}
+
 /** `resetQueries` would not do: it puts back a query's initial data, which was the member's too. */
 function forgetEverything(): void {
   const cache = queryClient.getQueryCache();
@@ -31,8 +39,7 @@ function forgetEverything(): void {
 }
 
 // What a guest saw is public, so it may stay on screen while it reloads. What a member saw may not.
-useSession.subscribe(({ user }, before) => {
-  if (user?.id === before.user?.id) return;
-  if (before.user) forgetEverything();
+whenUserChanges((before) => {
+  if (before) forgetEverything();
   void queryClient.invalidateQueries();
 });

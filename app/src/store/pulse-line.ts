@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { useSession } from './session';
+import { whenUserChanges } from './session';
 
 export type PulseView = 'today' | 'answered';
 
@@ -16,9 +16,7 @@ const start: PulseLine = { view: 'today', heldId: null, skippedIds: [] };
 /** Where the member is in the Pulse tab. */
 export const usePulseLine = create<PulseLine>(() => start);
 
-useSession.subscribe(({ user }, before) => {
-  if (user?.id !== before.user?.id) usePulseLine.setState(start);
-});
+whenUserChanges(() => usePulseLine.setState(start));
 
 export function holdQuestion(heldId: string | null): void {
   usePulseLine.setState({ heldId });

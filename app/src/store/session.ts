@@ -39,6 +39,13 @@ export function endSession(): void {
   useSession.setState(nobody);
 }
 
+/** Calls `listener` with whoever was there before, on each sign-in, sign-out and expiry. */
+export function whenUserChanges(listener: (before: User | null) => void): () => void {
+  return useSession.subscribe(({ user }, before) => {
+    if (user?.id !== before.user?.id) listener(before.user);
+  });
+}
+
 /** Calls `forget` when a member signs out or another takes their place. */
 export function whenMemberLeaves(forget: () => void): () => void {
   return useSession.subscribe(({ ownerId }, before) => {

@@ -18,7 +18,7 @@ export type ReportReason = (typeof reportReasons)[number];
 const targetRefSchema = z.object({ targetType: z.enum(['topic', 'comment']), targetId: idSchema });
 export type TargetRef = z.infer<typeof targetRefSchema>;
 
-export const newReportSchema = targetRefSchema.extend({
+const newReportSchema = targetRefSchema.extend({
   reason: z.union([
     z.enum(reportReasons),
     // The reason's full name, for clients that send it as it is shown.

@@ -1,6 +1,6 @@
 import { foldCase } from './text';
 
-export interface MuteRule {
+interface MuteRule {
   kind: 'category' | 'keyword';
   value: string;
 }

@@ -23,4 +23,3 @@ export const categoryIds = Object.keys(categoryNames) as [CategoryId, ...Categor
 export const categoryIdSchema = z.enum(categoryIds, fieldMessages.category);
 
 export const categorySchema = z.object({ id: z.string(), name: z.string() });
-export type Category = z.infer<typeof categorySchema>;

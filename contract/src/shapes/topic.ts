@@ -40,7 +40,7 @@ export const topicSchema = z.object({
 });
 export type Topic = z.infer<typeof topicSchema>;
 
-export const unavailableTopicSchema = z.object({ id: idSchema, status: z.literal('hidden') });
+const unavailableTopicSchema = z.object({ id: idSchema, status: z.literal('hidden') });
 export type UnavailableTopic = z.infer<typeof unavailableTopicSchema>;
 
 /** A row of a member's own lists, which keep a hidden topic's place but not its text. */

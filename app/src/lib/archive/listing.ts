@@ -4,14 +4,13 @@ import {
   searchableText,
   searchWords,
   type ListedTopic,
-  type Page,
   type Topic,
 } from '@live-topic-voting/contract';
-import type { InfiniteData } from '@tanstack/react-query';
+import { mapPages, type Pages } from '~/lib/http/paging';
 import { isClosed } from '~/lib/topics/deadline';
 import type { ArchiveView } from './keys';
 
-export type ArchivePages = InfiniteData<Page<ListedTopic>, unknown>;
+export type ArchivePages = Pages<ListedTopic>;
 
 function linkedAt(topic: Topic, { segment }: ArchiveView): string | null {
   return segment === 'joined' ? topic.votedAt : topic.savedAt;
@@ -53,11 +52,7 @@ export function narrow(segment: ListedTopic[], view: ArchiveView, now: number): 
 }
 
 export function withoutTopic(list: ArchivePages, id: string): ArchivePages {
-  const pages = list.pages.map((page) => ({
-    ...page,
-    items: page.items.filter((topic) => topic.id !== id),
-  }));
-  return { ...list, pages };
+  return mapPages(list, (topics) => topics.filter((topic) => topic.id !== id));
 }
 
 /**

@@ -7,12 +7,12 @@ import { api } from '~/lib/http/api';
 import { errorMessage, isRefusal } from '~/lib/http/api-error';
 import { i18n } from '~/lib/i18n';
 import { asMember } from '~/lib/nav/sign-in-gate';
-import { queryClient } from '~/lib/query-client';
+import { onQueryLoaded, queryClient } from '~/lib/query-client';
 import { showToast } from '~/lib/toast';
 import { cachedTopic, reloadListsHolding, updateTopic } from '~/lib/topics/cache';
 import { topicKeys } from '~/lib/topics/keys';
 import { findTopic } from '~/lib/topics/map-topics';
-import { useSession } from '~/store/session';
+import { useSession, whenUserChanges } from '~/store/session';
 import { archiveKeys } from './keys';
 import { dropFromSaved, placeInArchive, restartReads } from './lists';
 
@@ -117,11 +117,6 @@ export function unsaveHidden(topicId: string): void {
 }
 
 // A read that was answered before the write must not take back what the tap showed.
-queryClient.getQueryCache().subscribe((event) => {
-  if (event.type === 'updated' && event.action.type === 'success' && !event.action.manual)
-    unsettled.forEach(({ wanted }, id) => show(id, wanted));
-});
+onQueryLoaded(() => unsettled.forEach(({ wanted }, id) => show(id, wanted)));
 
-useSession.subscribe(({ user }, before) => {
-  if (user?.id !== before.user?.id) unsettled.clear();
-});
+whenUserChanges(() => unsettled.clear());

@@ -1,6 +1,6 @@
 // Writes my own changes into the cached threads. Reloading would reorder them under my thumb.
-import type { Comment, CommentSort, Page } from '@live-topic-voting/contract';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { Comment, CommentSort } from '@live-topic-voting/contract';
+import { mapPages, type Pages } from '~/lib/http/paging';
 import { queryClient } from '~/lib/query-client';
 import { withReplies } from './threads';
 
@@ -12,13 +12,9 @@ export const commentKeys = {
 
 function changePages(topicId: string, change: (threads: Comment[], at: number) => Comment[]): void {
   const queryKey = commentKeys.ofTopic(topicId);
-  queryClient.setQueriesData<InfiniteData<Page<Comment>>>(
+  queryClient.setQueriesData<Pages<Comment>>(
     { queryKey },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, at) => ({ ...page, items: change(page.items, at) })),
-      },
+    (list) => list && mapPages(list, change),
   );
   // A read that began before the change would undo it.
   void queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });

@@ -8,7 +8,7 @@ const mishaps = {
   bad_reply: 'The server sent a reply that this app cannot read',
 } as const;
 
-export type Mishap = keyof typeof mishaps;
+type Mishap = keyof typeof mishaps;
 
 interface Details {
   status?: number;

@@ -8,7 +8,7 @@ import { applyTally } from '~/lib/topics/tallies';
 import { expireSession, useSession } from '~/store/session';
 import { connect, type Connection } from './connection';
 
-export type LiveStatus = 'connecting' | 'live' | 'paused';
+type LiveStatus = 'connecting' | 'live' | 'paused';
 
 /** Long enough to go from one topic to the next on the same socket. */
 const lingerMs = 10_000;

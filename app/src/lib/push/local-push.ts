@@ -13,10 +13,10 @@ import {
   type PushService,
 } from './push-service';
 
-export const fakePushToken = 'local-push-token';
+const fakePushToken = 'local-push-token';
 
 /** What a phone's system would hold for the app. Like that, it outlives a restart. */
-export const useLocalPush = persistedStore(
+const useLocalPush = persistedStore(
   'local-push',
   z.object({
     permission: z.enum(pushPermissions),

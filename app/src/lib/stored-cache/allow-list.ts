@@ -1,11 +1,17 @@
-import { archiveSegments, listedTopicSchema, routes } from '@live-topic-voting/contract';
+import {
+  archiveSegments,
+  listedTopicSchema,
+  muteSchema,
+  routes,
+} from '@live-topic-voting/contract';
 import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { archiveKeys, wholeSegment } from '~/lib/archive/keys';
+import { muteKeys } from '~/lib/mutes/keys';
 import { pulseKeys } from '~/lib/pulse/keys';
 import { topicKeys } from '~/lib/topics/keys';
 
-export interface StoredKind {
+interface StoredKind {
   /** What the keys of these queries begin with. */
   prefix: QueryKey;
   /** Checks the data when it is read back. */
@@ -38,7 +44,8 @@ export const storedKinds: StoredKind[] = [
     schema: pagesOf(routes['GET /pulse/answered'].output),
     maxPages: 2,
   },
-  { prefix: topicKeys.one('').slice(0, 1), schema: listedTopicSchema },
+  { prefix: muteKeys.mine, schema: z.array(muteSchema) },
+  { prefix: topicKeys.singles, schema: listedTopicSchema },
 ];
 
 export function storedKindOf(key: QueryKey): StoredKind | undefined {

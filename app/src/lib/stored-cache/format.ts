@@ -7,7 +7,7 @@ import { storedKindOf } from './allow-list';
 export const maxAgeMs = 14 * 24 * 60 * 60 * 1000;
 
 /** Android cannot read back a stored value of 2 MB. */
-export const maxBytes = 1_500_000;
+const maxBytes = 1_500_000;
 
 /** Entries that are not lists: above all, the topics opened. */
 const maxSingles = 200;

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { queryClient } from '~/lib/query-client';
 import { serverUrl } from '~/lib/server-url';
-import { useSession } from '~/store/session';
+import { useSession, whenUserChanges } from '~/store/session';
 import { storedKindOf, storedKinds } from './allow-list';
 import { deserialize, maxAgeMs, serialize } from './format';
 
@@ -86,9 +86,8 @@ export function keepCacheStored(): () => void {
     focusManager.subscribe((focused) => {
       if (!focused && due) write();
     }),
-    useSession.subscribe(({ user }, before) => {
-      if (user?.id === before.user?.id) return;
-      if (before.user) void persister.removeClient();
+    whenUserChanges((before) => {
+      if (before) void persister.removeClient();
       // The query client has been emptied by now, so this also replaces a write that was waiting.
       write();
     }),

@@ -1,4 +1,4 @@
 export * from './metrics';
-export type { ColorName, Colors } from './palette';
+export type { ColorName } from './palette';
 export * from './provider';
 export * from './themed-styles';

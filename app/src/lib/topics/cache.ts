@@ -1,9 +1,10 @@
 // Keeps every cached copy of a topic in step, whichever query holds it and in whatever shape.
-import type { Topic } from '@live-topic-voting/contract';
+import type { ListedTopic, Topic } from '@live-topic-voting/contract';
 import { notifyManager, replaceEqualDeep, type Query } from '@tanstack/react-query';
-import { queryClient } from '~/lib/query-client';
-import { useSession } from '~/store/session';
-import { findTopic, mapTopics } from './map-topics';
+import { onQueryLoaded, queryClient } from '~/lib/query-client';
+import { whenUserChanges } from '~/store/session';
+import { topicKeys } from './keys';
+import { findTopic, hiddenIdsIn, mapTopics } from './map-topics';
 import { mergeTopic } from './merge';
 
 const topicsRemembered = 1000;
@@ -78,12 +79,16 @@ export function reloadListsHolding(id: string): void {
   });
 }
 
-// A list that reloads page by page can finish with pages that a tally has since overtaken.
-queryClient.getQueryCache().subscribe((event) => {
-  if (event.type === 'updated' && event.action.type === 'success' && !event.action.manual)
-    rewrite(event.query as Query, withLatest);
+/** Gives a topic's own query what was learned some other way than by its request. */
+export function setTopic(topic: ListedTopic): void {
+  queryClient.setQueryData(topicKeys.one(topic.id), topic);
+  if (topic.status === 'hidden') reloadListsHolding(topic.id);
+}
+
+onQueryLoaded((query) => {
+  // A list that reloads page by page can finish with pages that a tally has since overtaken.
+  rewrite(query, withLatest);
+  hiddenIdsIn(query.state.data).forEach(reloadListsHolding);
 });
 
-useSession.subscribe(({ user }, before) => {
-  if (user?.id !== before.user?.id) latest.clear();
-});
+whenUserChanges(() => latest.clear());

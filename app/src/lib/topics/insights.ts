@@ -1,6 +1,6 @@
 import { percentOf, type Insights } from '@live-topic-voting/contract';
 
-export interface Pairing {
+interface Pairing {
   /** Positions: `percent` of those who chose `first` also chose `second`. */
   first: number;
   second: number;

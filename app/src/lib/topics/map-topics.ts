@@ -1,7 +1,13 @@
-import type { Topic } from '@live-topic-voting/contract';
+import type { Topic, UnavailableTopic } from '@live-topic-voting/contract';
 
 function isTopic(value: object): value is Topic {
   return 'myOptionIds' in value && 'participantCount' in value;
+}
+
+/** A hidden comment has the same status, and more fields than these two. */
+function isUnavailableTopic(value: object): value is UnavailableTopic {
+  const { status, id, ...rest } = value as Record<string, unknown>;
+  return status === 'hidden' && id !== undefined && Object.keys(rest).length === 0;
 }
 
 /** Maps every topic inside any JSON value. Whatever holds no changed topic keeps its identity. */
@@ -26,4 +32,11 @@ export function findTopic(value: unknown, id: string): Topic | undefined {
     return topic;
   });
   return found;
+}
+
+/** The topics that any JSON value holds as "Topic unavailable", without their text. */
+export function hiddenIdsIn(value: unknown): string[] {
+  if (typeof value !== 'object' || value === null || isTopic(value)) return [];
+  if (isUnavailableTopic(value)) return [value.id];
+  return Object.values(value).flatMap(hiddenIdsIn);
 }

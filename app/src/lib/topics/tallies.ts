@@ -1,6 +1,6 @@
 import type { ListedTopic, Tally } from '@live-topic-voting/contract';
 import { queryClient } from '~/lib/query-client';
-import { reloadListsHolding, updateTopic } from './cache';
+import { setTopic, updateTopic } from './cache';
 import { topicKeys } from './keys';
 import { mergeTally } from './merge';
 
@@ -19,9 +19,7 @@ export function applyTally(tally: Tally): void {
 
   if (tally.status === 'hidden') {
     void queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData<ListedTopic>(queryKey, { id, status: 'hidden' });
-    reloadListsHolding(id);
-    return;
+    return setTopic({ id, status: 'hidden' });
   }
 
   updateTopic(id, (topic) => mergeTally(topic, tally));

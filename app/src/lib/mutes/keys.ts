@@ -1,0 +1,3 @@
+export const muteKeys = {
+  mine: ['mutes'] as const,
+};
