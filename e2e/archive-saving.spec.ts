@@ -1,8 +1,8 @@
 import { refusals, serverTimeHeader } from '@live-topic-voting/contract';
-import type { Page } from '@playwright/test';
-import { bookmark, expectCards, openTab } from './support/archive';
+import { bookmark, expectCards } from './support/archive';
 import { expect, test, type Member } from './support/fixtures';
-import { button, shown, signInOnScreen, topicCard } from './support/steps';
+import { hold } from './support/gate';
+import { button, shown, signInOnScreen, tab, topicCard } from './support/steps';
 
 const drink = 'What do you drink in the morning?';
 const commute = 'How do you get to school?';
@@ -16,14 +16,6 @@ async function publishAndSave(saver: Member, title: string, overrides = {}) {
 
 async function savedTitles(saver: Member): Promise<string[]> {
   return (await saver.all('GET /saves')).map(({ title }) => title);
-}
-
-/** Holds the requests that match until the returned call. */
-async function hold(page: Page, url: RegExp): Promise<() => void> {
-  let release: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(url, (route) => released.then(() => route.fallback()));
-  return release;
 }
 
 test('a save from a Home card shows in Saved and on the topic before the server answers', async ({
@@ -42,8 +34,8 @@ test('a save from a Home card shows in Saved and on the topic before the server 
   await expect(shown(page, /^Live$/)).toBeVisible();
   await expect(button(page, 'Saved')).toBeVisible();
   await page.goBack();
-  await openTab(page, 'Archive');
-  await openTab(page, 'Saved');
+  await tab(page, 'Archive').click();
+  await tab(page, 'Saved').click();
   await expectCards(page, [drink]);
 
   release();
@@ -65,7 +57,7 @@ test('Undo returns an unsaved topic to its place', async ({ member, device }) =>
   const ada = await member();
   for (const title of [drink, commute, snack]) await publishAndSave(ada, title);
   const page = await device({ as: ada, path: 'archive' });
-  await openTab(page, 'Saved');
+  await tab(page, 'Saved').click();
 
   await bookmark(page, commute).click();
   await expectCards(page, [snack, drink]);
@@ -79,7 +71,7 @@ test('a swipe unsaves, and does not open the topic', async ({ member, device }) 
   const ada = await member();
   for (const title of [drink, commute]) await publishAndSave(ada, title);
   const page = await device({ as: ada, path: 'archive' });
-  await openTab(page, 'Saved');
+  await tab(page, 'Saved').click();
   await expectCards(page, [commute, drink]);
 
   const { y, height } = await topicCard(page, commute).boundingBox();
@@ -122,8 +114,8 @@ test('a save that the server refuses is taken back, with its message', async ({
   release();
   await expect(page.getByRole('alert')).toHaveText('Topic unavailable');
   await expect(bookmark(page, drink)).toHaveAccessibleName('Save');
-  await openTab(page, 'Archive');
-  await openTab(page, 'Saved');
+  await tab(page, 'Archive').click();
+  await tab(page, 'Saved').click();
   await expect(shown(page, 'No saved topics yet')).toBeVisible();
 });
 
@@ -139,7 +131,7 @@ test('an unsave that fails puts the card back', async ({ member, device }) => {
       json: { error: { code: 'unavailable', message } },
     }),
   );
-  await openTab(page, 'Saved');
+  await tab(page, 'Saved').click();
   await bookmark(page, commute).click();
   await expect(page.getByRole('alert')).toHaveText(message);
   await expectCards(page, [commute, drink]);
@@ -156,7 +148,7 @@ test('"Not voted yet" lists open topics closing soonest first, and Saved shows t
   await ben.vote(closed, 0);
   await ada.ok('POST /topics/:id/close', closed);
   const page = await device({ as: ada, path: 'archive' });
-  await openTab(page, 'Saved');
+  await tab(page, 'Saved').click();
   await expectCards(page, [commute, snack, drink]);
   await expect(shown(page, '%')).toHaveCount(0);
 
@@ -182,7 +174,7 @@ test('a hidden topic keeps its row without its text, and can be unsaved', async 
   await expect(shown(page, 'Topic unavailable')).toBeVisible();
   await expect(page.getByText(drink)).toHaveCount(0);
 
-  await openTab(page, 'Saved');
+  await tab(page, 'Saved').click();
   await button(page, 'Unsave').click();
   await expect(shown(page, 'No saved topics yet')).toBeVisible();
   await expect.poll(() => savedTitles(ada)).toEqual([]);

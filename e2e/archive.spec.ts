@@ -3,13 +3,12 @@ import {
   cards,
   dateFilter,
   expectCards,
-  openTab,
   publishMany,
   scrollList,
   searchField,
 } from './support/archive';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, shown, signInOnScreen, topicCard } from './support/steps';
+import { button, shown, signInOnScreen, tab, topicCard } from './support/steps';
 
 const day = 24 * 60;
 const drink = 'What do you drink in the morning?';
@@ -36,9 +35,9 @@ test('check 9: a vote shows under Joined and a save under Saved, until it is uns
   await expect(button(page, 'Saved')).toBeVisible();
   await page.goBack();
 
-  await openTab(page, 'Archive');
+  await tab(page, 'Archive').click();
   await expectCards(page, [drink]);
-  await openTab(page, 'Saved');
+  await tab(page, 'Saved').click();
   await expectCards(page, [commute]);
   await button(page, 'Unsave').click();
   await expect(shown(page, 'No saved topics yet')).toBeVisible();
@@ -101,8 +100,8 @@ test('a topic that closed since I last looked is marked until I open it or leave
   await expect(marks).toHaveCount(1);
   await expect(topicCard(page, drink)).toContainText('Closed since you last looked');
 
-  await openTab(page, 'Home');
-  await openTab(page, 'Archive');
+  await tab(page, 'Home').click();
+  await tab(page, 'Archive').click();
   await expectCards(page, [commute, drink]);
   await expect(marks).toHaveCount(0);
 });
@@ -130,7 +129,7 @@ test('the date filter goes by the time of the vote, and each empty list says why
   await expect(shown(page, 'No matches')).toBeVisible();
   await button(page, 'Show everything').click();
   await expectCards(page, [commute, drink]);
-  await openTab(page, 'Saved');
+  await tab(page, 'Saved').click();
   await expect(shown(page, 'No saved topics yet')).toBeVisible();
 });
 
@@ -244,7 +243,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     const page = await device({ as: ada, path: 'archive', colorScheme });
     await expectCards(page, [drink]);
     await expectAccessible(page);
-    await openTab(page, 'Saved');
+    await tab(page, 'Saved').click();
     await expectCards(page, [commute]);
     await expectAccessible(page);
 

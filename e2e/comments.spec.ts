@@ -9,7 +9,7 @@ import {
   rowButton,
 } from './support/discussion';
 import { expect, test } from './support/fixtures';
-import { button, shown, signInOnScreen } from './support/steps';
+import { button, shown, signInOnScreen, tab } from './support/steps';
 
 test('check 12: a guest who taps Comment signs in and returns to the box, the draft unsent', async ({
   device,
@@ -45,7 +45,7 @@ test('a like moves a comment up in Top, and can be taken back', async ({ device,
   const stored = async () => (await ada.all('GET /topics/:id/comments', topic))[1].likeCount;
   await rowButton(page, 'The earlier one', 'Like, 0 likes').click();
   await expect.poll(stored).toBe(1);
-  await page.getByRole('tab', { name: 'Top' }).click();
+  await tab(page, 'Top').click();
   // The list reuses its rows, so their order in the page says nothing.
   const heightOf = async (text: string) => (await row(page, text).boundingBox())?.y ?? NaN;
   await expect

@@ -1,6 +1,6 @@
 import { comment, commentsPath, pickFromSheet, row, rowButton } from './support/discussion';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button } from './support/steps';
+import { button, tab } from './support/steps';
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`Comments, Report, Mutes and Moderation pass axe in the ${colorScheme} theme`, async ({
@@ -51,7 +51,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.goto('/app/moderation');
     await expect(row(page, 'Sells tea')).toBeVisible();
     await expectAccessible(page);
-    await page.getByRole('tab', { name: 'Suspended' }).click();
+    await tab(page, 'Suspended').click();
     await expect(rowButton(page, 'ben', 'Lift suspension')).toBeVisible();
     await expectAccessible(page);
   });

@@ -1,9 +1,9 @@
 import { advanceClock } from '../server/test/support/api-client';
 import { expect, test, type Member } from './support/fixtures';
-import { button, shown, topicCard } from './support/steps';
+import { button, shown, tab, topicCard } from './support/steps';
 
 /** Publishes "Question number 1" and on, oldest first, within each member's daily limit. */
-async function publishMany(member: () => Promise<Member>, count: number): Promise<void> {
+async function publishInOrder(member: () => Promise<Member>, count: number): Promise<void> {
   let author = await member();
   for (let number = 1; number <= count; number += 1) {
     await author.publish({ title: `Question number ${number}?` });
@@ -37,8 +37,8 @@ test('each of the six views holds its own topics, and all six fit the screen', a
     New: [battle, debate, voted],
   };
   for (const [name, topics] of Object.entries(views)) {
-    await expect(page.getByRole('tab', { name })).toBeInViewport({ ratio: 1 });
-    await page.getByRole('tab', { name }).click();
+    await expect(tab(page, name)).toBeInViewport({ ratio: 1 });
+    await tab(page, name).click();
     await expect(topicCard(page, '?')).toHaveCount(topics.length);
     for (const { title } of topics) await expect(topicCard(page, title)).toBeVisible();
   }
@@ -48,7 +48,7 @@ test('scrolling loads page after page, and a page that fails can be retried', as
   device,
   member,
 }) => {
-  await publishMany(member, 45);
+  await publishInOrder(member, 45);
   const page = await device();
   await topicCard(page, 'Question number 45?').hover();
   await page.route(/cursor=/, (route) => route.abort(), { times: 1 });
@@ -65,7 +65,7 @@ test('scrolling loads page after page, and a page that fails can be retried', as
 });
 
 test('a page that mutes have emptied leads on to the next', async ({ device, member }) => {
-  await publishMany(member, 21);
+  await publishInOrder(member, 21);
   const emptyFirstPage = async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: { ...(await response.json()), items: [] } });

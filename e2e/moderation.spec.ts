@@ -2,7 +2,7 @@ import { limits } from '@live-topic-voting/contract';
 import { topicInput } from '../server/test/support/api-client';
 import { comment, commentsPath, pickFromSheet, row, rowButton } from './support/discussion';
 import { expect, test } from './support/fixtures';
-import { button, shown, signInOnScreen, topicCard } from './support/steps';
+import { button, field, shown, signInOnScreen, tab, topicCard } from './support/steps';
 
 test('check 8: a comment that five members report is hidden, and is in the queue', async ({
   device,
@@ -67,7 +67,7 @@ test('a report can be abandoned, and a typed note only after a question', async 
 
   await button(page, 'Report').click();
   await pickFromSheet(page, 'Hate');
-  await page.getByRole('textbox', { name: 'Note' }).fill('a'.repeat(limits.reportNote.max + 1));
+  await field(page, 'Note').fill('a'.repeat(limits.reportNote.max + 1));
   await button(page, 'Send report').click();
   await expect(shown(page, 'Keep the note to 300 characters')).toBeVisible();
   await button(page, 'Close').click();
@@ -85,7 +85,7 @@ test('a moderator suspends an author and hides their topic, then lifts both', as
   await ben.ok('POST /reports', { targetType: 'topic', targetId: topic.id, reason: 'hate' });
   const page = await device({ as: await member('moderator') });
   await expect(topicCard(page, topic.title)).toBeVisible();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tab(page, 'Profile').click();
   await page.getByRole('button', { name: 'Moderation' }).click();
 
   await rowButton(page, topic.title, 'Suspend user').click();
@@ -95,10 +95,10 @@ test('a moderator suspends an author and hides their topic, then lifts both', as
   expect((await ada.ok('GET /me')).status).toBe('suspended');
   expect(await ben.all('GET /topics')).toEqual([]);
 
-  await page.getByRole('tab', { name: 'Hidden' }).click();
+  await tab(page, 'Hidden').click();
   await rowButton(page, topic.title, 'Unhide').click();
   await expect(shown(page, 'Nothing is hidden')).toBeVisible();
-  await page.getByRole('tab', { name: 'Suspended' }).click();
+  await tab(page, 'Suspended').click();
   await rowButton(page, 'ada', 'Lift suspension').click();
   await expect(shown(page, 'Nobody is suspended')).toBeVisible();
   expect((await ada.ok('GET /me')).status).toBe('active');

@@ -3,11 +3,9 @@ import type { Page } from '@playwright/test';
 import { advanceClock } from '../server/test/support/api-client';
 import { comment, commentsPath, row } from './support/discussion';
 import { expect, test } from './support/fixtures';
-import { button, shown, topicCard } from './support/steps';
+import { button, field, shown, tab, topicCard } from './support/steps';
 
 const views = ['New', 'Live', 'Trend', 'Popular', 'Debate', 'Battle'];
-
-const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 async function openMutes(page: Page): Promise<void> {
   await tab(page, 'Profile').click();
@@ -20,7 +18,7 @@ async function backToHome(page: Page): Promise<void> {
 }
 
 async function muteKeyword(page: Page, keyword: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Keyword' }).fill(keyword);
+  await field(page, 'Keyword').fill(keyword);
   await button(page, 'Mute keyword').click();
 }
 

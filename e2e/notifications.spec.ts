@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { answer, askPulse, question, withPermission } from './support/pulse';
-import { button, shown } from './support/steps';
+import { askPulse, question, withPermission } from './support/pulse';
+import { button, shown, voteOnScreen } from './support/steps';
 
 const title = 'What do you drink in the morning?';
 
@@ -33,7 +33,7 @@ test('the fake token is saved after the first answer', async ({ member, device }
   const page = await device({ as: me, path: 'pulse' });
   await expect(question(page, title)).toBeVisible();
   expect(await token()).toBeNull();
-  await answer(page, 'Tea');
+  await voteOnScreen(page, 'Tea');
   await expect.poll(token).toBe('local-push-token');
 });
 

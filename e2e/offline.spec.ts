@@ -1,8 +1,8 @@
 import type { Locator, Page, Route } from '@playwright/test';
 import { advanceClock } from '../server/test/support/api-client';
-import { bookmark, dateFilter, expectCards, openTab, searchField } from './support/archive';
+import { bookmark, dateFilter, expectCards, searchField } from './support/archive';
 import { expect, test } from './support/fixtures';
-import { button, result, shown, signInOnScreen, topicCard } from './support/steps';
+import { button, result, shown, signInOnScreen, tab, topicCard } from './support/steps';
 
 const day = 24 * 60;
 const drink = 'What do you drink in the morning?';
@@ -155,7 +155,7 @@ test('both segments and an opened topic read offline, with search and filters ov
   await button(page, 'Clear search').click();
   await dateFilter(page).selectOption('7');
   await expectCards(page, [drink]);
-  await openTab(page, 'Saved');
+  await tab(page, 'Saved').click();
   await expectCards(page, [commute]);
 });
 
@@ -189,20 +189,20 @@ test('a second account on the device sees nothing of the first', async ({ member
   await page.goBack();
   await searchField(page).fill('morning');
 
-  await openTab(page, 'Profile');
+  await tab(page, 'Profile').click();
   await button(page, 'Sign out').click();
   await expect.poll(() => stored(page)).not.toContain(ada.user.id);
   expect(await stored(page)).not.toContain('"myOptionIds":[');
-  await openTab(page, 'Archive');
+  await tab(page, 'Archive').click();
   await button(page, 'Sign in').click();
   await signInOnScreen(page, 'ben');
   await expect(shown(page, 'No joined topics yet')).toBeVisible();
   await expect(searchField(page)).toHaveValue('');
-  await openTab(page, 'Saved');
+  await tab(page, 'Saved').click();
   await expect(shown(page, 'No saved topics yet')).toBeVisible();
 
   // Offline, no reply can cover up what the device has kept.
-  await openTab(page, 'Home');
+  await tab(page, 'Home').click();
   await expect(bookmark(page, drink)).toHaveAccessibleName('Save');
   await page.context().setOffline(true);
   await expect(banner(page)).toBeVisible();

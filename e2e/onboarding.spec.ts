@@ -1,6 +1,6 @@
 import { resultsNotice } from '@live-topic-voting/contract';
 import { expect, test } from './support/fixtures';
-import { button, shown, signInOnScreen } from './support/steps';
+import { button, shown, signInOnScreen, tab } from './support/steps';
 
 test('first launch shows the notice, takes a language and interests, and is not shown again', async ({
   device,
@@ -11,10 +11,10 @@ test('first launch shows the notice, takes a language and interests, and is not 
   await page.getByRole('radio', { name: 'Español' }).click();
   await expect(page.getByRole('checkbox', { name: 'Música' })).toBeChecked();
   await button(page, 'Continuar').click();
-  await expect(page.getByRole('tab', { name: 'Perfil' })).toBeVisible();
+  await expect(tab(page, 'Perfil')).toBeVisible();
 
   await page.reload();
-  await expect(page.getByRole('tab', { name: 'Perfil' })).toBeVisible();
+  await expect(tab(page, 'Perfil')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
 });
 
@@ -34,14 +34,14 @@ test('a link opened on first launch survives Onboarding, with Home behind it', a
   await expect(page.getByRole('heading', { name: topic.title })).toBeVisible();
 
   await page.getByLabel(/back$/i).click();
-  await expect(page.getByRole('tab', { name: 'Trend' })).toBeVisible();
+  await expect(tab(page, 'Trend')).toBeVisible();
 });
 
 test('a new account keeps what the guest chose', async ({ device, member }) => {
   const page = await device({ onboarded: false });
   await page.getByRole('checkbox', { name: 'Travel' }).click();
   await button(page, 'Continue').click();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tab(page, 'Profile').click();
   await page.getByRole('radio', { name: 'Dark' }).click();
   await button(page, 'Sign in').click();
   await signInOnScreen(page, 'ada', 2000);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, shown } from './support/steps';
+import { button, field, shown, tab } from './support/steps';
 
 async function check(page: Page, landmark: string | RegExp) {
   await expect(shown(page, landmark).first()).toBeVisible();
@@ -13,16 +13,16 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.getByRole('checkbox', { name: 'Music' }).click();
     await check(page, 'Your interests');
     await button(page, 'Continue').click();
-    await page.getByRole('tab', { name: 'Profile' }).click();
+    await tab(page, 'Profile').click();
     await check(page, 'Have your say');
 
     await button(page, 'Sign in').click();
     await button(page, 'Send code').click();
     await check(page, 'Enter a valid email address');
-    await page.getByRole('textbox', { name: 'Email' }).fill('ada@example.com');
+    await field(page, 'Email').fill('ada@example.com');
     await button(page, 'Send code').click();
     await check(page, 'Check your email');
-    await page.getByRole('textbox', { name: 'Code' }).fill('000000');
+    await field(page, 'Code').fill('000000');
     await button(page, 'Continue').click();
     await page
       .getByRole('textbox', { name: 'Birth year' })

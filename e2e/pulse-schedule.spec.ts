@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { askPulse, inHours, question, tab } from './support/pulse';
-import { button, shown } from './support/steps';
+import { askPulse, inHours, question } from './support/pulse';
+import { button, field, shown, tab } from './support/steps';
 
 const title = 'Which season do you like best?';
 const timezoneId = 'Asia/Kolkata';
 
 async function write(page: Page): Promise<void> {
-  await page.getByRole('textbox', { name: 'Question' }).fill(title);
-  await page.getByRole('textbox', { name: 'Option A' }).fill('Summer');
-  await page.getByRole('textbox', { name: 'Option B' }).fill('Winter');
+  await field(page, 'Question').fill(title);
+  await field(page, 'Option A').fill('Summer');
+  await field(page, 'Option B').fill('Winter');
 }
 
 const emptyDays = (page: Page) => page.getByRole('button', { name: /: Empty$/ });

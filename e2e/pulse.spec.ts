@@ -1,7 +1,7 @@
 import { advanceClock } from '../server/test/support/api-client';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { answer, askPulse, inHours, noNewPulse, question, tab } from './support/pulse';
-import { button, result, shown, signInOnScreen } from './support/steps';
+import { askPulse, inHours, noNewPulse, question } from './support/pulse';
+import { button, result, shown, signInOnScreen, tab, voteOnScreen } from './support/steps';
 
 const first = 'What do you drink in the morning?';
 const second = 'What do you drink after lunch?';
@@ -20,7 +20,7 @@ test('check 11: a Pulse question shows in Pulse and not in Home, then "No new Pu
   await expect(button(page, 'Report')).toBeVisible();
   for (const name of ['Save', 'Share', 'Skip']) await expect(button(page, name)).toBeHidden();
 
-  await answer(page, 'Coffee');
+  await voteOnScreen(page, 'Coffee');
   await expect(result(page, 'Coffee, 1 vote, 100 percent, your choice')).toBeVisible();
   await expect(shown(page, noNewPulse)).toBeVisible();
   await expect(button(page, 'Next')).toBeHidden();
@@ -56,7 +56,7 @@ test('Skip goes to the back of the line, and Next waits for no request', async (
   await page.route(/\/(pulse\/next|topics\/[^/]+)$/, () => undefined);
   await button(page, 'Next').click();
   await expect(question(page, third)).toBeVisible();
-  await answer(page, 'Tea');
+  await voteOnScreen(page, 'Tea');
   await button(page, 'Next').click();
   await expect(question(page, first)).toBeVisible();
   await expect(tab(page, 'Pulse, 1 waiting')).toBeVisible();
@@ -76,7 +76,7 @@ test('a line longer than a page runs to its end, and Answered pages back through
     if (index > 0) await button(page, 'Next').click();
     await expect(question(page, title)).toBeVisible();
     await expect(shown(page, new RegExp(`^${titles.length - index} left`))).toBeVisible();
-    await answer(page, 'Tea');
+    await voteOnScreen(page, 'Tea');
   }
   await expect(shown(page, noNewPulse)).toBeVisible();
 
@@ -107,7 +107,7 @@ test('the empty state names the next time, and that question appears by itself',
   await page.clock.setSystemTime(Date.now() + 121 * 60_000);
   await expect(question(page, first)).toBeVisible();
 
-  await answer(page, 'Tea');
+  await voteOnScreen(page, 'Tea');
   await expect(shown(page, noNewPulse)).toBeVisible();
   await askPulse(moderator, second);
   await expect(shown(page, second)).toBeVisible();
@@ -189,7 +189,7 @@ test('a suspended member is told why, and can still read on', async ({ member, d
   await expect(question(page, first)).toBeVisible();
   await moderator.ok('POST /moderation/suspend', { userId: me.user.id });
 
-  await answer(page, 'Tea');
+  await voteOnScreen(page, 'Tea');
   await expect(shown(page, 'Your account is suspended')).toBeVisible();
   await button(page, 'Skip').click();
   await expect(question(page, second)).toBeVisible();
@@ -247,11 +247,11 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expect(question(page, first)).toBeVisible();
     await expectAccessible(page);
 
-    await answer(page, 'Tea');
+    await voteOnScreen(page, 'Tea');
     await expect(button(page, 'Next')).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Next').click();
-    await answer(page, 'Tea');
+    await voteOnScreen(page, 'Tea');
     await expect(shown(page, noNewPulse)).toBeVisible();
     await expectAccessible(page);
 

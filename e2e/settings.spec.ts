@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { button, shown, signInOnScreen } from './support/steps';
+import { button, shown, signInOnScreen, tab } from './support/steps';
 
 const theme = (page: Page, name: string) => page.getByRole('radio', { name });
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name });
 
 async function revisitProfile(page: Page) {
-  await page.getByRole('tab', { name: 'Home' }).click();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await tab(page, 'Home').click();
+  await tab(page, 'Profile').click();
 }
 
 test('a guest’s settings stay on the device', async ({ device }) => {

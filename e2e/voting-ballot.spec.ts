@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { castBallots } from './support/ballots';
 import { expect, test } from './support/fixtures';
+import { gate } from './support/gate';
 import { liveLink } from './support/live-link';
 import { button, liveDot, result, shown, signInOnScreen, voteOnScreen } from './support/steps';
 
@@ -13,12 +14,6 @@ function recordCalls(page: Page): string[] {
     if (request.url().includes('/topics')) methods.push(request.method());
   });
   return methods;
-}
-
-function gate() {
-  let open = () => {};
-  const opened = new Promise<void>((resolve) => (open = resolve));
-  return { open, opened };
 }
 
 /** A member looking at a ballot with no socket, so that only HTTP can tell them anything. */

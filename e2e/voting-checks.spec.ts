@@ -1,12 +1,12 @@
 import { advanceClock } from '../server/test/support/api-client';
 import { expect, test } from './support/fixtures';
-import { button, result, shown, signInOnScreen, topicCard } from './support/steps';
+import { button, field, result, shown, signInOnScreen, tab, topicCard } from './support/steps';
 
 test('check 1: an empty database reads "No topics yet", with a Create button', async ({
   device,
 }) => {
   const page = await device();
-  await expect(page.getByRole('tab', { name: 'New' })).toHaveAttribute('aria-selected', 'true');
+  await expect(tab(page, 'New')).toHaveAttribute('aria-selected', 'true');
   await expect(shown(page, 'No topics yet')).toBeVisible();
 
   await button(page, 'Create').click();
@@ -16,14 +16,14 @@ test('check 1: an empty database reads "No topics yet", with a Create button', a
 
 test('check 2: a topic needs two options, and then appears in New', async ({ device, member }) => {
   const page = await device({ as: await member(), path: 'create' });
-  await page.getByRole('textbox', { name: 'Question' }).fill('Which season is the best?');
-  await page.getByRole('textbox', { name: 'Option A' }).fill('Summer');
+  await field(page, 'Question').fill('Which season is the best?');
+  await field(page, 'Option A').fill('Summer');
   await button(page, 'Publish').click();
   await expect(shown(page, 'Add at least 2 options')).toBeInViewport();
 
-  await page.getByRole('textbox', { name: 'Option B' }).fill('Winter');
+  await field(page, 'Option B').fill('Winter');
   await button(page, 'Publish').click();
-  await expect(page.getByRole('tab', { name: 'New' })).toHaveAttribute('aria-selected', 'true');
+  await expect(tab(page, 'New')).toHaveAttribute('aria-selected', 'true');
   await expect(topicCard(page, 'Which season is the best?')).toContainText('0 votes');
 });
 

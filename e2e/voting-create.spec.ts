@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { button, shown, topicCard } from './support/steps';
+import { button, field, shown, topicCard } from './support/steps';
 
 const title = 'Which season is the best?';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const optionLabels = (page: Page) =>
   field(page, 'Option ').evaluateAll((inputs) => inputs.map((input) => input.value));

@@ -3,10 +3,6 @@ import { signIn } from '../../server/test/support/api-client';
 import { expect } from './fixtures';
 import { topicCard } from './steps';
 
-export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
-}
-
 export function searchField(page: Page): Locator {
   return page.getByLabel('Search the archive');
 }

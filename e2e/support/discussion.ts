@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Member } from './fixtures';
-import { button } from './steps';
+import { button, field } from './steps';
 
 export function comment(author: Member, topic: { id: string }, body: string, parentId?: string) {
   return author.ok('POST /topics/:id/comments', { id: topic.id, body, parentId });
@@ -11,7 +11,7 @@ export function commentsPath(topic: { id: string }): string {
 }
 
 export function commentBox(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Your comment' });
+  return field(page, 'Your comment');
 }
 
 export async function postOnScreen(page: Page, body: string): Promise<void> {

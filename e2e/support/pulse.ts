@@ -2,7 +2,6 @@ import type { NewTopicInput } from '@live-topic-voting/contract';
 import type { Locator, Page } from '@playwright/test';
 import { topicInput } from '../../server/test/support/api-client';
 import type { Member } from './fixtures';
-import { button } from './steps';
 
 export const noNewPulse = 'No new Pulse — check back later';
 
@@ -20,15 +19,6 @@ export function inHours(hours: number): string {
 
 export function question(page: Page, title: string): Locator {
   return page.getByRole('heading', { name: title });
-}
-
-export function tab(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('tab', { name });
-}
-
-export async function answer(page: Page, option: string): Promise<void> {
-  await page.getByRole('radio', { name: option }).click();
-  await button(page, 'Vote').click();
 }
 
 /** For `before`: what the member once told the system's prompt. */

@@ -4,6 +4,14 @@ export function button(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function tab(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('tab', { name });
+}
+
+export function field(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name });
+}
+
 /** Text on the screen in front. Those behind it stay in the page, hidden. */
 export function shown(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true });
@@ -24,13 +32,13 @@ export async function signInOnScreen(
   handle: string,
   birthYear?: number,
 ): Promise<void> {
-  await page.getByRole('textbox', { name: 'Email' }).fill(`${handle}@example.com`);
+  await field(page, 'Email').fill(`${handle}@example.com`);
   await button(page, 'Send code').click();
-  await page.getByRole('textbox', { name: 'Code' }).fill('000000');
+  await field(page, 'Code').fill('000000');
   await button(page, 'Continue').click();
   if (birthYear === undefined) return;
-  await page.getByRole('textbox', { name: 'Handle' }).fill(handle);
-  await page.getByRole('textbox', { name: 'Birth year' }).fill(String(birthYear));
+  await field(page, 'Handle').fill(handle);
+  await field(page, 'Birth year').fill(String(birthYear));
   await button(page, 'Create account').click();
 }
 
