@@ -2,14 +2,12 @@ import './support/swipeable';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launch, withServer } from './support/app';
+import { launch, press, withServer } from './support/app';
 
 const server = withServer();
 const drink = 'What do you drink in the morning?';
 const dessert = 'Crème brûlée or something else?';
 
-const press = async (role: string, name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const expectGone = (text: string) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
 test('the archive shows outcomes, searches, unsaves with Undo, and filters offline', async () => {

@@ -1,11 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActionSheetIOS, Alert, Platform } from 'react-native';
-import { launch, withServer } from './support/app';
+import { launch, press, withServer } from './support/app';
 
 const server = withServer();
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
@@ -17,7 +15,7 @@ async function reportAs(reason: string): Promise<void> {
       .mockImplementation(({ options }, choose) => choose(options.indexOf(reason)));
     return press('Report');
   }
-  await press('Report');
+  await press('button', 'Report');
   await screen.findByLabelText(reason);
   await waitFor(
     () => {
@@ -39,22 +37,22 @@ test('a guest signs in to reply, then likes, deletes the reply and reports', asy
   await launch({ path: `topic/${topic.id}/comments` });
 
   await type('Your comment', 'Coffee, surely');
-  await press('Reply');
+  await press('button', 'Reply');
   await type('Email', 'ben@example.com');
-  await press('Send code');
+  await press('button', 'Send code');
   await type('Code', '000000');
-  await press('Continue');
+  await press('button', 'Continue');
   expect(await screen.findByText('Replying to ada')).toBeOnTheScreen();
   expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('Coffee, surely');
   expect(await threads()).toMatchObject([{ replies: [] }]);
 
-  await press('Like, 0 likes');
+  await press('button', 'Like, 0 likes');
   expect(await screen.findByRole('button', { name: 'Unlike, 1 like' })).toBeOnTheScreen();
-  await press('Comment');
+  await press('button', 'Comment');
   expect(await screen.findByText('Coffee, surely')).toBeOnTheScreen();
 
   const alert = jest.spyOn(Alert, 'alert');
-  await press('Delete');
+  await press('button', 'Delete');
   await act(async () =>
     alert.mock.lastCall?.[2]?.find(({ text }) => text === 'Delete')?.onPress?.(),
   );
@@ -63,7 +61,7 @@ test('a guest signs in to reply, then likes, deletes the reply and reports', asy
 
   await reportAs('Spam');
   await type('Note', 'Sells tea');
-  await press('Send report');
+  await press('button', 'Send report');
   expect(await screen.findByText(/A moderator will review/)).toBeOnTheScreen();
   expect(await moderator.all('GET /moderation/queue')).toMatchObject([
     { reports: [{ reason: 'spam', note: 'Sells tea' }] },

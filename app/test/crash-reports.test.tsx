@@ -4,11 +4,11 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { flush } from '@sentry/react-native';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { reportCrash, startCrashReports } from '~/lib/crash-reports';
 import * as topicActions from '~/views/scenes/topic/actions';
 import { send } from '../../server/test/support/api-client';
-import { launch, withServer } from './support/app';
+import { launch, press, withServer } from './support/app';
 
 const server = withServer();
 const envelopes: string[] = [];
@@ -23,8 +23,6 @@ const sending = jest.fn(async (url, { method, body }) => {
   return { status, headers: new Map(Object.entries(headers)) };
 });
 
-const press = async (role: string, name: string) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const received = (words: string) => waitFor(() => expect(envelopes.join()).toContain(words));
 
 beforeAll(async () => {

@@ -9,11 +9,11 @@ import { useInstallation, useLedger } from '~/store/notifications';
 import { endSession } from '~/store/session';
 import { changeSettings } from '~/store/settings';
 import { advanceClock, topicInput } from '../../server/test/support/api-client';
-import { launch, withServer } from './support/app';
+import { launch, press, withServer } from './support/app';
 import { centre } from './support/notification-centre';
 
 jest.mock('expo-notifications', () => require('./support/notification-centre').expoNotifications);
-// Jest cannot run a dynamic import, and the app would fall back on the local version.
+// The phone's own PushService, in place of the local one that other tests get.
 jest.mock('~/lib/push/service', () => ({
   pushService: async () => require('~/lib/push/device-push').devicePush,
 }));
@@ -21,8 +21,6 @@ jest.mock('~/lib/push/service', () => ({
 const server = withServer();
 const hour = 60;
 
-const press = async (role: string, name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const shownTitles = () => centre.shown.map(({ content }) => content.title);
 const hoursToWaiting = () =>
   [...centre.waiting.values()].map(({ minutesLeft }) => Math.round(minutesLeft / hour));

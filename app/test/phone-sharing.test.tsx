@@ -1,15 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
-import { launch, withServer } from './support/app';
+import { launch, press, withServer } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
 const server = withServer();
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a link survives a first launch, and Share hands it to the system with the title', async () => {
   const topic = await (await server.member()).publish();
@@ -18,8 +15,8 @@ test('a link survives a first launch, and Share hands it to the system with the 
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(url);
 
   await launch({ onboarded: false });
-  await press('Continue');
-  await press('Share');
+  await press('button', 'Continue');
+  await press('button', 'Share');
 
   expect(share).toHaveBeenCalledWith(
     Platform.OS === 'ios'
@@ -30,13 +27,13 @@ test('a link survives a first launch, and Share hands it to the system with the 
 
 test('Export shares a JSON file, which signing out removes', async () => {
   await launch({ as: await server.member('ada'), path: 'profile' });
-  await press(/Export my data/);
+  await press('button', /Export my data/);
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   const [uri, { mimeType }] = jest.mocked(shareAsync).mock.calls[0];
   expect(mimeType).toBe('application/json');
   expect(JSON.parse(await new File(uri).text()).user.email).toBe('ada@example.com');
 
-  await press('Sign out');
+  await press('button', 'Sign out');
   expect(new File(uri).exists).toBe(false);
 });

@@ -1,14 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { firePush } from '~/lib/push/local-push';
 import { topicInput } from '../../server/test/support/api-client';
-import { launch, withServer } from './support/app';
-
-jest.mock('~/lib/push/service', () => require('~/lib/push/service.web'));
+import { launch, press, withServer } from './support/app';
 
 const server = withServer();
-
-const press = async (role: string, name: string) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 test('a member follows a notification to Pulse, then skips, answers and goes next to the end', async () => {
   const [moderator, me] = [await server.member('moderator'), await server.member()];

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Text } from '~/views/components/text';
-import { launch, withServer } from './support/app';
+import { launch, press, withServer } from './support/app';
 
 // Every part of every screen draws text, so its calls tell what rendered.
 jest.mock('~/views/components/text', () => ({
@@ -16,7 +16,7 @@ test('a run of tallies renders the result rows and their totals, and nothing els
   // One short of the ten participants at which the insights are first loaded.
   const others = await Promise.all(Array.from({ length: 8 }, () => server.member()));
   await launch({ as: me });
-  fireEvent.press(await screen.findByRole('button', { name: /What do you drink/ }));
+  await press('button', /What do you drink/);
   await screen.findByText('Live');
   await others.pop().vote(topic, 1);
   await screen.findByLabelText('Coffee, 1 vote, 50 percent');

@@ -3,12 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { getItemAsync } from 'expo-secure-store';
 import { AccessibilityInfo } from 'react-native';
-import { launch, withServer } from './support/app';
+import { launch, press, withServer } from './support/app';
 
 const server = withServer();
 
-const press = async (role: string, name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 

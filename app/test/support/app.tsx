@@ -1,7 +1,7 @@
 import '~/lib/runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { configure, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { queryClient } from '~/lib/query-client';
 import { Root } from '~/root';
@@ -63,4 +63,9 @@ export async function launch({ as, path, onboarded = true }: LaunchOptions = {})
   // A real server answers when it likes, so updates cannot all be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await screen.findAllByRole('button');
+}
+
+/** Waits for a control, and taps it. */
+export async function press(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
 }

@@ -45,5 +45,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `livetopicvoting://${path}`,
 }));
+// Jest cannot run the dynamic import that loads the phone's notifications.
+jest.mock('~/lib/push/service', () => require('~/lib/push/service.web'));
 
 globalThis.WebSocket = require('ws');
