@@ -13,7 +13,7 @@ async function reportAs(reason: string): Promise<void> {
     jest
       .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
       .mockImplementation(({ options }, choose) => choose(options.indexOf(reason)));
-    return press('Report');
+    return press('button', 'Report');
   }
   await press('button', 'Report');
   await screen.findByLabelText(reason);
