@@ -159,6 +159,18 @@ test('both segments and an opened topic read offline, with search and filters ov
   await expectCards(page, [commute]);
 });
 
+test('my mutes read offline after a restart', async ({ member, device }) => {
+  const ada = await member();
+  await ada.ok('POST /mutes', { kind: 'keyword', value: 'pizza' });
+  const page = await device({ as: ada, path: 'mutes' });
+  await expectStored(page, 'pizza');
+
+  await cutOffApi(page);
+  await page.reload();
+  await expect(banner(page)).toBeVisible();
+  await expect(shown(page, 'pizza')).toBeVisible();
+});
+
 test('a captive portal’s HTML means offline, and not signed out', async ({ member, device }) => {
   const ada = await member();
   await ada.vote(await ada.publish({ title: drink }), 0);

@@ -167,3 +167,21 @@ test('a topic that is hidden leaves an open screen and its list', async ({ devic
   await button(guest, 'Browse topics').click();
   await expect(shown(guest, 'No topics yet')).toBeVisible();
 });
+
+test('with no socket, a topic that is found hidden on opening leaves its list too', async ({
+  device,
+  member,
+}) => {
+  const [ada, moderator] = [await member(), await member('moderator')];
+  const topic = await ada.publish();
+  const link = liveLink();
+  await link.drop();
+  const guest = await device({ before: link.attach });
+  await expect(topicCard(guest, topic.title)).toBeVisible();
+
+  await moderator.ok('POST /moderation/hide', { targetType: 'topic', targetId: topic.id });
+  await topicCard(guest, topic.title).click();
+  await expect(shown(guest, 'Topic unavailable')).toBeVisible();
+  await guest.goBack();
+  await expect(shown(guest, 'No topics yet')).toBeVisible();
+});
