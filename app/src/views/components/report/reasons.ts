@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnWidth, fontSizes, useTheme } from '~/lib/theme';
-import './back-button';
+import { nameNextSheet } from './sheet-on-web';
 
 export function reasonLabel(t: TFunction, reason: ReportReason): string {
   return {
@@ -28,10 +28,12 @@ export function useAskReason(): (onChosen: (reason: ReportReason) => void) => vo
   const fontSize = Math.round(fontSizes.body * textScale);
 
   return (onChosen) => {
+    const title = t('Why are you reporting this?');
     Keyboard.dismiss();
+    nameNextSheet(title);
     showActionSheetWithOptions(
       {
-        title: t('Why are you reporting this?'),
+        title,
         options: [...reportReasons.map((reason) => reasonLabel(t, reason)), t('Cancel')],
         cancelButtonIndex: reportReasons.length,
         cancelButtonTintColor: colors.primaryText,

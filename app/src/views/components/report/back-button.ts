@@ -1,2 +1,0 @@
-// A phone has the BackHandler that the action sheet listens to. See the web twin.
-export {};
