@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { space, themedStyles, useTheme } from '~/lib/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useCramped } from './use-cramped';
 
 interface LabelProps {
   label: string;
@@ -13,9 +14,10 @@ interface LabelProps {
 
 function RowLabel({ label, detail, icon, destructive }: LabelProps): ReactNode {
   const styles = useStyles();
+  const cramped = useCramped();
   return (
     <>
-      {icon && <Icon name={icon} color={destructive ? 'danger' : 'primaryText'} />}
+      {icon && !cramped && <Icon name={icon} color={destructive ? 'danger' : 'primaryText'} />}
       <View style={styles.label}>
         <Text color={destructive ? 'danger' : 'text'}>{label}</Text>
         {!!detail && (
@@ -33,19 +35,36 @@ interface ListRowProps extends LabelProps {
   onPress: () => void;
   /** False for a row that acts in place, and so has no chevron. */
   navigates?: boolean;
+  /** For a row that shows and hides what is under it. */
+  unfolded?: boolean;
 }
 
-export function ListRow({ value, onPress, navigates = true, ...label }: ListRowProps): ReactNode {
+export function ListRow({
+  value,
+  onPress,
+  navigates = true,
+  unfolded,
+  ...label
+}: ListRowProps): ReactNode {
+  const { stacked } = useTheme();
+  const fold = unfolded ? 'chevron-up' : 'chevron-down';
   const styles = useStyles();
   return (
     <Pressable
       role="button"
+      aria-expanded={unfolded}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <RowLabel {...label} />
-      {!!value && <Text color="textMuted">{value}</Text>}
-      {navigates && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      <RowLabel detail={stacked ? value : undefined} {...label} />
+      {!!value && !stacked && <Text color="textMuted">{value}</Text>}
+      {navigates && (
+        <Icon
+          name={unfolded === undefined ? 'chevron-forward' : fold}
+          size={18}
+          color="textMuted"
+        />
+      )}
     </Pressable>
   );
 }
@@ -61,7 +80,15 @@ export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProp
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <RowLabel {...label} />
+      {/* A switch alone is a small target. Keyboards and screen readers stop only at the switch. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => disabled || onChange(!value)}
+        style={styles.switchLabel}
+      >
+        <RowLabel {...label} />
+      </Pressable>
       <Switch
         aria-label={label.label}
         value={value}
@@ -100,5 +127,6 @@ const useStyles = themedStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.sunken },
   label: { flex: 1 },
+  switchLabel: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   section: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
 }));

@@ -7,10 +7,10 @@ import { changeSettings, useSettings } from '~/store/settings';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Field } from '~/views/components/field';
+import { Interests } from '~/views/components/interests';
 import { ScrollScreen } from '~/views/components/screen';
 import { Segments } from '~/views/components/segments';
 import { Text } from '~/views/components/text';
-import { Interests } from './interests';
 
 const languageChoices = languages.map((value) => ({ value, label: languageNames[value] }));
 

@@ -11,6 +11,7 @@ import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Text } from '~/views/components/text';
+import { useCramped } from '~/views/components/use-cramped';
 
 function Guest(): ReactNode {
   const { t } = useTranslation();
@@ -28,10 +29,11 @@ function Guest(): ReactNode {
 function Member({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const stalled = useSettingsStalled();
+  const cramped = useCramped();
   return (
     <>
       <View style={styles.row}>
-        <Icon name="person-circle" size={48} color="primaryText" />
+        {!cramped && <Icon name="person-circle" size={48} color="primaryText" />}
         <View style={styles.name}>
           <Text heading size="heading" style={styles.handle}>
             {user.handle}

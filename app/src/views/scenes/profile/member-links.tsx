@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, SectionLabel } from '~/views/components/list-row';
+import { InterestsRow } from './interests-row';
 
 export function MemberLinks({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function MemberLinks({ user }: { user: User }): ReactNode {
         label={t('My topics')}
         onPress={() => navigation.navigate('MyTopics')}
       />
+      <InterestsRow />
       <ListRow
         icon="eye-off-outline"
         label={t('Mutes')}

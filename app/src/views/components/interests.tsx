@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '~/lib/theme';
 import { categoryLabel } from '~/lib/topics/labels';
 import { changeSettings, useSettings } from '~/store/settings';
-import { Chip } from '~/views/components/chip';
-import { Field } from '~/views/components/field';
+import { Chip } from './chip';
+import { Field } from './field';
 
-export function Interests(): ReactNode {
+export function Interests({ hideLabel }: { hideLabel?: boolean }): ReactNode {
   const { t } = useTranslation();
   const interests = useSettings((settings) => settings.interests);
   const toggle = (id: CategoryId): void =>
@@ -19,7 +19,11 @@ export function Interests(): ReactNode {
     });
 
   return (
-    <Field label={t('Your interests')} hint={t('These come first when you choose a category.')}>
+    <Field
+      hideLabel={hideLabel}
+      label={t('Your interests')}
+      hint={t('These come first when you choose a category.')}
+    >
       <View role="group" aria-label={t('Your interests')} style={styles.chips}>
         {categoryIds.map((id) => (
           <Chip
