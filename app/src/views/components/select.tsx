@@ -86,6 +86,8 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 46,
     marginHorizontal: space.sm,
     borderWidth: 0,
+    // A browser gives a select a font of its own.
+    fontFamily: Platform.select({ web: 'System' }),
     color: colors.text,
     backgroundColor: colors.surface,
   },

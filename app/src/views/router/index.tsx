@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +22,7 @@ import { ReportScene } from '~/views/scenes/report';
 import { SignInScene } from '~/views/scenes/sign-in';
 import { TopicScene } from '~/views/scenes/topic';
 import { headerOptions } from './header-options';
+import { navigationTheme } from './navigation-theme';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -39,18 +40,14 @@ export function Router({ atHome }: Props): ReactNode {
   const onboarded = useOnboarding(({ done }) => done);
   const [linking] = useState(linkingOptions);
 
-  const navigationTheme = useMemo(() => {
-    const base = theme.dark ? DarkTheme : DefaultTheme;
-    const { page, primary } = theme.colors;
-    return { ...base, colors: { ...base.colors, background: page, primary } };
-  }, [theme]);
+  const containerTheme = useMemo(() => navigationTheme(theme), [theme]);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
       initialState={atHome ? home : undefined}
-      theme={navigationTheme}
+      theme={containerTheme}
     >
       <Stack.Navigator
         // A link opened on first launch is followed once Onboarding is done.

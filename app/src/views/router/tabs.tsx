@@ -35,7 +35,15 @@ export function Tabs(): ReactNode {
           borderTopWidth: 0,
           height: tabBarHeight + bottom,
         },
-        tabBarLabelStyle: { fontSize: fontSizes.meta, lineHeight: 16 },
+        // Beside the icon, as on a wide screen by default, the label would lie under Pulse's badge.
+        tabBarLabelPosition: 'below-icon',
+        // A long label may take the tab's padding too.
+        tabBarLabelStyle: {
+          fontSize: fontSizes.meta,
+          lineHeight: 16,
+          marginHorizontal: -5,
+          maxWidth: '130%',
+        },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={focused ? icons[route.name] : `${icons[route.name]}-outline`}
