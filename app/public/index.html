@@ -16,11 +16,45 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
         background: #f6f5f5;
       }
       #root {
         display: flex;
+      }
+      /* Shown until the app has loaded, which takes a while on a slow link. */
+      #root:empty::before {
+        content: 'Live Topic Voting';
+        flex: 1;
+        align-self: start;
+        font:
+          700 18px/64px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          sans-serif;
+        text-align: center;
+        color: #fff;
+        background: #bc4b08;
+      }
+      #root:empty::after {
+        content: '';
+        position: absolute;
+        inset: calc(50% - 16px) calc(50% - 16px);
+        border: 4px solid #d4570c;
+        border-top-color: transparent;
+        border-radius: 50%;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        #root:empty::after {
+          animation: spin 1s linear infinite;
+        }
+      }
+      @keyframes spin {
+        to {
+          transform: rotate(1turn);
+        }
       }
       /* A covered screen keeps its layout, as on a phone. Under display: none a list measures
          every row as 0 high, mounts them all and loses its scroll position. */
@@ -31,6 +65,9 @@
       @media (prefers-color-scheme: dark) {
         body {
           background: #121113;
+        }
+        #root:empty::before {
+          background: #7a3206;
         }
       }
     </style>
