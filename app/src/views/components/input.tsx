@@ -13,6 +13,13 @@ export interface InputProps extends FieldProps, Omit<TextInputProps, 'maxLength'
   ref?: Ref<TextInput>;
 }
 
+/** Enter leaves the cursor in the field, where a refused entry is corrected. */
+const keepsFocus = {
+  submitBehavior: 'submit',
+  // The web knows only this older prop.
+  blurOnSubmit: false,
+} as const;
+
 export function Input({
   label,
   hideLabel,
@@ -57,6 +64,7 @@ export function Input({
           {...(error ? { 'aria-invalid': true, 'aria-describedby': errorId } : null)}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={dark ? 'dark' : 'light'}
+          {...(props.onSubmitEditing && keepsFocus)}
           {...props}
           ref={inputRef}
           onFocus={(event) => {

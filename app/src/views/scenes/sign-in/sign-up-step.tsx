@@ -1,6 +1,7 @@
 import { ageVerdict, type SignedIn } from '@live-topic-voting/contract';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useApiForm } from '~/hooks/api-form';
 import { useClock } from '~/lib/clock';
 import { hasCode } from '~/lib/http/api-error';
@@ -22,6 +23,7 @@ export function SignUpStep({ signupToken, onSignedUp, onExpired }: Props): React
   const [handle, setHandle] = useState('');
   const [year, setYear] = useState('');
   const [birthday, setBirthday] = useState<'yes' | 'no'>();
+  const yearInput = useRef<TextInput>(null);
   const form = useApiForm('POST /auth/signup', onSignedUp);
   const thisYear = useClock((now) => new Date(now).getUTCFullYear());
 
@@ -42,6 +44,8 @@ export function SignUpStep({ signupToken, onSignedUp, onExpired }: Props): React
         hint={t('Shown beside your comments.')}
         value={handle}
         onChangeText={setHandle}
+        onSubmitEditing={() => yearInput.current?.focus()}
+        enterKeyHint="next"
         error={handleTaken ? form.problem : form.errorOf('handle')}
         autoComplete="nickname"
         autoCapitalize="none"
@@ -49,6 +53,7 @@ export function SignUpStep({ signupToken, onSignedUp, onExpired }: Props): React
         autoFocus
       />
       <Input
+        ref={yearInput}
         label={t('Birth year')}
         hint={t('Never shown to anyone.')}
         value={year}
