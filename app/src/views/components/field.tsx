@@ -53,8 +53,9 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   top: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    gap: space.sm,
+    columnGap: space.sm,
   },
 });

@@ -1,19 +1,23 @@
-import { fontSizes, type Theme } from '~/lib/theme';
+import { fontSizes, useTheme } from '~/lib/theme';
+import { useCramped } from '~/views/components/use-cramped';
 
 interface HeaderOptions {
   headerStyle: { backgroundColor: string };
   headerTintColor: string;
-  headerTitleAlign: 'center';
+  headerTitleAlign: 'center' | 'left';
   headerTitleStyle: { fontSize: number; fontWeight: '700' };
   headerShadowVisible: boolean;
 }
 
 /** The orange header, for the stack and the tabs alike. */
-export function headerOptions({ colors }: Theme): HeaderOptions {
+export function useHeaderOptions(): HeaderOptions {
+  const { colors } = useTheme();
+  const cramped = useCramped();
   return {
     headerStyle: { backgroundColor: colors.chrome },
     headerTintColor: colors.onChrome,
-    headerTitleAlign: 'center',
+    // Centred, a long title would run into the back arrow.
+    headerTitleAlign: cramped ? 'left' : 'center',
     headerTitleStyle: { fontSize: fontSizes.title, fontWeight: '700' },
     headerShadowVisible: false,
   };

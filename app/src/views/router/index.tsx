@@ -21,7 +21,7 @@ import { PulseScheduleScene } from '~/views/scenes/pulse-schedule';
 import { ReportScene } from '~/views/scenes/report';
 import { SignInScene } from '~/views/scenes/sign-in';
 import { TopicScene } from '~/views/scenes/topic';
-import { headerOptions } from './header-options';
+import { useHeaderOptions } from './header-options';
 import { navigationTheme } from './navigation-theme';
 import { Tabs } from './tabs';
 
@@ -37,6 +37,7 @@ interface Props {
 export function Router({ atHome }: Props): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
+  const headerOptions = useHeaderOptions();
   const onboarded = useOnboarding(({ done }) => done);
   const [linking] = useState(linkingOptions);
 
@@ -53,7 +54,7 @@ export function Router({ atHome }: Props): ReactNode {
         // A link opened on first launch is followed once Onboarding is done.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{
-          ...headerOptions(theme),
+          ...headerOptions,
           headerBackButtonDisplayMode: 'minimal',
           animation: theme.reduceMotion ? 'none' : 'default',
         }}

@@ -10,7 +10,7 @@ import { ArchiveScene } from '~/views/scenes/archive';
 import { HomeScene } from '~/views/scenes/home';
 import { ProfileScene } from '~/views/scenes/profile';
 import { PulseScene } from '~/views/scenes/pulse';
-import { headerOptions } from './header-options';
+import { useHeaderOptions } from './header-options';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -20,14 +20,14 @@ const largestCount = 99;
 
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
-  const theme = useTheme();
+  const headerOptions = useHeaderOptions();
   const { bottom } = useSafeAreaInsets();
-  const { colors } = theme;
+  const { colors } = useTheme();
   const waiting = usePulseCount();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
-        ...headerOptions(theme),
+        ...headerOptions,
         tabBarActiveTintColor: colors.onChrome,
         tabBarInactiveTintColor: colors.onChromeMuted,
         tabBarStyle: {

@@ -97,7 +97,7 @@ const useStyles = themedStyles((colors) => ({
   label: { flex: 1 },
   large: { minHeight: 64, paddingHorizontal: space.lg },
   side: { flexDirection: 'column', gap: space.sm, paddingVertical: space.xl, overflow: 'hidden' },
-  half: { flex: 1, minHeight: 132 },
+  half: { flex: 1, minHeight: 132, paddingHorizontal: space.lg },
   sideLabel: { alignSelf: 'stretch' },
   stripe: { position: 'absolute', top: 0, left: 0, right: 0, height: 6 },
   blocked: { borderColor: colors.divider },

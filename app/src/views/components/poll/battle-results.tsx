@@ -31,7 +31,7 @@ const Side = memo(function Side(result: OptionResult): ReactNode {
         {t('{{count, number}} votes', { count })}
       </Text>
       <View style={[styles.tags, !stacked && styles.level]}>
-        {mine && <Icon name="checkmark-circle" size={16} color="primaryText" />}
+        {mine && !leading && <Icon name="checkmark-circle" size={16} color="primaryText" />}
         <ResultTags mine={mine} leading={leading} />
       </View>
     </View>
@@ -68,6 +68,6 @@ const useStyles = themedStyles((colors) => ({
   stripe: { position: 'absolute', top: 0, left: 0, right: 0, height: 6 },
   // Growing keeps the two percentages level when one label is longer.
   label: { flexGrow: 1, alignSelf: 'stretch', marginBottom: space.xs },
-  tags: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  tags: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   level: { minHeight: 20 },
 }));

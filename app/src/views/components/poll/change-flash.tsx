@@ -5,7 +5,7 @@ import { useTheme } from '~/lib/theme';
 
 const litMs = 300;
 
-/** Tints its parent for a moment when `value` changes. A run of changes holds it lit, so it never strobes. */
+/** Shades its parent for a moment when `value` changes. A run of changes holds it lit, so it never strobes. */
 export function ChangeFlash({ value }: { value: number }): ReactNode {
   const { colors, reduceMotion } = useTheme();
   const [settled, setSettled] = useState(value);
@@ -21,8 +21,9 @@ export function ChangeFlash({ value }: { value: number }): ReactNode {
       style={[
         StyleSheet.absoluteFill,
         {
-          backgroundColor: colors.tint,
-          opacity: lit ? 1 : 0,
+          // Grey, since the orange tint marks my own vote.
+          backgroundColor: colors.sunken,
+          opacity: lit ? 0.6 : 0,
           transitionProperty: 'opacity',
           transitionDuration: lit ? 120 : 600,
         },

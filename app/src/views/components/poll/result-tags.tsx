@@ -30,5 +30,5 @@ export const ResultTags = memo(function ResultTags({ mine, leading }: Props): Re
 });
 
 const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  tags: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { space, themedStyles } from '~/lib/theme';
+import { space, themedStyles, touchTarget } from '~/lib/theme';
 import { Icon, type IconName } from '../icon';
 import { Text } from '../text';
 
@@ -33,7 +33,8 @@ export function ActionButton({ icon, label, onPress, muted }: Props): ReactNode 
 const useStyles = themedStyles((colors) => ({
   button: {
     flexGrow: 1,
-    minWidth: '22%',
+    minWidth: touchTarget,
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -17,6 +17,7 @@ import { InlineMessage } from '~/views/components/inline-message';
 import { Input } from '~/views/components/input';
 import { useBottomInset } from '~/views/components/screen';
 import { Text } from '~/views/components/text';
+import { useCramped } from '~/views/components/use-cramped';
 
 /** A Debate tag makes a private vote public, so the box says so before anything is sent. */
 function DebateWarning({ topic }: { topic: TopicOutline }): ReactNode {
@@ -52,6 +53,7 @@ export function CommentBox({
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
+  const cramped = useCramped();
   const inFront = useIsFocused();
   const paddingBottom = useBottomInset() + space.sm;
   const input = useRef<TextInput>(null);
@@ -79,6 +81,8 @@ export function CommentBox({
 
   const failure = error && !hasCode(error, 'sign_in_required') ? errorMessage(error) : null;
   const suspension = user?.status === 'suspended' ? t('Your account is suspended') : null;
+  // Where the warning would crowd out the thread, it waits for the first letter.
+  const warns = topic.format === 'debate' && (!cramped || body !== '');
 
   return (
     // With large text and the keyboard up, the box can be taller than the room that is left.
@@ -96,7 +100,7 @@ export function CommentBox({
             />
           </View>
         )}
-        {topic.format === 'debate' && <DebateWarning topic={topic} />}
+        {warns && <DebateWarning topic={topic} />}
         <InlineMessage message={failure ?? suspension} />
         <View style={styles.form}>
           <View style={styles.field}>

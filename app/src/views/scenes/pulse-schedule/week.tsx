@@ -2,12 +2,15 @@ import type { Topic } from '@live-topic-voting/contract';
 import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { startOfDay } from '~/lib/pulse/calendar';
 import { radius, space, themedStyles, touchTarget, useTheme } from '~/lib/theme';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { Text } from '~/views/components/text';
+
+/** Below this window width, seven days that a thumb can hit do not fit in one row. */
+const oneRowWidth = 360;
 
 interface DayProps {
   day: number;
@@ -18,6 +21,7 @@ interface DayProps {
 function Day({ day, count, onPress }: DayProps): ReactNode {
   const { t } = useTranslation();
   const { stacked } = useTheme();
+  const twoRows = useWindowDimensions().width < oneRowWidth || stacked;
   const styles = useStyles();
   const color = count > 0 ? 'onPrimary' : 'text';
   const state = count > 0 ? t('{{count, number}} questions', { count }) : t('Empty');
@@ -28,7 +32,7 @@ function Day({ day, count, onPress }: DayProps): ReactNode {
       onPress={onPress}
       style={({ pressed }) => [
         styles.day,
-        stacked && styles.wide,
+        twoRows && styles.wide,
         count > 0 && styles.filled,
         pressed && (count > 0 ? styles.filledPressed : styles.pressed),
       ]}
@@ -108,7 +112,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     borderRadius: radius.card,
   },
-  wide: { flexBasis: '22%' },
+  wide: { flexBasis: '22%', maxWidth: '24.5%' },
   filled: { borderStyle: 'solid', borderColor: colors.primary, backgroundColor: colors.primary },
   pressed: { backgroundColor: colors.sunken },
   filledPressed: { backgroundColor: colors.primaryPressed },

@@ -6,6 +6,7 @@ import { showPulseView, type PulseView } from '~/store/pulse-line';
 import { Checkable } from '~/views/components/checkable';
 import { Column } from '~/views/components/column';
 import { Text } from '~/views/components/text';
+import { useCramped } from '~/views/components/use-cramped';
 
 const views = ['today', 'answered'] as const;
 
@@ -13,6 +14,7 @@ const views = ['today', 'answered'] as const;
 export function ViewTabs({ view }: { view: PulseView }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cramped = useCramped();
   const labels = { today: t('Today'), answered: t('Answered') };
   return (
     <View style={styles.band}>
@@ -25,6 +27,7 @@ export function ViewTabs({ view }: { view: PulseView }): ReactNode {
             onPress={() => each !== view && showPulseView(each)}
             style={({ pressed }) => [
               styles.tab,
+              cramped && styles.fitted,
               each === view && styles.chosen,
               pressed && styles.pressed,
             ]}
@@ -41,14 +44,16 @@ export function ViewTabs({ view }: { view: PulseView }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   band: { backgroundColor: colors.chrome, paddingBottom: space.xs },
-  tabs: { flexDirection: 'row', paddingHorizontal: space.sm },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.sm },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minHeight: touchTarget,
     justifyContent: 'center',
     borderBottomWidth: 3,
     borderBottomColor: `${colors.onChrome}33`,
   },
+  fitted: { flexBasis: 'auto' },
   chosen: { borderBottomColor: colors.onChrome },
   pressed: { backgroundColor: `${colors.onChrome}22` },
 }));
