@@ -24,6 +24,7 @@ import { TopicScene } from '~/views/scenes/topic';
 import { useHeaderOptions } from './header-options';
 import { navigationTheme } from './navigation-theme';
 import { Tabs } from './tabs';
+import { useFocusReturn } from './use-focus-return';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -40,6 +41,7 @@ export function Router({ atHome }: Props): ReactNode {
   const headerOptions = useHeaderOptions();
   const onboarded = useOnboarding(({ done }) => done);
   const [linking] = useState(linkingOptions);
+  useFocusReturn();
 
   const containerTheme = useMemo(() => navigationTheme(theme), [theme]);
 
