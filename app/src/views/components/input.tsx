@@ -6,7 +6,7 @@ import { Field, type FieldProps } from './field';
 import { Text } from './text';
 import { useGrowingInput } from './use-growing-input';
 
-export interface InputProps extends FieldProps, Omit<TextInputProps, 'maxLength'> {
+interface InputProps extends FieldProps, Omit<TextInputProps, 'maxLength'> {
   value: string;
   /** Shows a counter, in the graphemes that the server counts. Typing past it is allowed. */
   limit?: number;

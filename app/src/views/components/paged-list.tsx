@@ -1,13 +1,12 @@
-import type { Page } from '@live-topic-voting/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { InfiniteData } from '@tanstack/react-query';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLoadMore, type PagedQuery } from '~/hooks/load-more';
 import { recheckConnectivity, useOnline } from '~/lib/connectivity';
 import { errorMessage } from '~/lib/http/api-error';
+import { itemsOf } from '~/lib/http/paging';
 import { space, useTheme } from '~/lib/theme';
 import { showToast } from '~/lib/toast';
 import { Button } from './button';
@@ -34,10 +33,6 @@ interface Props<Item, Row> extends ListOptions<Row> {
   flush?: boolean;
   /** Room after the last row, for a floating button. */
   endSpace?: number;
-}
-
-export function itemsOf<Item>(data: InfiniteData<Page<Item>, unknown> | undefined): Item[] {
-  return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
 function ListEnd({ query }: { query: PagedQuery<unknown> }): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontSizes, useTheme, type ColorName } from '~/lib/theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   /** From `title` up, text is bold unless `bold` says otherwise. */
   size?: keyof typeof fontSizes;
   color?: ColorName;
