@@ -3,7 +3,13 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../clock';
 import { OperatorError } from '../operator-error';
-import { drizzleOver, rootCause, type Database, type OpenOptions } from './database';
+import {
+  drizzleOver,
+  rootCause,
+  sessionSettings,
+  type Database,
+  type OpenOptions,
+} from './database';
 import { migrate, type SchemaVersion } from './migrations';
 
 const migrationLock = 0x17_70_01;
@@ -21,8 +27,7 @@ export function connectionTo(url: string): pg.ClientConfig {
     application_name: 'live-topic-voting',
     connectionTimeoutMillis: 4 * SECOND,
     keepAlive: true,
-    // Times are parsed from text, and compiling a plan costs more than these queries do.
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    options: sessionSettings.map((setting) => `-c ${setting}`).join(' '),
   };
 }
 
