@@ -22,7 +22,7 @@ export function decodeCursor<Decoded>(schema: z.ZodType<Decoded>, cursor: string
   }
 }
 
-export const timeAndId = z.tuple([cursorTime, idSchema]);
+const timeAndId = z.tuple([cursorTime, idSchema]);
 
 export interface Keyset {
   orderBy: SQL[];

@@ -5,6 +5,8 @@ import { recordBallots, type Ballot, type Receipt } from './record-ballots';
 
 export const maxQueuedBallots = 10_000;
 const maxBatch = 1000;
+const minSplitBatch = 16;
+const maxGatheringTurns = 4;
 
 interface Waiting {
   ballot: Ballot;
@@ -15,7 +17,20 @@ interface Waiting {
 /** Group commit: the ballots that arrive during one write share the next, and are answered after it. */
 export const ballotBox = perServer((context) => {
   const queue: Waiting[] = [];
+  const databaseWorksApart = context.db.$client.options.max > 1;
   let writing = false;
+  let lastBatchSize = 0;
+
+  /**
+   * On PostgreSQL a crowd is taken in halves, so one is answered while the other is written.
+   * Taken whole, its members move in step, and the server and the database wait for each other.
+   */
+  function nextBatch(): Waiting[] {
+    const half = Math.max(minSplitBatch, Math.ceil((queue.length + lastBatchSize) / 2));
+    const batch = queue.splice(0, databaseWorksApart ? Math.min(half, maxBatch) : maxBatch);
+    lastBatchSize = batch.length;
+    return batch;
+  }
 
   async function writeBatch(batch: Waiting[]): Promise<void> {
     try {
@@ -30,11 +45,21 @@ export const ballotBox = perServer((context) => {
     }
   }
 
+  /**
+   * Waits while each turn of the event loop brings more ballots. The embedded database answers
+   * without yielding, so this is its only chance to fill a batch. A lone ballot waits one turn.
+   */
+  async function gather(): Promise<void> {
+    for (let turns = 0, seen = 0; turns < maxGatheringTurns && queue.length > seen; turns += 1) {
+      seen = queue.length;
+      await nextTurn();
+    }
+  }
+
   async function drain(): Promise<void> {
     writing = true;
-    // Lets the other ballots of this turn join. Later batches fill while the one before is written.
-    await nextTurn();
-    while (queue.length > 0) await writeBatch(queue.splice(0, maxBatch));
+    await gather();
+    while (queue.length > 0) await writeBatch(nextBatch());
     writing = false;
   }
 

@@ -1,14 +1,15 @@
 import { boolean, index, integer, pgTable, smallint, unique, uuid } from 'drizzle-orm/pg-core';
 import { forTimeRanges, instant } from './columns';
-import { ofTopic } from './topics';
 import { contributor } from './users';
 
 export const votes = pgTable(
   'votes',
   {
-    topicId: uuid()
-      .notNull()
-      .references(...ofTopic),
+    /**
+     * No foreign key, whose check is a fifth of a ballot's cost: ballots are inserted from their
+     * locked topic, and a topic that has opened is never deleted.
+     */
+    topicId: uuid().notNull(),
     userId: uuid().references(...contributor),
     /** The positions of the chosen options. */
     picks: smallint().array().notNull(),
