@@ -37,3 +37,14 @@ test('a failed query does not cost the server its connection', async () => {
   ]);
   expect((await server.guest.call('GET /health')).status).toBe(200);
 });
+
+test('a vote straight after another sees what happened to the topic in between', async () => {
+  const [author, first, second, third] = await server.members(4);
+  const topic = await author.publish();
+  await first.vote(topic, 0);
+  await author.ok('POST /topics/:id/comments', { id: topic.id, body: 'Tea, of course' });
+  expect(await second.vote(topic, 1)).toMatchObject({ commentCount: 1, participantCount: 2 });
+
+  await author.ok('POST /topics/:id/close', { id: topic.id });
+  expect((await third.tryVote(topic, 0)).body.error.code).toBe('topic_closed');
+});

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { perServer } from '~/lib/context';
 import { Refusal } from '~/lib/refusal';
+import type { TopicRow } from '../topics/topic-row';
 import { recordBallots, type Ballot, type Receipt } from './record-ballots';
 
 export const maxQueuedBallots = 10_000;
@@ -20,6 +21,7 @@ export const ballotBox = perServer((context) => {
   const databaseWorksApart = context.db.$client.options.max > 1;
   let writing = false;
   let lastBatchSize = 0;
+  const lastCounted = new Map<string, TopicRow>();
 
   /**
    * On PostgreSQL a crowd is taken in halves, so one is answered while the other is written.
@@ -38,6 +40,8 @@ export const ballotBox = perServer((context) => {
         context,
         batch.map(({ ballot }) => ballot),
       );
+      lastCounted.clear();
+      for (const receipt of receipts) if (receipt) lastCounted.set(receipt.topic.id, receipt.topic);
       batch.forEach(({ resolve }, index) => resolve(receipts[index] ?? null));
     } catch (error) {
       // The rest would wait out the same outage, a batch at a time.
@@ -64,6 +68,8 @@ export const ballotBox = perServer((context) => {
   }
 
   return {
+    /** A topic of the last batch. It may have closed or been hidden since, which the write checks. */
+    justCounted: (topicId: string): TopicRow | undefined => lastCounted.get(topicId),
     cast: (ballot: Ballot): Promise<Receipt | null> =>
       new Promise((resolve, reject) => {
         if (queue.length >= maxQueuedBallots) throw new Refusal('unavailable');

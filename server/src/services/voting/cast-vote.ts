@@ -21,9 +21,10 @@ export async function castVote(
   topicId: string,
   optionIds: string[],
 ): Promise<Topic> {
-  const topic = await visibleTopic(context, topicId, voter);
+  const box = ballotBox(context);
+  const topic = box.justCounted(topicId) ?? (await visibleTopic(context, topicId, voter));
   const picks = picksOf(topic, optionIds);
-  const receipt = picks && (await ballotBox(context).cast({ topic, userId: voter.id, picks }));
+  const receipt = picks && (await box.cast({ topic, userId: voter.id, picks }));
   if (receipt) return available(presentTopic(receipt.topic, receipt.marks, context.clock.now()));
 
   // Only a refused ballot pays for finding out why: hidden, already voted, closed, then invalid.

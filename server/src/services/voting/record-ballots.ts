@@ -17,10 +17,11 @@ export interface Receipt {
   marks: Marks;
 }
 
-interface CountedTopic {
+/** What a reply shows of a topic that can change while it is open. */
+type Changing = Pick<TopicRow, 'authorId' | 'commentCount' | 'optionCounts' | 'participantCount'>;
+
+interface CountedTopic extends Changing {
   id: string;
-  optionCounts: number[];
-  participantCount: number;
   ballotsBefore: number;
   votedAt: Date;
   /** For each voter whose ballot was stored, when they saved the topic. */
@@ -73,7 +74,7 @@ const statement = `
       last_vote_at = added.voted_at,
       revision = revision + 1
     from added where topics.id = added.topic_id and topics.id = any($2::uuid[])
-    returning id, type, option_counts, participant_count,
+    returning id, type, author_id, comment_count, option_counts, participant_count,
       participant_count - added.ballots as ballots_before, added.voted_at, added.voters
   ),
   snapshot as (
@@ -87,7 +88,8 @@ const statement = `
     where type = 'multi' group by 1, 2
     on conflict (topic_id, picks) do update set ballots = pick_sets.ballots + excluded.ballots
   )
-  select id, option_counts as "optionCounts", participant_count as "participantCount",
+  select id, author_id as "authorId", comment_count as "commentCount",
+    option_counts as "optionCounts", participant_count as "participantCount",
     ballots_before as "ballotsBefore", voted_at as "votedAt", voters
   from counted`;
 
@@ -99,9 +101,10 @@ function receiptFor(
 ): Receipt | null {
   const savedAt = counted?.voters[userId];
   if (!counted || savedAt === undefined) return null;
-  const { optionCounts, participantCount, ballotsBefore, votedAt } = counted;
+  const { authorId, commentCount, optionCounts, participantCount, ballotsBefore, votedAt } =
+    counted;
   return {
-    topic: { ...topic, optionCounts, participantCount },
+    topic: { ...topic, authorId, commentCount, optionCounts, participantCount },
     marks: {
       ballot: { picks, ballotsBefore, votedAt },
       savedAt: savedAt === null ? null : new Date(savedAt),
