@@ -16,7 +16,7 @@ interface Props {
 }
 
 const height = 160;
-const margin = { top: 8, right: 22, bottom: 8, left: 38 };
+const margin = { top: 8, right: 34, bottom: 8, left: 38 };
 const label = {
   fontSize: fontSizes.meta,
   // An SVG in a browser would fall back to a serif.
@@ -78,10 +78,18 @@ export function ShareChart({ lines, steps, ends }: Props): ReactNode {
                   strokeLinejoin="round"
                   strokeLinecap="round"
                 />
+                {/* Crowded letters move apart, so each is tied to its own line. */}
+                <Line
+                  x1={right}
+                  y1={y(shares.at(-1))}
+                  x2={right + 18}
+                  y2={letterYs[position]}
+                  stroke={colors[color]}
+                />
                 <Circle cx={right} cy={y(shares.at(-1))} r={3.5} fill={colors[color]} />
                 <SvgText
                   {...label}
-                  x={right + 9}
+                  x={right + 21}
                   y={(letterYs[position] ?? 0) + baseline}
                   fontWeight="700"
                   fill={colors.text}
