@@ -3,7 +3,7 @@ import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { build } from 'esbuild';
+import { bundleServer } from './server-bundle';
 
 interface Part {
   sources: string[];
@@ -12,10 +12,6 @@ interface Part {
   setting?: string;
   make: (settingChanged: boolean) => unknown;
 }
-
-const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as {
-  dependencies: object;
-};
 
 if (existsSync('.env')) process.loadEnvFile();
 
@@ -32,18 +28,9 @@ function exportWebApp(settingChanged: boolean): void {
 
 const parts: Record<string, Part> = {
   server: {
-    sources: ['server/src', 'utils/cli', 'utils/client'],
+    sources: ['server/src', 'utils/cli', 'utils/client', 'utils/build'],
     output: 'dist/bin/cli.js',
-    make: () =>
-      build({
-        entryPoints: ['utils/cli/cli.ts'],
-        outdir: 'dist/bin',
-        bundle: true,
-        platform: 'node',
-        format: 'esm',
-        target: 'node20',
-        external: Object.keys(dependencies),
-      }),
+    make: bundleServer,
   },
   web: {
     sources: ['app/src', 'app/assets', 'app/public', 'app/index.ts', 'app/app.config.ts'],
