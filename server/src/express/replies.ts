@@ -4,13 +4,20 @@ import { InputValidationError } from 'express-zod-api';
 import createHttpError from 'http-errors';
 import { SECOND } from '~/lib/clock';
 import type { Context } from '~/lib/context';
+import { oncePer } from '~/lib/once-per';
 import { asRefusal, Refusal } from '~/lib/refusal';
+
+const sharedJsonOf = oncePer((body: object) => JSON.stringify(body));
+
+/** A service freezes a reply that it gives to many callers, and it is serialised once for all. */
+const jsonOf = (body: object): string =>
+  Object.isFrozen(body) ? sharedJsonOf(body) : JSON.stringify(body);
 
 export function sendJson(
   { clock }: Context,
   response: Response,
   status: number,
-  body?: unknown,
+  body?: object,
 ): void {
   const headers: Record<string, string | number> = {
     [serverTimeHeader]: clock.now().getTime(),
@@ -18,7 +25,7 @@ export function sendJson(
     'cache-control': 'no-store',
     'x-content-type-options': 'nosniff',
   };
-  const json = body === undefined ? undefined : JSON.stringify(body);
+  const json = body && jsonOf(body);
   if (json !== undefined) {
     headers['content-type'] = 'application/json; charset=utf-8';
     headers['content-length'] = Buffer.byteLength(json);

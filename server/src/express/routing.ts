@@ -52,7 +52,7 @@ export function endpointFor(
     negative: { schema: refusalSchema, statusCode: refusalStatuses },
     handler: ({ error, output: result, request, response }) => {
       if (error) sendRefusal(context, request, response, error);
-      else sendJson(context, response, status, result.reply);
+      else sendJson(context, response, status, result.reply as object | undefined);
     },
   });
   const identify = new Middleware({

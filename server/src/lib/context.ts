@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Db } from './db/database';
 import type { Mailer } from './mailer';
+import { oncePer } from './once-per';
 
 /** The parts of sign-in that the stand-ins replace. */
 export interface SignInPolicy {
@@ -29,10 +30,5 @@ export interface Context {
 
 /** State that belongs to one running server, such as a queue, made on first use. */
 export function perServer<State>(create: (context: Context) => State): (context: Context) => State {
-  const states = new WeakMap<Context, State>();
-  return (context) => {
-    const state = states.get(context) ?? create(context);
-    states.set(context, state);
-    return state;
-  };
+  return oncePer(create);
 }

@@ -19,6 +19,23 @@ test('the reply to a vote holds the results and the ballot', async () => {
   expect(await member.read(topic)).toEqual(body);
 });
 
+test('voters who share a batch are each told their own ballot and their own save', async () => {
+  const voters = await server.members(24);
+  const topic = await voters[0].publish({ type: 'multi', maxChoices: 2 });
+  const ballots = [[0], [1], [0, 1], [1, 0]];
+  for (const saver of voters.filter((_, index) => index % 3 === 0)) await saver.save(topic);
+
+  const replies = await Promise.all(
+    voters.map((voter, index) => voter.vote(topic, ...ballots[index % ballots.length])),
+  );
+  const batches = new Set(replies.map(({ participantCount }) => participantCount));
+  expect(batches.size).toBeLessThan(voters.length);
+  for (const [index, voter] of voters.entries()) {
+    const { myOptionIds, votedAt, saved, savedAt } = await voter.read(topic);
+    expect(replies[index]).toMatchObject({ myOptionIds, votedAt, saved, savedAt });
+  }
+});
+
 test('votes count selections, and participants count people', async () => {
   const [first, second, third] = await server.members(3);
   const topic = await first.publish({ type: 'multi', maxChoices: 2 });

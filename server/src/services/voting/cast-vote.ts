@@ -2,9 +2,10 @@ import type { Topic, User } from '@live-topic-voting/contract';
 import type { Context } from '~/lib/context';
 import { Refusal } from '~/lib/refusal';
 import { ballotOn } from '../topics/marks';
-import { available, presentTopic } from '../topics/present-topic';
+import { available } from '../topics/present-topic';
 import { statusOf, visibleTopic, type TopicRow } from '../topics/topic-row';
 import { ballotBox } from './ballot-box';
+import { receiptFor } from './receipt';
 
 /** The positions chosen, or null unless they are 1 to maxChoices distinct options of this topic. */
 function picksOf({ options, maxChoices }: TopicRow, optionIds: string[]): number[] | null {
@@ -24,8 +25,9 @@ export async function castVote(
   const box = ballotBox(context);
   const topic = box.justCounted(topicId) ?? (await visibleTopic(context, topicId, voter));
   const picks = picksOf(topic, optionIds);
-  const receipt = picks && (await box.cast({ topic, userId: voter.id, picks }));
-  if (receipt) return available(presentTopic(receipt.topic, receipt.marks, context.clock.now()));
+  const ballot = picks && { topic, userId: voter.id, picks };
+  const counted = ballot && (await box.cast(ballot));
+  if (counted) return available(receiptFor(ballot, counted, context.clock.now()));
 
   // Only a refused ballot pays for finding out why: hidden, already voted, closed, then invalid.
   const current = await visibleTopic(context, topicId, voter);

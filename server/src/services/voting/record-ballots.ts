@@ -1,7 +1,6 @@
 import { limits } from '@live-topic-voting/contract';
 import type { Context } from '~/lib/context';
 import { asQueryError } from '~/lib/db/database';
-import type { Marks } from '../topics/marks';
 import type { TopicRow } from '../topics/topic-row';
 
 export interface Ballot {
@@ -11,16 +10,11 @@ export interface Ballot {
   picks: number[];
 }
 
-/** The topic's counters just after the ballot's batch, and the voter's marks on it. */
-export interface Receipt {
-  topic: TopicRow;
-  marks: Marks;
-}
-
 /** What a reply shows of a topic that can change while it is open. */
 type Changing = Pick<TopicRow, 'authorId' | 'commentCount' | 'optionCounts' | 'participantCount'>;
 
-interface CountedTopic extends Changing {
+/** A topic just after a batch. */
+export interface CountedTopic extends Changing {
   id: string;
   ballotsBefore: number;
   votedAt: Date;
@@ -95,28 +89,14 @@ const statement = `
 
 const voterKey = ({ topic, userId }: Ballot): string => topic.id + userId;
 
-function receiptFor(
-  { topic, userId, picks }: Ballot,
-  counted: CountedTopic | undefined,
-): Receipt | null {
-  const savedAt = counted?.voters[userId];
-  if (!counted || savedAt === undefined) return null;
-  const { authorId, commentCount, optionCounts, participantCount, ballotsBefore, votedAt } =
-    counted;
-  return {
-    topic: { ...topic, authorId, commentCount, optionCounts, participantCount },
-    marks: {
-      ballot: { picks, ballotsBefore, votedAt },
-      savedAt: savedAt === null ? null : new Date(savedAt),
-    },
-  };
-}
-
-/** Commits a batch. A ballot that was not stored gets null, and costs the others nothing. */
+/**
+ * Commits a batch, and gives each stored ballot its topic's new counters. A ballot that was not
+ * stored gets none, and costs the others nothing.
+ */
 export async function recordBallots(
   { db, clock, bus }: Context,
   ballots: Ballot[],
-): Promise<(Receipt | null)[]> {
+): Promise<(CountedTopic | undefined)[]> {
   const firstOfVoter = new Map<string, Ballot>();
   const deadlines = new Map<string, Date>();
   for (const ballot of ballots) {
@@ -142,7 +122,8 @@ export async function recordBallots(
 
   const counted = new Map(rows.map((row) => [row.id, row]));
   for (const id of counted.keys()) bus.publish('topic', id);
-  return ballots.map((ballot) =>
-    distinct.has(ballot) ? receiptFor(ballot, counted.get(ballot.topic.id)) : null,
-  );
+  return ballots.map((ballot) => {
+    const topic = counted.get(ballot.topic.id);
+    return topic && distinct.has(ballot) && ballot.userId in topic.voters ? topic : undefined;
+  });
 }
