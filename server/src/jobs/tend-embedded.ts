@@ -1,9 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from '~/lib/context';
 
 /**
- * Autovacuum's own thresholds, over the catalogs too. Every statement blocks the server, so a table
- * that has changed little is left alone.
+ * Autovacuum's own thresholds, over the catalogs too. Every statement holds the only connection, so a
+ * table that has changed little is left alone.
  */
 const choresDue = `
   select chore || ' ' || relid::regclass as statement
@@ -21,9 +20,6 @@ const choresDue = `
 export async function tendEmbedded({ db }: Pick<Context, 'db'>): Promise<void> {
   await db.execute('select pg_stat_force_next_flush()');
   const { rows } = await db.execute<{ statement: string }>(choresDue);
-  for (const { statement } of rows) {
-    await db.execute(statement);
-    await nextTurn();
-  }
+  for (const { statement } of rows) await db.execute(statement);
   await db.execute('checkpoint');
 }

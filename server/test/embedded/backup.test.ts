@@ -6,7 +6,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { backUp } from '~/lib/db/backup/back-up';
 import { openBackupFile } from '~/lib/db/backup/backup-file';
 import { restore } from '~/lib/db/backup/restore';
-import { openInMemory } from '~/lib/db/embedded';
+import { openInMemory } from '~/lib/db/embedded/open';
 import { runCommand } from '../support/spawn-server';
 import { backupIn, fillStorage } from '../support/backups';
 import { contentsOf, newDataFolder, runToEnd, scratchFolder, withQuery } from '../support/storage';

@@ -1,7 +1,7 @@
 import { limits } from '@live-topic-voting/contract';
 import { inject } from 'vitest';
 import { readConfig } from '~/lib/config';
-import { openInMemory } from '~/lib/db/embedded';
+import { openInMemory } from '~/lib/db/embedded/open';
 import { openPostgres } from '~/lib/db/postgres';
 import { createLogger } from '~/lib/logger';
 import { startServer } from '~/server';

@@ -4,7 +4,7 @@ import { readConfig, type Config } from '~/lib/config';
 import { backUp } from '~/lib/db/backup/back-up';
 import { openBackupFile, type Manifest } from '~/lib/db/backup/backup-file';
 import { restore } from '~/lib/db/backup/restore';
-import { holdsDatabase } from '~/lib/db/data-folder';
+import { holdsDatabase } from '~/lib/db/embedded/data-folder';
 import { rootCause, type Db } from '~/lib/db/database';
 import { isKnownVersion, type SchemaVersion } from '~/lib/db/migrations';
 import { openStoredDatabase } from '~/lib/db/open-stored';

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Config } from '../config';
 import type { Database, OpenOptions } from './database';
-import { openEmbedded } from './embedded';
+import { openEmbedded } from './embedded/open';
 import { openPostgres } from './postgres';
 
 /** Opens and migrates the database that the settings name. */

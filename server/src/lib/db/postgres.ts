@@ -3,14 +3,9 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../clock';
 import { OperatorError } from '../operator-error';
-import {
-  drizzleOver,
-  rootCause,
-  sessionSettings,
-  type Database,
-  type OpenOptions,
-} from './database';
+import { drizzleOver, rootCause, type Database, type OpenOptions } from './database';
 import { migrate, type SchemaVersion } from './migrations';
+import { sessionSettings } from './session-settings';
 
 const migrationLock = 0x17_70_01;
 

@@ -6,7 +6,7 @@ import { recordBallots, type Ballot, type CountedTopic } from './record-ballots'
 
 export const maxQueuedBallots = 10_000;
 const maxBatch = 1000;
-const maxGatheringTurns = 4;
+const minSplitBatch = 16;
 
 interface Waiting {
   ballot: Ballot;
@@ -18,7 +18,19 @@ interface Waiting {
 export const ballotBox = perServer((context) => {
   const queue: Waiting[] = [];
   let writing = false;
+  let lastBatchSize = 0;
   const lastCounted = new Map<string, TopicRow>();
+
+  /**
+   * A crowd is taken in halves, so one is answered while the other is written. Taken whole, its
+   * members move in step, and the server and the database wait for each other.
+   */
+  function nextBatch(): Waiting[] {
+    const half = Math.max(minSplitBatch, Math.ceil((queue.length + lastBatchSize) / 2));
+    const batch = queue.splice(0, Math.min(half, maxBatch));
+    lastBatchSize = batch.length;
+    return batch;
+  }
 
   async function writeBatch(batch: Waiting[]): Promise<void> {
     try {
@@ -37,20 +49,11 @@ export const ballotBox = perServer((context) => {
     }
   }
 
-  /** Waits while each turn of the event loop brings more ballots. A lone ballot waits one turn. */
-  async function gather(): Promise<void> {
-    for (let turns = 0, seen = 0; turns < maxGatheringTurns && queue.length > seen; turns += 1) {
-      seen = queue.length;
-      await nextTurn();
-    }
-  }
-
   async function drain(): Promise<void> {
     writing = true;
-    while (queue.length > 0) {
-      await gather();
-      await writeBatch(queue.splice(0, maxBatch));
-    }
+    // The other ballots of this turn of the event loop join the first batch.
+    await nextTurn();
+    while (queue.length > 0) await writeBatch(nextBatch());
     writing = false;
   }
 
