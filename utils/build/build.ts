@@ -33,7 +33,14 @@ const parts: Record<string, Part> = {
     make: bundleServer,
   },
   web: {
-    sources: ['app/src', 'app/assets', 'app/public', 'app/index.ts', 'app/app.config.ts'],
+    sources: [
+      'app/src',
+      'app/assets',
+      'app/public',
+      'app/index.ts',
+      'app/app.config.ts',
+      'app/metro.config.js',
+    ],
     output: 'dist/web/index.html',
     setting: process.env.EXPO_PUBLIC_SENTRY_DSN?.trim(),
     make: exportWebApp,
