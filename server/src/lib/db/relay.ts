@@ -10,23 +10,29 @@ import { connectionTo } from './postgres';
 const channel = 'live_topic_voting';
 const heartbeatMs = 5 * SECOND;
 
-/** Apart from the writes, and merged: NOTIFY inside a transaction makes all commits take turns. */
-function announceChanges({ bus, db, log }: Context, self: string): void {
+/**
+ * Apart from the writes, and merged: NOTIFY inside a transaction makes all commits take turns.
+ * Returns how to send at once what is pending.
+ */
+function announceChanges({ bus, db, log }: Context, self: string): () => Promise<void> {
   const pending = new Set<string>();
-  const flush = paced(
-    async () => {
-      const payloads = [...pending];
-      pending.clear();
-      await db.execute(sql`
-        select set_config('synchronous_commit', 'off', true), pg_notify(${channel}, payload)
-        from unnest(${sql.param(payloads)}::text[]) as payload`);
-    },
-    { restMs: () => 25, onError: (err) => log.warn({ err }, 'Could not tell the other processes') },
-  );
+  const onError = (err: unknown): void => log.warn({ err }, 'Could not tell the other processes');
+
+  async function sendPending(): Promise<void> {
+    const payloads = [...pending];
+    pending.clear();
+    if (payloads.length === 0) return;
+    await db.execute(sql`
+      select set_config('synchronous_commit', 'off', true), pg_notify(${channel}, payload)
+      from unnest(${sql.param(payloads)}::text[]) as payload`);
+  }
+
+  const sendSoon = paced(sendPending, { restMs: () => 25, onError });
   bus.on('published', (kind, id) => {
     pending.add(`${self} ${kind} ${id}`);
-    flush();
+    sendSoon();
   });
+  return () => sendPending().catch(onError);
 }
 
 /** Joins this process's bus to those of the others on the same PostgreSQL. Returns how to stop. */
@@ -60,7 +66,7 @@ export async function startRelay(context: Context, url: string): Promise<() => P
     }
   }
 
-  announceChanges(context, self);
+  const flush = announceChanges(context, self);
   await listen();
   // A listener only waits, so it would never learn that the network had lost its connection.
   const heartbeat = setInterval(() => {
@@ -72,5 +78,7 @@ export async function startRelay(context: Context, url: string): Promise<() => P
     clearInterval(heartbeat);
     clearTimeout(retry);
     await listener.removeAllListeners('end').end();
+    // Another process may not have heard of the last sign-out or vote.
+    await flush();
   };
 }
