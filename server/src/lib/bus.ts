@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 /** Each carries the id of what changed. */
 export const changeKinds = ['topic', 'sessions', 'notification', 'pulse'] as const;
-export type ChangeKind = (typeof changeKinds)[number];
+type ChangeKind = (typeof changeKinds)[number];
 
 /**
  * Tells live sockets that something was committed. A change is only a hint to read the database

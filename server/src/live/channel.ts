@@ -6,7 +6,7 @@ import { loadTopicRow, statusOf, type TopicRow } from '~/services/topics/topic-r
 import { votersBetween } from '~/services/voting/watch-queries';
 import { encodeMessage, inTurns, type Peer } from './peer';
 
-export interface Watcher {
+interface Watcher {
   peer: Peer;
   hasVoted: boolean;
   /** The last tally it was sent. Unset until its subscription has been answered. */

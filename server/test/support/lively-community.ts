@@ -1,6 +1,6 @@
 import { signIn } from './api-client';
 
-export const awkwardText = 'Quotes " \\ \' {a,b}, 日本語, 🗳️,\na new line and a\u2028separator';
+const awkwardText = 'Quotes " \\ \' {a,b}, 日本語, 🗳️,\na new line and a\u2028separator';
 
 /** Uses each feature once on a server with the stand-ins, so that most tables have a row. */
 export async function liveALittle(url) {

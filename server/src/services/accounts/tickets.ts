@@ -6,7 +6,7 @@ import { tickets } from '~/lib/db/schema';
 import { digest } from '~/lib/secrets';
 
 /** `purpose` keeps a secret from being redeemed for anything else. */
-export interface Ticket {
+interface Ticket {
   purpose: string;
   secret: string;
 }

@@ -6,7 +6,7 @@ import { rankings, topics } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
 import { rankedIds, type RankedView } from './rank-topics';
 
-export type Ranking = typeof rankings.$inferSelect;
+type Ranking = typeof rankings.$inferSelect;
 
 /** How many topics are ranked at a time. */
 const depth = 1000;

@@ -10,7 +10,7 @@ import { settingsOf } from '../accounts/settings';
 export const replyNoticeLifeMs = 7 * DAY;
 const maxNotices = 10;
 
-export interface AddressedNotice {
+interface AddressedNotice {
   userId: string;
   notification: MemberNotification;
 }

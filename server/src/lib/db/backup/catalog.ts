@@ -14,7 +14,7 @@ export async function listTables(tx: Tx): Promise<Table[]> {
   return rows;
 }
 
-export type Sequence = { name: string; value: string };
+type Sequence = { name: string; value: string };
 
 export async function listSequences(tx: Tx): Promise<Sequence[]> {
   const { rows } = await tx.execute<Sequence>(`
