@@ -1,5 +1,6 @@
 // Installs the release in an empty folder and uses it as an operator would.
 // With no argument it packs this checkout. Otherwise give it a tarball or a git URL.
+import { routes } from '@live-topic-voting/contract';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
@@ -73,6 +74,14 @@ async function checkWebApp(url: string): Promise<void> {
   }
 }
 
+/** Drawn up by the one library that the build rewrites. */
+async function checkOpenApi(url: string): Promise<void> {
+  const { paths } = (await (await fetch(`${url}/openapi.json`)).json()) as {
+    paths: Record<string, object>;
+  };
+  assert.equal(Object.values(paths).flatMap(Object.keys).length, Object.keys(routes).length);
+}
+
 async function checkVoting({ url, codeFor }: ServerProcess): Promise<void> {
   const member = await signIn(url, 'first_member', codeFor);
   const { id, options } = await member.call('POST /topics', {
@@ -95,9 +104,10 @@ const checks: Record<string, () => Promise<void>> = {
   '--help lists the commands': async () => {
     assert.match(await outputOf(command(['--help'])), /demo.*backup.*restore/s);
   },
-  'it serves the web app, takes a vote and sends its tally': () =>
+  'it serves the web app and the OpenAPI description, takes a vote and sends its tally': () =>
     serving(command([]), async (server) => {
       await checkWebApp(server.url);
+      await checkOpenApi(server.url);
       await checkVoting(server);
     }),
   'a backup brings that vote into a new folder': async () => {
