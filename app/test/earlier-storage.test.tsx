@@ -9,6 +9,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { queryClient } from '~/lib/query-client';
 import firstRelease from './fixtures/storage-first-release.json';
+import withMutes from './fixtures/storage-with-mutes.json';
 import { launch } from './support/app';
 
 jest.mock('~/store/persisted', () => {
@@ -28,7 +29,6 @@ const deadServer = createServer((socket) => socket.destroy());
 /** Puts a fixture on the phone, an hour after it was written, with its server unreachable. */
 async function install({ writtenAt, serverUrl, keychain, storage }): Promise<void> {
   jest.useFakeTimers({ now: Date.parse(writtenAt) + 60 * 60 * 1000, advanceTimers: true });
-  await once(deadServer.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${deadServer.address().port}`;
   process.env.EXPO_PUBLIC_SERVER_URL = url;
   onlineManager.setOnline(false);
@@ -39,6 +39,13 @@ async function install({ writtenAt, serverUrl, keychain, storage }): Promise<voi
     await AsyncStorage.setItem(key, textOf(value));
   for (const store of stores.values()) await store.persist.rehydrate();
 }
+
+beforeAll(() => once(deadServer.listen(0, '127.0.0.1'), 'listening'));
+
+afterEach(async () => {
+  queryClient.clear();
+  await AsyncStorage.clear();
+});
 
 afterAll(() => void deadServer.close());
 
@@ -61,4 +68,11 @@ test('the app opens offline on what the first release stored, and loses none of 
   fireEvent.press(screen.getByRole('tab', { name: 'Saved' }));
   fireEvent.press(await screen.findByText('How do you get to school?'));
   expect(await screen.findByRole('radio', { name: 'Bike' })).toBeChecked();
+});
+
+test('mutes that an earlier release stored are read offline', async () => {
+  await install(withMutes);
+  await launch({ path: 'mutes' });
+  expect(await screen.findByRole('button', { name: 'Remove pizza' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Sports/);
 });
