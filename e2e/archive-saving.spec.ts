@@ -2,17 +2,22 @@ import { refusals, serverTimeHeader } from '@live-topic-voting/contract';
 import { bookmark, expectCards } from './support/archive';
 import { expect, test, type Member } from './support/fixtures';
 import { hold } from './support/gate';
-import { button, shown, signInOnScreen, tab, topicCard } from './support/steps';
-
-const drink = 'What do you drink in the morning?';
-const commute = 'How do you get to school?';
-const snack = 'Which snack goes with a film?';
-
-async function publishAndSave(saver: Member, title: string, overrides = {}) {
-  const topic = await saver.publish({ title, ...overrides });
-  await saver.ok('POST /saves', { topicId: topic.id });
-  return topic;
-}
+import {
+  button,
+  commute,
+  drink,
+  hideTopic,
+  liveDot,
+  openHome,
+  openSaved,
+  publishAndSave,
+  shown,
+  signInOnScreen,
+  snack,
+  tab,
+  topicCard,
+  voteOnScreen,
+} from './support/steps';
 
 async function savedTitles(saver: Member): Promise<string[]> {
   return (await saver.all('GET /saves')).map(({ title }) => title);
@@ -22,16 +27,14 @@ test('a save from a Home card shows in Saved and on the topic before the server 
   member,
   device,
 }) => {
-  const ada = await member();
-  await ada.publish({ title: drink });
-  const page = await device({ as: ada });
+  const { ada, page } = await openHome({ member, device });
   const release = await hold(page, /\/saves$/);
 
   await bookmark(page, drink).click();
   await expect(bookmark(page, drink)).toHaveAccessibleName('Unsave');
   await topicCard(page, drink).click();
   // The socket opens after the topic has been asked for, and that reply still says "not saved".
-  await expect(shown(page, /^Live$/)).toBeVisible();
+  await expect(liveDot(page)).toBeVisible();
   await expect(button(page, 'Saved')).toBeVisible();
   await page.goBack();
   await tab(page, 'Archive').click();
@@ -54,10 +57,7 @@ test('a guest who taps a bookmark signs in, and the topic is saved', async ({ me
 });
 
 test('Undo returns an unsaved topic to its place', async ({ member, device }) => {
-  const ada = await member();
-  for (const title of [drink, commute, snack]) await publishAndSave(ada, title);
-  const page = await device({ as: ada, path: 'archive' });
-  await tab(page, 'Saved').click();
+  const { ada, page } = await openSaved({ member, device }, [drink, commute, snack]);
 
   await bookmark(page, commute).click();
   await expectCards(page, [snack, drink]);
@@ -68,10 +68,7 @@ test('Undo returns an unsaved topic to its place', async ({ member, device }) =>
 });
 
 test('a swipe unsaves, and does not open the topic', async ({ member, device }) => {
-  const ada = await member();
-  for (const title of [drink, commute]) await publishAndSave(ada, title);
-  const page = await device({ as: ada, path: 'archive' });
-  await tab(page, 'Saved').click();
+  const { ada, page } = await openSaved({ member, device }, [drink, commute]);
   await expectCards(page, [commute, drink]);
 
   const { y, height } = await topicCard(page, commute).boundingBox();
@@ -85,9 +82,7 @@ test('a swipe unsaves, and does not open the topic', async ({ member, device }) 
 });
 
 test('quick taps end as the last one asked', async ({ member, device }) => {
-  const ada = await member();
-  await ada.publish({ title: drink });
-  const page = await device({ as: ada });
+  const { ada, page } = await openHome({ member, device });
   const release = await hold(page, /\/saves$/);
   for (let taps = 0; taps < 4; taps++) await bookmark(page, drink).click();
 
@@ -106,7 +101,7 @@ test('a save that the server refuses is taken back, with its message', async ({
   const topic = await ada.publish({ title: drink });
   const page = await device({ as: ada });
   await expectCards(page, [drink]);
-  await moderator.ok('POST /moderation/hide', { targetType: 'topic', targetId: topic.id });
+  await hideTopic(moderator, topic);
   const release = await hold(page, /\/saves$/);
 
   await bookmark(page, drink).click();
@@ -155,8 +150,7 @@ test('"Not voted yet" lists open topics closing soonest first, and Saved shows t
   await page.getByRole('checkbox', { name: 'Not voted yet' }).click();
   await expectCards(page, [drink, commute]);
   await topicCard(page, soon.title).click();
-  await page.getByRole('radio', { name: 'Tea' }).click();
-  await button(page, 'Vote').click();
+  await voteOnScreen(page, 'Tea');
   await expect(shown(page, 'Your vote')).toBeVisible();
   await page.goBack();
   await expectCards(page, [commute]);
@@ -169,7 +163,7 @@ test('a hidden topic keeps its row without its text, and can be unsaved', async 
   const [ada, moderator] = [await member(), await member('moderator')];
   const topic = await publishAndSave(ada, drink);
   await ada.vote(topic, 0);
-  await moderator.ok('POST /moderation/hide', { targetType: 'topic', targetId: topic.id });
+  await hideTopic(moderator, topic);
   const page = await device({ as: ada, path: 'archive' });
   await expect(shown(page, 'Topic unavailable')).toBeVisible();
   await expect(page.getByText(drink)).toHaveCount(0);

@@ -8,12 +8,19 @@ import {
   searchField,
 } from './support/archive';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, shown, signInOnScreen, tab, topicCard } from './support/steps';
-
-const day = 24 * 60;
-const drink = 'What do you drink in the morning?';
-const commute = 'How do you get to school?';
-const snack = 'Which snack goes with a film?';
+import {
+  button,
+  commute,
+  day,
+  drink,
+  publishAndSave,
+  shown,
+  signInOnScreen,
+  snack,
+  tab,
+  topicCard,
+  voteOnScreen,
+} from './support/steps';
 
 test('check 9: a vote shows under Joined and a save under Saved, until it is unsaved', async ({
   member,
@@ -25,8 +32,7 @@ test('check 9: a vote shows under Joined and a save under Saved, until it is uns
   const page = await device({ as: await member() });
 
   await topicCard(page, drink).click();
-  await page.getByRole('radio', { name: 'Tea' }).click();
-  await button(page, 'Vote').click();
+  await voteOnScreen(page, 'Tea');
   await expect(shown(page, 'Your vote')).toBeVisible();
   await page.goBack();
   await topicCard(page, commute).click();
@@ -239,7 +245,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test(`the archive passes axe in the ${colorScheme} theme`, async ({ member, device }) => {
     const ada = await member();
     await ada.vote(await ada.publish({ title: drink, type: 'multi', maxChoices: 2 }), 0, 1);
-    await ada.ok('POST /saves', { topicId: (await ada.publish({ title: commute })).id });
+    await publishAndSave(ada, commute);
     const page = await device({ as: ada, path: 'archive', colorScheme });
     await expectCards(page, [drink]);
     await expectAccessible(page);

@@ -9,7 +9,7 @@ import {
   rowButton,
 } from './support/discussion';
 import { expect, test } from './support/fixtures';
-import { button, shown, signInOnScreen, tab } from './support/steps';
+import { button, hideTopic, openComments, shown, signInOnScreen, tab } from './support/steps';
 
 test('check 12: a guest who taps Comment signs in and returns to the box, the draft unsent', async ({
   device,
@@ -138,9 +138,7 @@ test('a blank, overlong or too hasty comment is refused in place, and its text k
   device,
   member,
 }) => {
-  const ada = await member();
-  const topic = await ada.publish();
-  const page = await device({ as: ada, path: commentsPath(topic) });
+  const { ada, topic, page } = await openComments({ member, device });
   for (const body of ['  ', 'a'.repeat(limits.comment.max + 1)]) {
     await postOnScreen(page, body);
     await expect(page.getByRole('alert')).toContainText('Write a comment of 1 to 500 characters');
@@ -157,9 +155,7 @@ test('a comment whose reply was lost is stored once when sent again', async ({
   device,
   member,
 }) => {
-  const ada = await member();
-  const topic = await ada.publish();
-  const page = await device({ as: ada, path: commentsPath(topic) });
+  const { ada, topic, page } = await openComments({ member, device });
   await expect(shown(page, 'No comments yet')).toBeVisible();
   await page.route(
     `**/topics/${topic.id}/comments`,
@@ -222,13 +218,10 @@ test('the box and its button stay in the room that a keyboard leaves on a small 
   device,
   member,
 }) => {
-  const ada = await member();
-  const topic = await ada.publish();
-  const page = await device({
-    as: ada,
-    path: commentsPath(topic),
-    viewport: { width: 320, height: 300 },
-  });
+  const { page } = await openComments(
+    { member, device },
+    { viewport: { width: 320, height: 300 } },
+  );
   await commentBox(page).fill('Many lines\n'.repeat(20));
   await expect(commentBox(page)).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Comment')).toBeInViewport({ ratio: 1 });
@@ -240,7 +233,7 @@ test('a link to the comments of a hidden topic reads "Topic unavailable"', async
 }) => {
   const moderator = await member('moderator');
   const topic = await moderator.publish();
-  await moderator.ok('POST /moderation/hide', { targetType: 'topic', targetId: topic.id });
+  await hideTopic(moderator, topic);
   const page = await device({ path: commentsPath(topic) });
   await expect(shown(page, 'Topic unavailable')).toBeVisible();
   await expect(commentBox(page)).toHaveCount(0);

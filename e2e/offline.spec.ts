@@ -2,11 +2,20 @@ import type { Locator, Page, Route } from '@playwright/test';
 import { advanceClock } from '../server/test/support/api-client';
 import { bookmark, dateFilter, expectCards, searchField } from './support/archive';
 import { expect, test } from './support/fixtures';
-import { button, result, shown, signInOnScreen, tab, topicCard } from './support/steps';
+import {
+  button,
+  commute,
+  day,
+  drink,
+  openHome,
+  publishAndSave,
+  result,
+  shown,
+  signInOnScreen,
+  tab,
+  topicCard,
+} from './support/steps';
 
-const day = 24 * 60;
-const drink = 'What do you drink in the morning?';
-const commute = 'How do you get to school?';
 const dessert = 'Crème brûlée or something else?';
 
 function banner(page: Page): Locator {
@@ -49,9 +58,7 @@ test('check 10: in airplane mode the cached feed shows under the banner, and Vot
   member,
   device,
 }) => {
-  const ada = await member();
-  await ada.publish({ title: drink });
-  const page = await device({ as: ada });
+  const { page } = await openHome({ member, device });
   await expectCards(page, [drink]);
 
   await page.context().setOffline(true);
@@ -64,9 +71,7 @@ test('check 10: the same holds after a restart with the API unreachable', async 
   member,
   device,
 }) => {
-  const ada = await member();
-  await ada.publish({ title: drink });
-  const page = await device({ as: ada });
+  const { page } = await openHome({ member, device });
   await expectStored(page, drink);
 
   await cutOffApi(page);
@@ -80,9 +85,7 @@ test('on reconnecting the banner goes, data refreshes, and no write is sent', as
   member,
   device,
 }) => {
-  const ada = await member();
-  const topic = await ada.publish({ title: drink });
-  const page = await device({ as: ada });
+  const { ada, topic, page } = await openHome({ member, device });
   const writes = recordWrites(page);
   await expectCards(page, [drink]);
 
@@ -107,9 +110,7 @@ test('a save that meets a dead link is taken back, and is not sent again', async
   member,
   device,
 }) => {
-  const ada = await member();
-  await ada.publish({ title: drink });
-  const page = await device({ as: ada });
+  const { ada, page } = await openHome({ member, device });
   const writes = recordWrites(page);
   await expectCards(page, [drink]);
 
@@ -133,7 +134,7 @@ test('both segments and an opened topic read offline, with search and filters ov
   await advanceClock(server.url, 10 * day);
   const opened = await ada.publish({ title: drink });
   await ada.vote(opened, 0);
-  await ada.ok('POST /saves', { topicId: (await ada.publish({ title: commute })).id });
+  await publishAndSave(ada, commute);
   // The Archive tab is never visited while online.
   const page = await device({
     as: ada,
@@ -227,9 +228,7 @@ test('a cached topic that closed while I was offline reads "Closed", and after 1
   member,
   device,
 }) => {
-  const ada = await member();
-  await ada.publish({ title: drink });
-  const page = await device({ as: ada });
+  const { page } = await openHome({ member, device });
   await expectStored(page, drink);
   await cutOffApi(page);
 

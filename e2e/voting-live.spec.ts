@@ -1,22 +1,27 @@
 import { castBallots } from './support/ballots';
 import { expect, test } from './support/fixtures';
 import { liveLink } from './support/live-link';
-import { button, liveDot, result, shown, topicCard, voteOnScreen } from './support/steps';
+import {
+  button,
+  hideTopic,
+  liveDot,
+  openResults,
+  result,
+  shown,
+  topicCard,
+  voteOnScreen,
+} from './support/steps';
 
 test('with the socket dropped, results are polled, and go live again when it is back', async ({
   device,
   member,
   server,
 }) => {
-  const ada = await member();
-  const topic = await ada.publish();
-  await ada.vote(topic, 0);
   const link = liveLink();
-  const page = await device({
-    as: ada,
-    path: `topic/${topic.id}`,
-    before: (fresh) => Promise.all([link.attach(fresh), fresh.clock.install()]),
-  });
+  const { topic, page } = await openResults(
+    { member, device },
+    { before: (fresh) => Promise.all([link.attach(fresh), fresh.clock.install()]) },
+  );
   await expect(liveDot(page)).toBeVisible();
 
   await link.drop();
@@ -42,11 +47,8 @@ test('the heartbeat catches a socket that has stalled without closing', async ({
   member,
   server,
 }) => {
-  const ada = await member();
-  const topic = await ada.publish();
-  await ada.vote(topic, 0);
   const link = liveLink();
-  const page = await device({ as: ada, path: `topic/${topic.id}`, before: link.attach });
+  const { topic, page } = await openResults({ member, device }, { before: link.attach });
   await expect(liveDot(page)).toBeVisible();
   await page.route('**/topics/*', (route) => route.abort());
 
@@ -89,10 +91,7 @@ test('in the background the socket is let go, and on return results catch up', a
   member,
   server,
 }) => {
-  const ada = await member();
-  const topic = await ada.publish();
-  await ada.vote(topic, 0);
-  const page = await device({ as: ada, path: `topic/${topic.id}` });
+  const { topic, page } = await openResults({ member, device });
   const setVisibility = (value: string) =>
     page.evaluate((state) => {
       Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
@@ -161,7 +160,7 @@ test('a topic that is hidden leaves an open screen and its list', async ({ devic
   await topicCard(guest, topic.title).click();
   await expect(liveDot(guest)).toBeVisible();
 
-  await moderator.ok('POST /moderation/hide', { targetType: 'topic', targetId: topic.id });
+  await hideTopic(moderator, topic);
   await expect(shown(guest, 'Topic unavailable')).toBeVisible();
   await expect(shown(guest, topic.title)).toHaveCount(0);
   await button(guest, 'Browse topics').click();
@@ -179,7 +178,7 @@ test('with no socket, a topic that is found hidden on opening leaves its list to
   const guest = await device({ before: link.attach });
   await expect(topicCard(guest, topic.title)).toBeVisible();
 
-  await moderator.ok('POST /moderation/hide', { targetType: 'topic', targetId: topic.id });
+  await hideTopic(moderator, topic);
   await topicCard(guest, topic.title).click();
   await expect(shown(guest, 'Topic unavailable')).toBeVisible();
   await guest.goBack();

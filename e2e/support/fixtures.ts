@@ -14,7 +14,7 @@ export { expect };
 
 export type Member = Awaited<ReturnType<typeof signIn>>;
 
-interface DeviceOptions extends BrowserContextOptions {
+export interface DeviceOptions extends BrowserContextOptions {
   /** Left out, the device is a guest's. */
   as?: Member;
   /** Under `/app/`. */
@@ -25,7 +25,7 @@ interface DeviceOptions extends BrowserContextOptions {
   before?: (page: Page) => Promise<unknown>;
 }
 
-interface Fixtures {
+export interface Fixtures {
   /** Settings for the test's server. Set with `test.use`. */
   serverEnv: Record<string, string>;
   /** An empty demo of the test's own. */

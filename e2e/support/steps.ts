@@ -1,4 +1,13 @@
+import type { NewTopicInput } from '@live-topic-voting/contract';
 import type { Locator, Page } from '@playwright/test';
+import type { DeviceOptions, Fixtures, Member } from './fixtures';
+
+export const drink = 'What do you drink in the morning?';
+export const commute = 'How do you get to school?';
+export const snack = 'Which snack goes with a film?';
+
+/** In minutes. */
+export const day = 24 * 60;
 
 export function button(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -49,4 +58,52 @@ export function liveDot(page: Page): Locator {
 export async function voteOnScreen(page: Page, option: string): Promise<void> {
   await page.getByRole('radio', { name: option }).click();
   await button(page, 'Vote').click();
+}
+
+export async function publishAndSave(
+  saver: Member,
+  title: string,
+  more: Partial<NewTopicInput> = {},
+) {
+  const topic = await saver.publish({ title, ...more });
+  await saver.ok('POST /saves', { topicId: topic.id });
+  return topic;
+}
+
+export function hideTopic(moderator: Member, topic: { id: string }) {
+  return moderator.ok('POST /moderation/hide', { targetType: 'topic', targetId: topic.id });
+}
+
+type Stage = Pick<Fixtures, 'member' | 'device'>;
+
+/** A member on Home, which lists their one topic, `drink`. */
+export async function openHome({ member, device }: Stage) {
+  const ada = await member();
+  const topic = await ada.publish({ title: drink });
+  return { ada, topic, page: await device({ as: ada }) };
+}
+
+/** A member on Archive's Saved, having saved these topics in this order. */
+export async function openSaved({ member, device }: Stage, titles: string[]) {
+  const ada = await member();
+  for (const title of titles) await publishAndSave(ada, title);
+  const page = await device({ as: ada, path: 'archive' });
+  await tab(page, 'Saved').click();
+  return { ada, page };
+}
+
+/** A member on the results of their own topic, whose only vote is theirs, for Tea. */
+export async function openResults({ member, device }: Stage, options?: DeviceOptions) {
+  const ada = await member();
+  const topic = await ada.publish();
+  await ada.vote(topic, 0);
+  return { topic, page: await device({ as: ada, path: `topic/${topic.id}`, ...options }) };
+}
+
+/** A member on the comments of their own topic, which has none yet. */
+export async function openComments({ member, device }: Stage, options?: DeviceOptions) {
+  const ada = await member();
+  const topic = await ada.publish();
+  const page = await device({ as: ada, path: `topic/${topic.id}/comments`, ...options });
+  return { ada, topic, page };
 }
