@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
 import { castBallots, split } from './support/ballots';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { cutOffTexts, largestText } from './support/large-text';
 import { button, liveDot, result, shown, topicCard, voteOnScreen } from './support/steps';
 
 for (const colorScheme of ['light', 'dark'] as const) {
@@ -66,23 +66,6 @@ test('a screen reader gets one stop for each option, and no live region carries 
   await expect(regions.filter({ hasText: /\d/ })).toHaveCount(0);
 });
 
-/** The texts that spill out of their own box or the window. */
-function cutOffTexts(page: Page): Promise<string[]> {
-  return page
-    .locator('[dir=auto]:not([aria-hidden])')
-    .filter({ visible: true })
-    .evaluateAll((texts) =>
-      texts
-        .filter(
-          (text) =>
-            text.scrollWidth > text.clientWidth + 1 ||
-            text.scrollHeight > text.clientHeight + 1 ||
-            text.getBoundingClientRect().right > window.innerWidth,
-        )
-        .map((text) => text.textContent),
-    );
-}
-
 for (const format of ['battle', 'standard'] as const) {
   test(`80-character options of a ${format} topic show in full at over 200% text`, async ({
     device,
@@ -91,14 +74,7 @@ for (const format of ['battle', 'standard'] as const) {
     const ada = await member();
     const options = ['W'.repeat(80), 'A long answer that goes on '.repeat(3).slice(0, 80)];
     const topic = await ada.publish({ format, options });
-    // A browser zooms by narrowing the page: 390 points at 160%, times the app's own 130%.
-    const viewport = { width: 244, height: 528 };
-    const page = await device({
-      as: ada,
-      path: `topic/${topic.id}`,
-      settings: { largeText: true },
-      viewport,
-    });
+    const page = await device({ as: ada, path: `topic/${topic.id}`, ...largestText });
     await expect(page.getByRole('radio')).toContainText(options);
     expect(await cutOffTexts(page)).toEqual([]);
 

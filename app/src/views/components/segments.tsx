@@ -17,6 +17,8 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
   /** Tabs switch what a screen shows, and scroll if they must. Radios are a form's field, and wrap. */
   role?: 'tab' | 'radio';
+  /** For tabs that should all be in sight, on two lines if need be. */
+  wraps?: boolean;
 }
 
 /** A row of chips, one of which is chosen. */
@@ -26,12 +28,13 @@ export function Segments<Value extends string>({
   value,
   onChange,
   role = 'tab',
+  wraps = role === 'radio',
 }: Props<Value>): ReactNode {
   const group = (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.row, role === 'radio' && styles.wrapping]}
+      style={[styles.row, wraps && styles.wrapping]}
     >
       {choices.map((choice) => (
         <Chip
@@ -46,7 +49,7 @@ export function Segments<Value extends string>({
       ))}
     </View>
   );
-  if (role === 'radio') return group;
+  if (wraps) return group;
   return (
     <ScrollView
       horizontal

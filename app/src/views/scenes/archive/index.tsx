@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { archiveKeys, type ArchiveView } from '~/lib/archive/keys';
+import { useTheme } from '~/lib/theme';
 import { useUser } from '~/store/session';
 import { Screen, ScrollScreen } from '~/views/components/screen';
 import { SignInInvitation } from '~/views/components/sign-in-invitation';
@@ -22,6 +23,7 @@ function MemberArchive(): ReactNode {
   });
   const [search, setSearch] = useState('');
   const [pausedOn] = useDebounce(cleanLine(search), typingPauseMs);
+  const { stacked } = useTheme();
   useMarksClearOnLeaving();
 
   const { segment, range, unvoted } = filters;
@@ -31,15 +33,18 @@ function MemberArchive(): ReactNode {
     [segment, range, q, unvoted],
   );
   const change = (changes: Partial<Filters>): void => setFilters({ ...filters, ...changes });
+  const filterBar = <FilterBar filters={filters} onChange={change} />;
 
   return (
     <>
       <SearchBand value={search} onChange={setSearch} />
       <Screen>
-        <FilterBar filters={filters} onChange={change} />
+        {!stacked && filterBar}
         <ArchiveList
-          // Another view is another list, and starts at its top.
-          key={hashKey(archiveKeys.list(view))}
+          // Another view is another list, and starts at its top. Filters that scroll with the
+          // list are used at its top already, and would lose focus if it were replaced.
+          key={stacked ? q : hashKey(archiveKeys.list(view))}
+          top={stacked && filterBar}
           view={view}
           onChangeFilters={change}
           onClearSearch={() => setSearch('')}

@@ -17,6 +17,8 @@ import { TopicRow } from './topic-row';
 
 interface Props extends Remedies {
   view: ArchiveView;
+  /** Scrolls away with the list. */
+  top: ReactNode;
 }
 
 function typeOf(row: ArchiveRow): string {
@@ -25,7 +27,7 @@ function typeOf(row: ArchiveRow): string {
   return row.topic.myOptionIds ? 'voted' : 'unvoted';
 }
 
-export function ArchiveList({ view, ...remedies }: Props): ReactNode {
+export function ArchiveList({ view, top, ...remedies }: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const { query, rows, segmentIsEmpty } = useArchive(view);
@@ -37,6 +39,7 @@ export function ArchiveList({ view, ...remedies }: Props): ReactNode {
 
   const header = (
     <>
+      {top}
       {view.segment === 'joined' && !isNarrowed(view) && <SummaryCard />}
       {view.segment === 'saved' && (unvoted || !segmentIsEmpty) && (
         <Chip

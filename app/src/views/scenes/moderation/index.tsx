@@ -8,29 +8,40 @@ import { ListRow } from '~/views/components/list-row';
 import { ModeratorsOnly } from '~/views/components/moderators-only';
 import { Screen } from '~/views/components/screen';
 import { Segments } from '~/views/components/segments';
+import { useCramped } from '~/views/components/use-cramped';
 import { SuspendedMembers } from './suspended';
 import { Targets } from './targets';
 
 export function ModerationScene({ navigation }: SceneProps<'Moderation'>): ReactNode {
   const { t } = useTranslation();
   const [list, setList] = useState<TargetList | 'suspended'>('queue');
+  const cramped = useCramped();
+
+  const pulseLinks = (
+    <>
+      <ListRow
+        icon="add-circle-outline"
+        label={t('New Pulse question')}
+        onPress={() => navigation.navigate('PulseComposer')}
+      />
+      <ListRow
+        icon="calendar-outline"
+        label={t('Pulse schedule')}
+        onPress={() => navigation.navigate('PulseSchedule')}
+      />
+    </>
+  );
+  // Held in place under large text, the links would leave the list half of the screen.
+  const header = cramped && pulseLinks;
 
   return (
     <ModeratorsOnly>
       <Screen>
         <Column>
-          <ListRow
-            icon="add-circle-outline"
-            label={t('New Pulse question')}
-            onPress={() => navigation.navigate('PulseComposer')}
-          />
-          <ListRow
-            icon="calendar-outline"
-            label={t('Pulse schedule')}
-            onPress={() => navigation.navigate('PulseSchedule')}
-          />
+          {!cramped && pulseLinks}
           <FullRow>
             <Segments
+              wraps
               label={t('Moderation')}
               choices={[
                 { value: 'queue', label: t('Reports') },
@@ -42,7 +53,11 @@ export function ModerationScene({ navigation }: SceneProps<'Moderation'>): React
             />
           </FullRow>
         </Column>
-        {list === 'suspended' ? <SuspendedMembers /> : <Targets key={list} list={list} />}
+        {list === 'suspended' ? (
+          <SuspendedMembers header={header} />
+        ) : (
+          <Targets key={list} list={list} header={header} />
+        )}
       </Screen>
     </ModeratorsOnly>
   );

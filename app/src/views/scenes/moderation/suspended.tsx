@@ -8,7 +8,7 @@ import { PagedList } from '~/views/components/paged-list';
 import { Text } from '~/views/components/text';
 import { SuspendButton } from './suspend-button';
 
-export function SuspendedMembers(): ReactNode {
+export function SuspendedMembers({ header }: { header: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const query = useSuspended();
   return (
@@ -22,6 +22,7 @@ export function SuspendedMembers(): ReactNode {
           <SuspendButton user={user} suspended />
         </FullRow>
       )}
+      header={header}
       skeleton={<FullRowsSkeleton />}
       empty={
         <EmptyState

@@ -6,7 +6,12 @@ import { FullRowsSkeleton } from '~/views/components/full-row';
 import { PagedList } from '~/views/components/paged-list';
 import { TargetRow } from './target-row';
 
-export function Targets({ list }: { list: TargetList }): ReactNode {
+interface Props {
+  list: TargetList;
+  header: ReactNode;
+}
+
+export function Targets({ list, header }: Props): ReactNode {
   const { t } = useTranslation();
   const query = useTargets(list);
   const words = {
@@ -19,6 +24,7 @@ export function Targets({ list }: { list: TargetList }): ReactNode {
       query={query}
       keyOf={({ targetId }) => targetId}
       renderRow={(item) => <TargetRow key={item.targetId} item={item} />}
+      header={header}
       skeleton={<FullRowsSkeleton />}
       empty={<EmptyState icon="shield-checkmark-outline" {...words[list]} />}
     />
