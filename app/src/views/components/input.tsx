@@ -2,23 +2,18 @@ import { cleanText, textLength } from '@live-topic-voting/contract';
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { fontSizes, radius, space, themedStyles, useTheme } from '~/lib/theme';
+import { enterSubmits } from './enter-submits';
 import { Field, type FieldProps } from './field';
 import { Text } from './text';
 import { useGrowingInput } from './use-growing-input';
 
-interface InputProps extends FieldProps, Omit<TextInputProps, 'maxLength'> {
+interface InputProps extends FieldProps, Omit<TextInputProps, 'maxLength' | 'onSubmitEditing'> {
   value: string;
   /** Shows a counter, in the graphemes that the server counts. Typing past it is allowed. */
   limit?: number;
+  onSubmitEditing?: () => void;
   ref?: Ref<TextInput>;
 }
-
-/** Enter leaves the cursor in the field, where a refused entry is corrected. */
-const keepsFocus = {
-  submitBehavior: 'submit',
-  // The web knows only this older prop.
-  blurOnSubmit: false,
-} as const;
 
 export function Input({
   label,
@@ -27,6 +22,7 @@ export function Input({
   error,
   limit,
   style,
+  onSubmitEditing,
   ref,
   ...props
 }: InputProps): ReactNode {
@@ -64,7 +60,7 @@ export function Input({
           {...(error ? { 'aria-invalid': true, 'aria-describedby': errorId } : null)}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          {...(props.onSubmitEditing && keepsFocus)}
+          {...(onSubmitEditing && enterSubmits(onSubmitEditing))}
           {...props}
           ref={inputRef}
           onFocus={(event) => {

@@ -13,6 +13,7 @@ import { Button } from './button';
 import { Column } from './column';
 import { LoadState } from './load-state';
 import { useBottomInset } from './screen';
+import { useRowOrder } from './use-row-order';
 
 type ListOptions<Row> = Pick<
   FlashListProps<Row>,
@@ -67,6 +68,7 @@ export function PagedList<Item, Row = Item>({
 }: Props<Item, Row>): ReactNode {
   const list = useRef<FlashListRef<Row>>(null);
   useScrollToTop(list);
+  const rowRef = useRowOrder();
   const online = useOnline();
   const bottomInset = useBottomInset();
   const [refreshing, setRefreshing] = useState(false);
@@ -88,7 +90,11 @@ export function PagedList<Item, Row = Item>({
       ref={list}
       data={data}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <Column style={cell}>{renderRow(item)}</Column>}
+      renderItem={({ item, target }) => (
+        <Column ref={target === 'Cell' ? rowRef : undefined} style={cell}>
+          {renderRow(item)}
+        </Column>
+      )}
       ListHeaderComponent={header ? <Column style={cell}>{header}</Column> : null}
       ListEmptyComponent={
         <Column style={cell}>

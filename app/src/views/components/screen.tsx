@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '~/lib/theme';
 import { Column } from './column';
 import { OfflineBanner } from './offline-banner';
+import { useKeptFocus } from './use-kept-focus';
 
 /** The room that content must leave for the home bar. A tab bar has left it already. */
 export function useBottomInset(): number {
@@ -19,8 +20,13 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
   const windowHeight = useWindowDimensions().height;
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const [height, setHeight] = useState(windowHeight);
+  const page = useKeptFocus();
   return (
-    <View style={styles.page} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View
+      ref={page}
+      style={styles.page}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         // Whatever is above the page: a header, and for a sheet the gap over it too.

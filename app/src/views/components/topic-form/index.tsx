@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import type { ScrollView, TextInput } from 'react-native';
 import { useCategoryIds } from '~/hooks/categories';
 import { errorMessage, hasCode } from '~/lib/http/api-error';
 import { openSignIn } from '~/lib/nav/sign-in-gate';
@@ -22,7 +22,7 @@ import { ScrollScreen } from '../screen';
 import { Select } from '../select';
 import { DurationField } from './duration-field';
 import { KindFields } from './kind-fields';
-import { OptionsField } from './options-field';
+import { OptionsField, type OptionsHandle } from './options-field';
 
 interface Props {
   useDraft: DraftStore;
@@ -50,6 +50,9 @@ export function TopicForm({
   const categories = useCategoryIds();
   const defaultCategory = useSettings(({ interests }) => interests[0] ?? 'life');
   const scroller = useRef<ScrollView>(null);
+  const titleInput = useRef<TextInput>(null);
+  const descriptionInput = useRef<TextInput>(null);
+  const optionsField = useRef<OptionsHandle>(null);
   const optionsTop = useRef(0);
   const [tried, setTried] = useState(false);
   const { topic, errors } = checkDraft(draft, defaultCategory);
@@ -71,10 +74,17 @@ export function TopicForm({
     setTried(false);
   };
 
+  const goToFirstError = (): void => {
+    if (errors.title) titleInput.current?.focus();
+    else if (errors.description) descriptionInput.current?.focus();
+    else optionsField.current?.focusFault(errors);
+    const y = errors.title || errors.description ? 0 : optionsTop.current;
+    scroller.current?.scrollTo({ y, animated: !reduceMotion });
+  };
+
   const submit = (): void => {
     setTried(true);
-    const firstErrorAt = errors.title || errors.description ? 0 : optionsTop.current;
-    if (!topic) scroller.current?.scrollTo({ y: firstErrorAt, animated: !reduceMotion });
+    if (!topic) goToFirstError();
     else if (!user) openSignIn();
     else mutate(topic, { onSuccess: (published) => onPublished(published) });
   };
@@ -100,6 +110,7 @@ export function TopicForm({
     <ScrollScreen ref={scroller}>
       <Card onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.height)}>
         <Input
+          ref={titleInput}
           label={t('Question')}
           placeholder={t('What do you want to ask?')}
           value={draft.title}
@@ -108,11 +119,11 @@ export function TopicForm({
           error={errorOf('title')}
           multiline
           scrollEnabled={false}
-          submitBehavior="blurAndSubmit"
-          blurOnSubmit
-          returnKeyType="done"
+          returnKeyType="next"
+          onSubmitEditing={() => descriptionInput.current?.focus()}
         />
         <Input
+          ref={descriptionInput}
           label={t('Description')}
           placeholder={t('Optional')}
           value={draft.description}
@@ -124,7 +135,12 @@ export function TopicForm({
         />
       </Card>
       <Card>
-        <OptionsField draft={draft} onChange={(options) => edit({ options })} errorOf={errorOf} />
+        <OptionsField
+          ref={optionsField}
+          draft={draft}
+          onChange={(options) => edit({ options })}
+          errorOf={errorOf}
+        />
       </Card>
       <Card>
         <KindFields draft={draft} onChange={edit} />

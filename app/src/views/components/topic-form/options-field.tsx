@@ -1,5 +1,5 @@
 import { fieldMessages, limits } from '@live-topic-voting/contract';
-import { useRef, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { space } from '~/lib/theme';
@@ -18,19 +18,40 @@ import { IconButton } from '../icon-button';
 import { Input } from '../input';
 import { OptionDisc } from '../poll/option-disc';
 
+export interface OptionsHandle {
+  /** Puts the cursor in the first option that is wrong, or else the first that is empty. */
+  focusFault: (errors: Record<string, string | undefined>) => void;
+}
+
 interface Props {
+  ref: Ref<OptionsHandle>;
   draft: Draft;
   onChange: (options: DraftOption[]) => void;
   errorOf: (field: string) => string | undefined;
 }
 
-export function OptionsField({ draft: { options, format }, onChange, errorOf }: Props): ReactNode {
+export function OptionsField({
+  ref,
+  draft: { options, format },
+  onChange,
+  errorOf,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const inputs = useRef(new Map<number, TextInput | null>());
   const [reordering, setReordering] = useState(false);
   const [addedKey, setAddedKey] = useState<number>();
   const most = format === 'battle' ? limits.options.min : limits.options.max;
   const canAdd = options.length < most;
+
+  useImperativeHandle(ref, () => ({
+    focusFault(errors) {
+      const faulty =
+        options.find(({ key }) => errors[`option:${key}`]) ??
+        options.find(({ label }) => label.trim() === '') ??
+        options.at(-1);
+      if (faulty) inputs.current.get(faulty.key)?.focus();
+    },
+  }));
 
   const add = (): void => {
     const key = nextOptionKey(options);
@@ -84,8 +105,6 @@ export function OptionsField({ draft: { options, format }, onChange, errorOf }: 
                   // A one-line input would cut off a long option, and flatten a pasted list.
                   multiline
                   scrollEnabled={false}
-                  submitBehavior="submit"
-                  blurOnSubmit
                   returnKeyType="next"
                   onSubmitEditing={() => goOn(position)}
                 />
