@@ -136,5 +136,6 @@ test('a Pulse question can be reported from the Pulse tab', async ({ device, mem
   await button(page, 'Send report').click();
   await expect(shown(page, 'A moderator will review your report')).toBeVisible();
   await expect(shown(page, question.title)).toBeVisible();
+  await expect(button(page, 'Report')).toBeFocused();
   expect(await moderator.all('GET /moderation/queue')).toMatchObject([{ targetId: question.id }]);
 });

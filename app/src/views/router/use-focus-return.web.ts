@@ -10,8 +10,9 @@ export function useFocusReturn(): void {
     const lastButtons = new Map<string | undefined, HTMLElement>();
 
     const remember = ({ target }: FocusEvent): void => {
-      // Not a field, whose focus would raise a touch screen's keyboard.
-      if (target instanceof HTMLButtonElement) lastButtons.set(currentScreen(), target);
+      // Not a field, whose focus would raise a touch screen's keyboard, nor what goes with a dialog.
+      if (target instanceof HTMLButtonElement && !target.closest('[role=dialog]'))
+        lastButtons.set(currentScreen(), target);
     };
     const restore = (): void => {
       for (const [screen, button] of lastButtons)
