@@ -4,7 +4,8 @@ import { paced } from '~/lib/paced';
 import { presentTally } from '~/services/topics/present-topic';
 import { loadTopicRow, statusOf, type TopicRow } from '~/services/topics/topic-row';
 import { votersBetween } from '~/services/voting/watch-queries';
-import { encodeMessage, inTurns, type Peer } from './peer';
+import { frameOf } from './frame';
+import { inTurns, type Peer } from './peer';
 
 interface Watcher {
   peer: Peer;
@@ -124,8 +125,8 @@ export class Channel {
     const now = this.context.clock.now();
     return {
       status: statusOf(this.row, now),
-      forVoters: encodeMessage(presentTally(this.row, true, now)),
-      forOthers: encodeMessage(presentTally(this.row, false, now)),
+      forVoters: frameOf(presentTally(this.row, true, now)),
+      forOthers: frameOf(presentTally(this.row, false, now)),
     };
   }
 
@@ -145,6 +146,6 @@ export class Channel {
 
   private deliver(watcher: Watcher): void {
     watcher.seen = this.tallyFor(watcher);
-    watcher.peer.sendEncoded(watcher.seen);
+    watcher.peer.sendFrame(watcher.seen);
   }
 }

@@ -48,7 +48,7 @@ export function acceptSockets(
           socket.on('error', ignoreError);
           // Accepted and then closed, because a browser cannot read a refused handshake's status.
           if (session === 'ended') socket.close(closeCodes.signedOut, 'Signed out');
-          else onPeer(new Peer(socket, session));
+          else onPeer(new Peer(socket, stream, session));
         }),
       () => decline(stream, 503),
     );

@@ -2,7 +2,8 @@ import { closeCodes } from '@live-topic-voting/contract';
 import type { Context } from '~/lib/context';
 import { memberOfSession } from '~/services/accounts/sessions';
 import { replyNotice } from '~/services/notifications/reply-notices';
-import { encodeMessage, inTurns, type Peer } from './peer';
+import { frameOf } from './frame';
+import { inTurns, type Peer } from './peer';
 
 /** The signed-in sockets on this process, and what is sent to members rather than to watchers. */
 export class MembersOnline {
@@ -41,8 +42,8 @@ export class MembersOnline {
   }
 
   announcePulse(): Promise<void> {
-    const message = encodeMessage({ type: 'pulse' });
-    return inTurns(this.everyone(), (peer) => peer.sendEncoded(message));
+    const frame = frameOf({ type: 'pulse' });
+    return inTurns(this.everyone(), (peer) => peer.sendFrame(frame));
   }
 
   private everyone(): Peer[] {

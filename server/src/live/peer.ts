@@ -1,12 +1,9 @@
 import { closeCodes, limits, type ServerMessage, type User } from '@live-topic-voting/contract';
+import type { Writable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { WebSocket } from 'ws';
 import { SECOND } from '~/lib/clock';
-
-export const encodeMessage = (message: ServerMessage): Buffer =>
-  Buffer.from(JSON.stringify(message));
-
-const asText = { binary: false };
+import { frameOf } from './frame';
 
 export interface PeerSession {
   member: User;
@@ -23,17 +20,20 @@ export class Peer {
 
   constructor(
     readonly socket: WebSocket,
+    /** Under the socket. Without compression ws queues nothing, so whole frames may go straight in. */
+    private readonly stream: Writable,
     readonly session: PeerSession | null,
   ) {}
 
   /** A reader that has fallen far behind is dropped. It gets a fresh tally when it reconnects. */
-  sendEncoded(message: Buffer): void {
+  sendFrame(frame: Buffer): void {
+    if (this.socket.readyState !== this.socket.OPEN) return;
     if (this.socket.bufferedAmount > limits.socket.unsentBytes) this.socket.terminate();
-    else this.socket.send(message, asText);
+    else this.stream.write(frame);
   }
 
   send(message: ServerMessage): void {
-    this.sendEncoded(encodeMessage(message));
+    this.sendFrame(frameOf(message));
   }
 
   /** Counts an incoming frame, and closes the socket if there have been too many. */

@@ -4,6 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket, { WebSocketServer } from 'ws';
+import { frameOf } from '~/live/frame';
 import { Peer } from '~/live/peer';
 import { loadTopicRow } from '~/services/topics/topic-row';
 import { ballotBox, maxQueuedBallots } from '~/services/voting/ballot-box';
@@ -79,19 +80,22 @@ test('a reader that stops reading is dropped before its backlog passes the limit
   await once(sockets, 'listening');
   const reader = new WebSocket(`ws://127.0.0.1:${sockets.address().port}`);
   onTestFinished(() => [reader.terminate(), sockets.close()]);
-  const [[socket]] = await Promise.all([once(sockets, 'connection'), once(reader, 'open')]);
+  const [[socket, request]] = await Promise.all([
+    once(sockets, 'connection'),
+    once(reader, 'open'),
+  ]);
   reader.pause();
 
-  const peer = new Peer(socket, null);
-  const message = Buffer.alloc(32 * 1024, ' ');
+  const peer = new Peer(socket, request.socket, null);
+  const frame = frameOf({ type: 'error', code: 'invalid', message: ' '.repeat(32 * 1024) });
   let backlog = 0;
   for (let sent = 0; sent < 2000 && socket.readyState === WebSocket.OPEN; sent += 1) {
     backlog = Math.max(backlog, socket.bufferedAmount);
-    peer.sendEncoded(message);
+    peer.sendFrame(frame);
     await nextTurn();
   }
   expect(socket.readyState).not.toBe(WebSocket.OPEN);
-  expect(backlog).toBeLessThan(limits.socket.unsentBytes + 2 * message.length);
+  expect(backlog).toBeLessThan(limits.socket.unsentBytes + 2 * frame.length);
 });
 
 test('a vote that finds the queue full is refused at once, and the queued ones are counted', async () => {
