@@ -2,7 +2,7 @@ import { schedule } from 'node-cron';
 import type { Context } from '~/lib/context';
 import { removeDeletedAccounts } from '~/services/accounts/deletion';
 import { purgeExpired } from './purge-expired';
-import { tendEmbedded } from './tend-embedded';
+import { maintainEmbedded } from './maintain-embedded';
 
 type Job = (context: Context) => Promise<void>;
 
@@ -14,7 +14,7 @@ export function startJobs(
   context: Context,
   { embedded }: { embedded: boolean },
 ): () => Promise<void> {
-  const jobs = embedded ? [...dueWork, tendEmbedded] : dueWork;
+  const jobs = embedded ? [...dueWork, maintainEmbedded] : dueWork;
   const runAll = async (): Promise<void> => {
     for (const job of jobs) {
       await job(context).catch((err: unknown) =>

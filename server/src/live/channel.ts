@@ -1,11 +1,11 @@
 import type { TopicStatus } from '@live-topic-voting/contract';
 import type { Context } from '~/lib/context';
-import { paced } from '~/lib/paced';
+import { coalesceRuns } from '~/lib/coalesce-runs';
 import { presentTally } from '~/services/topics/present-topic';
 import { loadTopicRow, statusOf, type TopicRow } from '~/services/topics/topic-row';
 import { votersBetween } from '~/services/voting/watch-queries';
 import { frameOf } from './frame';
-import { inTurns, type Peer } from './peer';
+import { forEachYielding, type Peer } from './peer';
 
 interface Watcher {
   peer: Peer;
@@ -14,14 +14,14 @@ interface Watcher {
   seen?: Buffer;
 }
 
-/** A tally is serialised twice, whatever the size of the crowd. */
+/** A tally is serialised twice, however many watchers there are. */
 interface Tallies {
   status: TopicStatus;
   forVoters: Buffer;
   forOthers: Buffer;
 }
 
-const minRestMs = 40;
+const minWaitMs = 40;
 
 /**
  * The watchers of one topic on this process. Reading and sending are separate loops, so a long
@@ -30,9 +30,9 @@ const minRestMs = 40;
 export class Channel {
   private readonly watchers = new Map<Peer, Watcher>();
   /** Members who have yet to vote, by id, so that their results can be opened when they do. */
-  private readonly undecided = new Map<string, Set<Watcher>>();
+  private readonly yetToVote = new Map<string, Set<Watcher>>();
   private tallies: Tallies;
-  /** The row as of which `undecided` is known to be right. */
+  /** The row as of which `yetToVote` is known to be right. */
   private checkedAt: TopicRow;
 
   /** Asks for the topic to be read again. */
@@ -46,12 +46,12 @@ export class Channel {
     const onError = (err: unknown): void => context.log.warn({ err }, 'Could not update watchers');
     this.checkedAt = row;
     this.tallies = this.encodeTallies();
-    this.refresh = paced(() => this.read(), { restMs: () => minRestMs / 2, onError });
-    // The rest follows what a round costs, so sending never starves voting.
-    this.broadcast = paced(
-      () => inTurns(this.watchers.values(), (watcher) => this.update(watcher)),
+    this.refresh = coalesceRuns(() => this.read(), { waitMs: () => minWaitMs / 2, onError });
+    // The wait grows with the time that a round of sends takes, which leaves time for votes.
+    this.broadcast = coalesceRuns(
+      () => forEachYielding(this.watchers.values(), (watcher) => this.update(watcher)),
       {
-        restMs: (costMs) => Math.max(minRestMs, costMs / 3),
+        waitMs: (costMs) => Math.max(minWaitMs, costMs / 3),
         onError,
       },
     );
@@ -73,13 +73,12 @@ export class Channel {
     this.watchers.set(peer, watcher);
     const memberId = peer.session?.member.id;
     if (memberId)
-      this.undecided.set(memberId, (this.undecided.get(memberId) ?? new Set()).add(watcher));
+      this.yetToVote.set(memberId, (this.yetToVote.get(memberId) ?? new Set()).add(watcher));
     return watcher;
   }
 
-  /** Answers a subscription with the current tally. */
-  greet(watcher: Watcher, row: TopicRow, hasVoted: boolean): void {
-    this.adopt(row);
+  answerSubscription(watcher: Watcher, row: TopicRow, hasVoted: boolean): void {
+    this.keepIfNewer(row);
     if (this.isBehind(row.revision)) this.refresh();
     if (hasVoted) this.openResultsTo(watcher.peer.session?.member.id);
     if (this.watchers.get(watcher.peer) === watcher) this.deliver(watcher);
@@ -88,9 +87,9 @@ export class Channel {
   leave(peer: Peer): void {
     const watcher = this.watchers.get(peer);
     const memberId = peer.session?.member.id ?? '';
-    const devices = this.undecided.get(memberId);
+    const devices = this.yetToVote.get(memberId);
     if (watcher) devices?.delete(watcher);
-    if (devices?.size === 0) this.undecided.delete(memberId);
+    if (devices?.size === 0) this.yetToVote.delete(memberId);
     this.watchers.delete(peer);
   }
 
@@ -102,17 +101,17 @@ export class Channel {
   private async read(): Promise<void> {
     const row = await loadTopicRow(this.context, this.row.id);
     if (!row) return;
-    if (this.undecided.size > 0 && row.participantCount > this.checkedAt.participantCount) {
+    if (this.yetToVote.size > 0 && row.participantCount > this.checkedAt.participantCount) {
       const voters = await votersBetween(this.context, this.checkedAt, row);
       for (const memberId of voters) this.openResultsTo(memberId);
     }
     this.checkedAt = row;
-    this.adopt(row);
+    this.keepIfNewer(row);
     this.broadcast();
   }
 
   /** Reads can finish out of order, and a tally must never go backwards. */
-  private adopt(row: TopicRow): void {
+  private keepIfNewer(row: TopicRow): void {
     const isNewer = row.revision > this.row.revision;
     if (isNewer) this.row = row;
     if (isNewer || statusOf(this.row, this.context.clock.now()) !== this.tallies.status) {
@@ -132,8 +131,8 @@ export class Channel {
 
   private openResultsTo(memberId: string | null | undefined): void {
     if (!memberId) return;
-    for (const watcher of this.undecided.get(memberId) ?? []) watcher.hasVoted = true;
-    this.undecided.delete(memberId);
+    for (const watcher of this.yetToVote.get(memberId) ?? []) watcher.hasVoted = true;
+    this.yetToVote.delete(memberId);
   }
 
   private tallyFor({ hasVoted }: Watcher): Buffer {

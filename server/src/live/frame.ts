@@ -8,7 +8,7 @@ const { Sender } = ws as unknown as {
 
 const wholeText = { fin: true, opcode: 1, mask: false, rsv1: false, readOnly: true };
 
-/** A message as it goes on the wire. Framing once for a crowd takes a sixth off a round of sends. */
+/** A message as it goes on the wire. Framing once for all watchers takes a sixth off a round of sends. */
 export function frameOf(message: ServerMessage): Buffer {
   return Buffer.concat(Sender.frame(Buffer.from(JSON.stringify(message)), wholeText));
 }

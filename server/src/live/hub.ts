@@ -2,11 +2,11 @@ import { clientMessageSchema, closeCodes, type ClientMessage } from '@live-topic
 import type { Server } from 'node:http';
 import { SECOND } from '~/lib/clock';
 import type { Context } from '~/lib/context';
-import { paced } from '~/lib/paced';
+import { coalesceRuns } from '~/lib/coalesce-runs';
 import { asRefusal, Refusal } from '~/lib/refusal';
 import { acceptSockets } from './handshake';
 import { MembersOnline } from './members-online';
-import { inTurns, type Peer } from './peer';
+import { forEachYielding, type Peer } from './peer';
 import { Subscriptions } from './subscriptions';
 
 function parseMessage(data: Buffer): ClientMessage {
@@ -47,7 +47,7 @@ export function startLive(context: Context, server: Server): () => void {
     }
   }
 
-  function welcome(peer: Peer): void {
+  function addPeer(peer: Peer): void {
     peers.add(peer);
     members.add(peer);
     peer.socket
@@ -63,19 +63,19 @@ export function startLive(context: Context, server: Server): () => void {
       });
   }
 
-  const merged = (task: () => Promise<void>): (() => void) =>
-    paced(task, { restMs: () => SECOND / 4, onError });
-  const catchUp = merged(() => subscriptions.catchUp());
-  const checkSessions = merged(() => members.dropEndedSessions());
+  const coalesced = (task: () => Promise<void>): (() => void) =>
+    coalesceRuns(task, { waitMs: () => SECOND / 4, onError });
+  const catchUp = coalesced(() => subscriptions.catchUp());
+  const checkSessions = coalesced(() => members.dropEndedSessions());
 
-  server.on('upgrade', acceptSockets(context, welcome));
+  server.on('upgrade', acceptSockets(context, addPeer));
   bus
     .on('topic', (id) => subscriptions.topicChanged(id))
     .on('sessions', (id) => void members.dropEndedSessions(id).catch(onError))
     .on('notification', (id) => void members.deliverNotice(id).catch(onError))
     .on(
       'pulse',
-      merged(() => members.announcePulse()),
+      coalesced(() => members.announcePulse()),
     )
     .on('resync', () => {
       subscriptions.checkDeadlines();
@@ -87,7 +87,7 @@ export function startLive(context: Context, server: Server): () => void {
     setInterval(catchUp, 2 * SECOND),
     setInterval(checkSessions, 45 * SECOND),
     setInterval(
-      merged(() => inTurns(peers, heartbeat)),
+      coalesced(() => forEachYielding(peers, heartbeat)),
       30 * SECOND,
     ),
   ];
@@ -97,7 +97,7 @@ export function startLive(context: Context, server: Server): () => void {
     server.removeAllListeners('upgrade');
     for (const { socket } of peers) {
       socket.close(closeCodes.goingAway);
-      // Without waiting for the goodbye of a phone that may be out of reach.
+      // An unreachable phone would never answer the close frame.
       setTimeout(() => socket.terminate(), SECOND).unref();
     }
   };

@@ -3,7 +3,7 @@ import type { Context } from '~/lib/context';
 import { memberOfSession } from '~/services/accounts/sessions';
 import { replyNotice } from '~/services/notifications/reply-notices';
 import { frameOf } from './frame';
-import { inTurns, type Peer } from './peer';
+import { forEachYielding, type Peer } from './peer';
 
 /** The signed-in sockets on this process, and what is sent to members rather than to watchers. */
 export class MembersOnline {
@@ -30,7 +30,7 @@ export class MembersOnline {
       if (session && !(await memberOfSession(this.context, session.tokenDigest)))
         socket.close(closeCodes.signedOut, 'Signed out');
     };
-    // A few hundred at a time, so that a large crowd is not one long pause.
+    // A few hundred at a time, so that many sockets do not block the event loop.
     while (peers.length > 0) await Promise.all(peers.splice(0, 250).map(check));
   }
 
@@ -43,7 +43,7 @@ export class MembersOnline {
 
   announcePulse(): Promise<void> {
     const frame = frameOf({ type: 'pulse' });
-    return inTurns(this.everyone(), (peer) => peer.sendFrame(frame));
+    return forEachYielding(this.everyone(), (peer) => peer.sendFrame(frame));
   }
 
   private everyone(): Peer[] {

@@ -10,7 +10,7 @@ export interface PeerSession {
   tokenDigest: string;
 }
 
-/** One open socket, and the limits that keep it from costing the others anything. */
+/** One open socket, and the limits that keep it from slowing the others. */
 export class Peer {
   readonly topicIds = new Set<string>();
   /** Whether it has answered since the last heartbeat. */
@@ -50,13 +50,13 @@ export class Peer {
 
 const sendsPerTurn = 200;
 
-/** Visits a crowd without holding up votes: the event loop gets a turn every 200 visits. */
-export async function inTurns<Item>(
-  crowd: Iterable<Item>,
+/** Yields to the event loop every 200 items, so that votes are not held up. */
+export async function forEachYielding<Item>(
+  items: Iterable<Item>,
   visit: (item: Item) => void,
 ): Promise<void> {
   let visited = 0;
-  for (const item of crowd) {
+  for (const item of items) {
     visit(item);
     visited += 1;
     if (visited % sendsPerTurn === 0) await nextTurn();

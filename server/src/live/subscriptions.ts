@@ -1,7 +1,7 @@
 import { limits } from '@live-topic-voting/contract';
 import type { Context } from '~/lib/context';
 import { Refusal } from '~/lib/refusal';
-import { ballotOn } from '~/services/topics/marks';
+import { ballotOn } from '~/services/topics/viewer-state';
 import { knownTopic } from '~/services/topics/topic-row';
 import { revisionsOf } from '~/services/voting/watch-queries';
 import { Channel } from './channel';
@@ -27,8 +27,12 @@ export class Subscriptions {
       this.channels.set(topicId, channel);
       const watcher = channel.join(peer);
       const ballot = await ballotOn(this.context, topicId, viewer);
-      // Read again now that changes reach the channel: one may have slipped in before it existed.
-      channel.greet(watcher, await knownTopic(this.context, topicId, viewer), ballot !== null);
+      // Read again now that changes reach the channel: one may have been made before it existed.
+      channel.answerSubscription(
+        watcher,
+        await knownTopic(this.context, topicId, viewer),
+        ballot !== null,
+      );
     } catch (error) {
       this.unsubscribe(peer, topicId);
       throw error;

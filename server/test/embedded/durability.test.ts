@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setEnvironmentData } from 'node:worker_threads';
 import { afterAll, expect, test, vi } from 'vitest';
-import { tendEmbedded } from '~/jobs/tend-embedded';
+import { maintainEmbedded } from '~/jobs/maintain-embedded';
 import { readConfig } from '~/lib/config';
 import { openEmbedded } from '~/lib/db/embedded/open';
 import { createLogger } from '~/lib/logger';
@@ -119,7 +119,7 @@ test('upkeep makes the room of dead rows reusable, informs the planner and check
   for (let round = 0; round < 6; round += 1) {
     await query('update churn set turns = turns + 1');
     const [{ lsn }] = await query('select pg_current_wal_insert_lsn() as lsn');
-    await tendEmbedded(database);
+    await maintainEmbedded(database);
     const [state] = await query(`
       select pg_relation_size(oid)::int as size, reltuples, redo_lsn >= '${lsn}' as checkpointed
       from pg_class, pg_control_checkpoint() where relname = 'churn'`);

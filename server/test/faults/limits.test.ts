@@ -7,7 +7,7 @@ import WebSocket, { WebSocketServer } from 'ws';
 import { frameOf } from '~/live/frame';
 import { Peer } from '~/live/peer';
 import { loadTopicRow } from '~/services/topics/topic-row';
-import { ballotBox, maxQueuedBallots } from '~/services/voting/ballot-box';
+import { ballotQueue, maxQueuedBallots } from '~/services/voting/ballot-queue';
 import { connectLive } from '../support/live-client';
 import { startTestServer } from '../support/test-server';
 
@@ -105,7 +105,7 @@ test('a vote that finds the queue full is refused at once, and the queued ones a
     userId: user.id,
     picks: [0],
   };
-  const { cast } = ballotBox(server.context);
+  const { cast } = ballotQueue(server.context);
   const queued = Array.from({ length: maxQueuedBallots }, () => cast({ ...ballot }));
 
   await expect(Promise.race([queued[0], cast(ballot)])).rejects.toMatchObject({

@@ -4,14 +4,14 @@ import pg from 'pg';
 import { changeKinds } from '../bus';
 import { SECOND } from '../clock';
 import type { Context } from '../context';
-import { paced } from '../paced';
+import { coalesceRuns } from '../coalesce-runs';
 import { connectionTo } from './postgres';
 
 const channel = 'live_topic_voting';
 const heartbeatMs = 5 * SECOND;
 
 /**
- * Apart from the writes, and merged: NOTIFY inside a transaction makes all commits take turns.
+ * Sent in batches outside the writes, because NOTIFY inside a transaction serialises all commits.
  * Returns how to send at once what is pending.
  */
 function announceChanges({ bus, db, log }: Context, self: string): () => Promise<void> {
@@ -27,7 +27,7 @@ function announceChanges({ bus, db, log }: Context, self: string): () => Promise
       from unnest(${sql.param(payloads)}::text[]) as payload`);
   }
 
-  const sendSoon = paced(sendPending, { restMs: () => 25, onError });
+  const sendSoon = coalesceRuns(sendPending, { waitMs: () => 25, onError });
   bus.on('published', (kind, id) => {
     pending.add(`${self} ${kind} ${id}`);
     sendSoon();

@@ -4,13 +4,13 @@ import { DAY, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { comments, sessions, users } from '~/lib/db/schema';
 import { erased } from '../comments/delete-comment';
-import { asMember } from './member';
+import { withMemberLock } from './member';
 
 /** Two days inside the promised 30, so that a server that was down still keeps the promise. */
 const graceMs = 28 * DAY;
 
 export async function requestDeletion(context: Context, member: User): Promise<void> {
-  await asMember(context, member, async (tx) => {
+  await withMemberLock(context, member, async (tx) => {
     await tx
       .update(users)
       .set({ deletionRequestedAt: context.clock.now() })

@@ -28,8 +28,8 @@ export function presentUser({ config }: Context, row: UserRow): User {
   return { id: row.id, handle: row.handle, role, status: statusOf(row) };
 }
 
-/** Runs one member's writes in turn across all processes, so that counting them is exact. */
-export function asMember<Result>(
+/** Locks the member's row, so that their writes run one at a time and limits count exactly. */
+export function withMemberLock<Result>(
   { db }: Context,
   member: User,
   work: (tx: Tx) => Promise<Result>,

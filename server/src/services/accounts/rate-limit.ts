@@ -12,7 +12,7 @@ export interface RateLimit {
   refusal: RefusalCode;
 }
 
-/** A rolling window over the rows themselves. Call it inside `asMember`. */
+/** A rolling window over the rows themselves. Call it inside `withMemberLock`. */
 export async function enforceRate(
   tx: Tx,
   { table, most, windowMs, refusal }: RateLimit,

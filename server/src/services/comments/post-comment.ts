@@ -5,10 +5,10 @@ import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { comments, topics } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
-import { asMember } from '../accounts/member';
+import { withMemberLock } from '../accounts/member';
 import { enforceRate, type RateLimit } from '../accounts/rate-limit';
 import { storeReplyNotice } from '../notifications/reply-notices';
-import { ballotOn } from '../topics/marks';
+import { ballotOn } from '../topics/viewer-state';
 import { pickedOptions } from '../topics/present-topic';
 import { visibleTopic, type TopicRow } from '../topics/topic-row';
 import { findComment } from './comment-row';
@@ -45,7 +45,7 @@ export async function postComment(
   const parent = parentId ? await findComment(context, parentId) : undefined;
   if (parent && parent.topicId !== topicId) throw new Refusal('not_found');
 
-  const { comment, noticeId } = await asMember(context, author, async (tx) => {
+  const { comment, noticeId } = await withMemberLock(context, author, async (tx) => {
     const mine = eq(comments.authorId, author.id);
     if (idempotencyKey) {
       const [earlier] = await tx

@@ -11,23 +11,19 @@ type Ranking = typeof rankings.$inferSelect;
 /** How many topics are ranked at a time. */
 const depth = 1000;
 
-interface Standing {
+interface ViewState {
   ranking?: Ranking;
   allowedLagMs: number;
   refreshing?: Promise<Ranking>;
 }
 
-const standings = perServer((): Record<RankedView, Standing> => ({
+const viewStates = perServer((): Record<RankedView, ViewState> => ({
   live: { allowedLagMs: 0 },
   trend: { allowedLagMs: 0 },
   popular: { allowedLagMs: 0 },
 }));
 
-async function rank(
-  { db, clock }: Context,
-  view: RankedView,
-  standing: Standing,
-): Promise<Ranking> {
+async function rank({ db, clock }: Context, view: RankedView, state: ViewState): Promise<Ranking> {
   const started = performance.now();
   const rankedAt = clock.now();
   const ranking = only(
@@ -36,32 +32,30 @@ async function rank(
       .values({ view, rankedAt, topicIds: rankedIds(view, rankedAt, depth) })
       .returning(),
   );
-  // The dearer a ranking is, the longer it serves, so ranking never takes over the database.
-  standing.allowedLagMs = Math.max(5 * SECOND, 20 * (performance.now() - started));
-  standing.ranking = ranking;
+  // A slow ranking is reused for longer, so ranking takes a bounded share of the database's time.
+  state.allowedLagMs = Math.max(5 * SECOND, 20 * (performance.now() - started));
+  state.ranking = ranking;
   return ranking;
 }
 
 /** Ranks only while someone is reading, and ahead of need, so that readers seldom wait. */
 export async function currentRanking(context: Context, view: RankedView): Promise<Ranking> {
-  const standing = standings(context)[view];
-  const { ranking, allowedLagMs } = standing;
+  const state = viewStates(context)[view];
+  const { ranking, allowedLagMs } = state;
   const lagMs = ranking ? context.clock.now().getTime() - ranking.rankedAt.getTime() : Infinity;
   if (ranking && lagMs < allowedLagMs / 2) return ranking;
 
-  standing.refreshing ??= rank(context, view, standing).finally(
-    () => (standing.refreshing = undefined),
-  );
-  if (!ranking || lagMs >= allowedLagMs) return standing.refreshing;
-  standing.refreshing.catch((err: unknown) => context.log.warn({ err }, 'Could not rank topics'));
+  state.refreshing ??= rank(context, view, state).finally(() => (state.refreshing = undefined));
+  if (!ranking || lagMs >= allowedLagMs) return state.refreshing;
+  state.refreshing.catch((err: unknown) => context.log.warn({ err }, 'Could not rank topics'));
   return ranking;
 }
 
 export async function refreshRankings(context: Context): Promise<void> {
   for (const view of rankings.view.enumValues) {
-    const standing = standings(context)[view];
-    await standing.refreshing;
-    await rank(context, view, standing);
+    const state = viewStates(context)[view];
+    await state.refreshing;
+    await rank(context, view, state);
   }
 }
 
@@ -70,7 +64,7 @@ export async function storedRanking(
   view: RankedView,
   id: string,
 ): Promise<Ranking> {
-  const current = standings(context)[view].ranking;
+  const current = viewStates(context)[view].ranking;
   if (current?.id === id) return current;
   const [ranking] = await context.db
     .select()

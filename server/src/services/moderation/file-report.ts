@@ -11,7 +11,7 @@ import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { reports } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
-import { asMember } from '../accounts/member';
+import { withMemberLock } from '../accounts/member';
 import { enforceRate, type RateLimit } from '../accounts/rate-limit';
 import { reachableComment } from '../comments/comment-row';
 import { visibleTopic } from '../topics/topic-row';
@@ -51,7 +51,7 @@ export async function fileReport(
 ): Promise<Report> {
   if ((await authorOf(context, target, reporter)) === reporter.id) throw new Refusal('own_content');
 
-  const report = await asMember(context, reporter, async (tx) => {
+  const report = await withMemberLock(context, reporter, async (tx) => {
     const mine = eq(reports.reporterId, reporter.id);
     if (await tx.$count(reports, and(mine, eq(reports.targetId, target.targetId))))
       throw new Refusal('already_reported');

@@ -16,7 +16,7 @@ export function openReportsOn(targetId: string): SQL | undefined {
   return and(eq(reports.targetId, targetId), isOpenReport);
 }
 
-/** Makes reports and decisions on one target take turns. Returns who has hidden it. */
+/** Makes reports and decisions on one target run one at a time. Returns who has hidden it. */
 export async function lockTarget(tx: Tx, { targetType, targetId }: TargetRef): Promise<HiddenBy> {
   const table = targetTables[targetType];
   const [target] = await tx

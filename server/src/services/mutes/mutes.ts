@@ -13,7 +13,7 @@ import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { mutes } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
-import { asMember, type Viewer } from '../accounts/member';
+import { withMemberLock, type Viewer } from '../accounts/member';
 
 const muteColumns = { id: mutes.id, kind: mutes.kind, value: mutes.value };
 
@@ -56,7 +56,7 @@ export function addMute(
 ): Promise<Mute> {
   const valueKey = foldCase(value);
   const mine = eq(mutes.userId, member.id);
-  return asMember(context, member, async (tx) => {
+  return withMemberLock(context, member, async (tx) => {
     const [same] = await tx
       .select(muteColumns)
       .from(mutes)

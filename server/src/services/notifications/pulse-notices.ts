@@ -7,7 +7,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '~/lib/context';
 import { notifications } from '~/lib/db/schema';
-import { asMember } from '../accounts/member';
+import { withMemberLock } from '../accounts/member';
 import { waitingQuestions, type WaitingQuestion } from '../pulse/read-pulse';
 
 interface Notice {
@@ -51,7 +51,7 @@ export async function pulseNotices(
   const questions = enabled ? await waitingQuestions(context, member, context.clock.now()) : [];
   const mine = and(eq(notifications.userId, member.id), eq(notifications.kind, 'pulse'));
 
-  return asMember(context, member, async (tx) => {
+  return withMemberLock(context, member, async (tx) => {
     const now = context.clock.now();
     const stored = await tx
       .select({ id: notifications.id, dueAt: notifications.dueAt })

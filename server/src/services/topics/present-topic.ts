@@ -8,7 +8,7 @@ import {
 import type { Context } from '~/lib/context';
 import { Refusal } from '~/lib/refusal';
 import type { Viewer } from '../accounts/member';
-import { marksOn, noMarks, type Marks } from './marks';
+import { viewerStatesOn, emptyViewerState, type ViewerState } from './viewer-state';
 import { statusOf, type TopicRow } from './topic-row';
 
 // Every per-option number leaves the server through this file or through insights.
@@ -19,13 +19,13 @@ export function pickedOptions({ options }: TopicRow, picks: number[]): TopicRow[
   return picks.flatMap((position) => options[position] ?? []);
 }
 
-export function presentTopic(row: TopicRow, marks: Marks, now: Date): ListedTopic {
+export function presentTopic(row: TopicRow, state: ViewerState, now: Date): ListedTopic {
   const status = statusOf(row, now);
   if (status === 'hidden') return { id: row.id, status };
 
   // A ballot cast after the row was read is not in its counts, so it waits for the next read.
   const ballot =
-    marks.ballot && marks.ballot.ballotsBefore < row.participantCount ? marks.ballot : null;
+    state.ballot && state.ballot.ballotsBefore < row.participantCount ? state.ballot : null;
   const showResults = maySeeResults(status, ballot !== null);
   const opensAt = row.opensAt.toISOString();
   return {
@@ -54,8 +54,8 @@ export function presentTopic(row: TopicRow, marks: Marks, now: Date): ListedTopi
     })),
     myOptionIds: ballot && pickedOptions(row, ballot.picks).map(({ id }) => id),
     votedAt: ballot?.votedAt.toISOString() ?? null,
-    saved: marks.savedAt !== null,
-    savedAt: marks.savedAt?.toISOString() ?? null,
+    saved: state.savedAt !== null,
+    savedAt: state.savedAt?.toISOString() ?? null,
   };
 }
 
@@ -79,13 +79,13 @@ export async function presentForViewer(
   rows: TopicRow[],
   viewer: Viewer,
 ): Promise<ListedTopic[]> {
-  const marks = await marksOn(
+  const states = await viewerStatesOn(
     context,
     rows.map(({ id }) => id),
     viewer,
   );
   const now = context.clock.now();
-  return rows.map((row) => presentTopic(row, marks.get(row.id) ?? noMarks, now));
+  return rows.map((row) => presentTopic(row, states.get(row.id) ?? emptyViewerState, now));
 }
 
 export const isAvailable = (topic: ListedTopic): topic is Topic => topic.status !== 'hidden';

@@ -12,7 +12,7 @@ import { DAY, MINUTE, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { topics } from '~/lib/db/schema';
-import { asMember } from '../accounts/member';
+import { withMemberLock } from '../accounts/member';
 import { enforceRate, type RateLimit } from '../accounts/rate-limit';
 import { presentOne } from './present-topic';
 import { topicColumns } from './topic-row';
@@ -59,7 +59,7 @@ export async function publishTopic(
   draft: NewTopic,
   { idempotencyKey, pulseAt }: Publication = {},
 ): Promise<Topic> {
-  const row = await asMember(context, author, async (tx) => {
+  const row = await withMemberLock(context, author, async (tx) => {
     const mine = eq(topics.authorId, author.id);
     if (idempotencyKey) {
       const [earlier] = await tx

@@ -1,10 +1,10 @@
 import type { Topic, User } from '@live-topic-voting/contract';
 import type { Context } from '~/lib/context';
 import { Refusal } from '~/lib/refusal';
-import { ballotOn } from '../topics/marks';
+import { ballotOn } from '../topics/viewer-state';
 import { available } from '../topics/present-topic';
 import { statusOf, visibleTopic, type TopicRow } from '../topics/topic-row';
-import { ballotBox } from './ballot-box';
+import { ballotQueue } from './ballot-queue';
 import { receiptFor } from './receipt';
 
 /** The positions chosen, or null unless they are 1 to maxChoices distinct options of this topic. */
@@ -22,14 +22,14 @@ export async function castVote(
   topicId: string,
   optionIds: string[],
 ): Promise<Topic> {
-  const box = ballotBox(context);
-  const topic = box.justCounted(topicId) ?? (await visibleTopic(context, topicId, voter));
+  const queue = ballotQueue(context);
+  const topic = queue.fromLastBatch(topicId) ?? (await visibleTopic(context, topicId, voter));
   const picks = picksOf(topic, optionIds);
   const ballot = picks && { topic, userId: voter.id, picks };
-  const counted = ballot && (await box.cast(ballot));
+  const counted = ballot && (await queue.cast(ballot));
   if (counted) return available(receiptFor(ballot, counted, context.clock.now()));
 
-  // Only a refused ballot pays for finding out why: hidden, already voted, closed, then invalid.
+  // Look for the reason only after a refusal: hidden, already voted, closed, then invalid.
   const current = await visibleTopic(context, topicId, voter);
   if (await ballotOn(context, topicId, voter)) throw new Refusal('already_voted');
   if (statusOf(current, context.clock.now()) === 'closed') throw new Refusal('topic_closed');

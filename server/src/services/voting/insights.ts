@@ -4,7 +4,7 @@ import type { Context } from '~/lib/context';
 import { pickSets, tallySnapshots } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
 import type { Viewer } from '../accounts/member';
-import { ballotOn } from '../topics/marks';
+import { ballotOn } from '../topics/viewer-state';
 import { sum } from '../topics/present-topic';
 import { statusOf, visibleTopic, type TopicRow } from '../topics/topic-row';
 

@@ -5,7 +5,7 @@ import type { Ballot, CountedTopic } from './record-ballots';
 
 const receiptsOf = oncePer<CountedTopic, Map<string, ListedTopic>>(() => new Map());
 
-/** The topic as its voter now sees it. Those of one batch who see the same share one reply. */
+/** The topic as its voter now sees it. Voters in one batch with identical replies share one. */
 export function receiptFor(
   { topic, userId, picks }: Ballot,
   counted: CountedTopic,
@@ -13,8 +13,8 @@ export function receiptFor(
 ): ListedTopic {
   const savedAt = counted.voters[userId];
   const receipts = receiptsOf(counted);
-  const likeness = `${picks.join()} ${savedAt}`;
-  const shared = receipts.get(likeness);
+  const key = `${picks.join()} ${savedAt}`;
+  const shared = receipts.get(key);
   if (shared) return shared;
 
   const { voters, ballotsBefore, votedAt, ...changed } = counted;
@@ -23,6 +23,6 @@ export function receiptFor(
     { ballot: { picks, ballotsBefore, votedAt }, savedAt: savedAt ? new Date(savedAt) : null },
     now,
   );
-  receipts.set(likeness, Object.freeze(receipt));
+  receipts.set(key, Object.freeze(receipt));
   return receipt;
 }

@@ -91,7 +91,7 @@ const voterKey = ({ topic, userId }: Ballot): string => topic.id + userId;
 
 /**
  * Commits a batch, and gives each stored ballot its topic's new counters. A ballot that was not
- * stored gets none, and costs the others nothing.
+ * stored gets none, and does not fail the others.
  */
 export async function recordBallots(
   { db, clock, bus }: Context,

@@ -3,7 +3,7 @@ import { SECOND } from '../../clock';
 import { OperatorError } from '../../operator-error';
 import type { Engine } from './engine';
 
-/** Does a postmaster's work: after a crash, queries fail until a new engine has recovered from the log. */
+/** Restarts the engine after a crash. Queries fail until a new engine has recovered from the log. */
 export async function selfRestarting(
   start: (onCrash: (error: Error) => void) => Promise<Engine>,
   log: Logger,

@@ -1,13 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-interface Pace {
-  /** How long to rest after a run that took `costMs`. */
-  restMs: (costMs: number) => number;
+interface Options {
+  /** How long to wait after a run that took `costMs`. */
+  waitMs: (costMs: number) => number;
   onError: (error: unknown) => void;
 }
 
-/** Runs `task` at once when idle. Calls made during a run or its rest merge into one more run. */
-export function paced(task: () => Promise<void>, { restMs, onError }: Pace): () => void {
+/** Runs `task` at once when idle. Calls made during a run, or the wait after it, merge into one more run. */
+export function coalesceRuns(task: () => Promise<void>, { waitMs, onError }: Options): () => void {
   let wanted = false;
   let running = false;
 
@@ -17,7 +17,7 @@ export function paced(task: () => Promise<void>, { restMs, onError }: Pace): () 
       wanted = false;
       const started = performance.now();
       await task().catch(onError);
-      await sleep(restMs(performance.now() - started), undefined, { ref: false });
+      await sleep(waitMs(performance.now() - started), undefined, { ref: false });
     }
     running = false;
   }

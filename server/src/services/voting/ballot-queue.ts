@@ -15,16 +15,13 @@ interface Waiting {
 }
 
 /** Group commit: the ballots that arrive during one write share the next, and are answered after it. */
-export const ballotBox = perServer((context) => {
+export const ballotQueue = perServer((context) => {
   const queue: Waiting[] = [];
   let writing = false;
   let lastBatchSize = 0;
   const lastCounted = new Map<string, TopicRow>();
 
-  /**
-   * A crowd is taken in halves, so one is answered while the other is written. Taken whole, its
-   * members move in step, and the server and the database wait for each other.
-   */
+  /** Write half the waiting ballots at a time, so that replies overlap the next write. */
   function nextBatch(): Waiting[] {
     const half = Math.max(minSplitBatch, Math.ceil((queue.length + lastBatchSize) / 2));
     const batch = queue.splice(0, Math.min(half, maxBatch));
@@ -44,7 +41,7 @@ export const ballotBox = perServer((context) => {
         resolve(outcomes[index]);
       });
     } catch (error) {
-      // The rest would wait out the same outage, a batch at a time.
+      // Fail the queued ballots too, or each batch would wait for the same outage to time out.
       for (const { reject } of [...batch, ...queue.splice(0)]) reject(error);
     }
   }
@@ -59,7 +56,7 @@ export const ballotBox = perServer((context) => {
 
   return {
     /** A topic of the last batch. It may have closed or been hidden since, which the write checks. */
-    justCounted: (topicId: string): TopicRow | undefined => lastCounted.get(topicId),
+    fromLastBatch: (topicId: string): TopicRow | undefined => lastCounted.get(topicId),
     /** Resolves to nothing if the ballot was not stored. */
     cast: (ballot: Ballot): Promise<CountedTopic | undefined> =>
       new Promise((resolve, reject) => {
