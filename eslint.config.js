@@ -89,6 +89,17 @@ export default defineConfig(
   },
   layer(['server/src/services'], serverEdges),
   layer(['server/src/lib'], ['services', ...serverEdges]),
+  {
+    files: ['server/src/lib/db/backfills/**'],
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [{ target: 'server/src/lib/db/backfills', from: 'server/src/lib/db/schema' }],
+        },
+      ],
+    },
+  },
   layer(['app/src/views/components'], ['views/scenes']),
   layer(['app/src/hooks'], ['views']),
   layer(['app/src/store', 'app/src/lib'], ['views', 'hooks']),

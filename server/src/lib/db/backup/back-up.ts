@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { OperatorError } from '../../operator-error';
+import { inBatches } from '../batches';
 import { only, type Db, type Tx } from '../database';
 import { schemaVersionOf } from '../migrations';
 import { backupFormat, writeBackupFile, type Manifest } from './backup-file';
@@ -19,15 +20,9 @@ async function describe(tx: Tx): Promise<Manifest> {
 /** The database writes the JSON, so that no value passes through a JavaScript number or date. */
 async function* rowBatches(tx: Tx, { tables }: Manifest): AsyncGenerator<string[]> {
   for (const { name } of tables) {
-    await tx.execute(sql`
-      declare backup no scroll cursor for
-      select to_jsonb(stored.*)::text as json from ${sql.identifier(name)} as stored`);
-    for (;;) {
-      const { rows } = await tx.execute<{ json: string }>('fetch 1000 from backup');
-      if (rows.length === 0) break;
+    const query = sql`select to_jsonb(stored.*)::text as json from ${sql.identifier(name)} as stored`;
+    for await (const rows of inBatches<{ json: string }>(tx, query))
       yield rows.map(({ json }) => json);
-    }
-    await tx.execute('close backup');
   }
 }
 
