@@ -13,6 +13,7 @@ export const limits = {
   bytesPerGrapheme: 32,
   minimumAge: 13,
   mutes: 100,
+  blocks: 1000,
   reportsToHide: 5,
   topicsPerDay: 5,
   commentsPerMinute: 10,

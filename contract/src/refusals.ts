@@ -14,6 +14,7 @@ export const refusals = {
   moderator_protected: { status: 403, message: 'A moderator cannot be suspended' },
   not_yours: { status: 403, message: 'Only its author can do this' },
   own_content: { status: 403, message: 'You cannot report your own content' },
+  blocked: { status: 403, message: 'You cannot interact with this member' },
   topic_hidden: { status: 403, message: 'Topic unavailable' },
   topic_closed: { status: 403, message: 'This topic has closed' },
   comment_unavailable: { status: 403, message: 'This comment is no longer available' },
@@ -28,6 +29,7 @@ export const refusals = {
   invalid_ballot: { status: 422, message: 'Choose from this topic’s options, up to its limit' },
   invalid_cursor: { status: 422, message: 'This list is out of date. Refresh it' },
   too_many_mutes: { status: 422, message: `You can have at most ${limits.mutes} mutes` },
+  too_many_blocks: { status: 422, message: `You can block at most ${limits.blocks} members` },
   too_many_topics: {
     status: 429,
     message: `You can publish ${limits.topicsPerDay} topics a day. Try again later`,

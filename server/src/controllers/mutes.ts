@@ -1,5 +1,5 @@
 import type { muteRoutes } from '@live-topic-voting/contract';
-import { addMute, listMutes, removeMute } from '~/services/mutes/mutes';
+import { addMute, listMutes, removeMute } from '~/services/filters/mutes';
 import { wholeList, type Controllers } from './controller';
 
 export const muteControllers: Controllers<typeof muteRoutes> = {

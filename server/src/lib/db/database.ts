@@ -1,5 +1,6 @@
-import { DrizzleQueryError } from 'drizzle-orm';
+import { DrizzleQueryError, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { PgDialect } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import type { SchemaVersion } from './migrations';
 
@@ -21,6 +22,11 @@ export interface OpenOptions {
 }
 
 const casing = 'snake_case';
+
+/** A fragment with no parameters, for a statement that goes straight to the driver. */
+export function sqlText(fragment: SQL): string {
+  return new PgDialect({ casing }).sqlToQuery(fragment).sql;
+}
 
 /** Marks a failure as the database's, as Drizzle does for the queries that it runs. */
 export function asQueryError(cause: Error): never {

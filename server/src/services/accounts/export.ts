@@ -18,6 +18,7 @@ import {
 import { presentComment } from '../comments/present-comment';
 import { pickedOptions, presentForViewer } from '../topics/present-topic';
 import { topicColumns } from '../topics/topic-row';
+import { isRemoved } from '../topics/visibility';
 import { settingsOf } from './settings';
 
 async function exportVotes({ db }: Context, member: User): Promise<object[]> {
@@ -29,7 +30,7 @@ async function exportVotes({ db }: Context, member: User): Promise<object[]> {
     .orderBy(votes.createdAt);
   return rows.map(({ topic, picks, createdAt }) => {
     const chosen = pickedOptions(topic, picks);
-    const text = topic.hiddenBy
+    const text = isRemoved(topic)
       ? {}
       : { title: topic.title, choices: chosen.map(({ label }) => label) };
     return { topicId: topic.id, optionIds: chosen.map(({ id }) => id), ...text, createdAt };

@@ -7,7 +7,7 @@ import {
   type ReplyOf,
   type User,
 } from '@live-topic-voting/contract';
-import { and, count, eq, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { saves, topics, votes } from '~/lib/db/schema';
@@ -15,6 +15,7 @@ import { cutPage, keyset, mapPage, pageProbe } from '~/lib/paging';
 import type { Viewer } from '../accounts/member';
 import { presentPage } from '../topics/present-topic';
 import { loadTopicRows, openAndUnvoted } from '../topics/topic-row';
+import { visibleToGuests } from '../topics/visibility';
 
 /** What ties a member to a topic. */
 type Links = typeof votes | typeof saves;
@@ -58,7 +59,7 @@ function matching(links: Links, search: string): SQL | undefined {
   if (words.length === 0) return undefined;
   const matches = and(
     eq(topics.id, links.topicId),
-    isNull(topics.hiddenBy),
+    visibleToGuests,
     ...words.map((word) => sql`strpos(${topics.searchText}, ${word}) > 0`),
   );
   // OFFSET 0 keeps it a probe for each of the member's topics, never a scan of the community's.
@@ -86,7 +87,7 @@ export async function summariseArchive(
   { db, clock }: Context,
   member: User,
 ): Promise<ReplyOf<'GET /archive/summary'>> {
-  const closed = and(lte(topics.closesAt, clock.now()), isNull(topics.hiddenBy));
+  const closed = and(lte(topics.closesAt, clock.now()), visibleToGuests);
   const pickLeads = sql`exists (
     select from unnest(${votes.picks}) as pick where ${topics.optionCounts}[pick + 1] >= all(${topics.optionCounts}))`;
   return only(

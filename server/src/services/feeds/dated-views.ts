@@ -6,7 +6,8 @@ import type { Context } from '~/lib/context';
 import { topics } from '~/lib/db/schema';
 import { cursorTime, decodeCursor } from '~/lib/paging';
 import { newestFirst } from '../topics/read-topic';
-import { onHome, topicColumns, type TopicRow } from '../topics/topic-row';
+import { topicColumns, type TopicRow } from '../topics/topic-row';
+import { visibleToGuests } from '../topics/visibility';
 import type { FeedEntry, FeedSource } from './source';
 
 function newest(
@@ -17,7 +18,7 @@ function newest(
   return db
     .select(topicColumns)
     .from(topics)
-    .where(and(onHome, ...conditions))
+    .where(and(visibleToGuests, ...conditions))
     .orderBy(...newestFirst.orderBy)
     .limit(limit);
 }

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { DAY, MINUTE, shifted } from '~/lib/clock';
 import { topics, votes, type rankings } from '~/lib/db/schema';
-import { onHome } from '../topics/topic-row';
+import { visibleToGuests } from '../topics/visibility';
 
 export type RankedView = (typeof rankings.$inferSelect)['view'];
 
@@ -44,7 +44,7 @@ export function rankedIds(view: RankedView, now: Date, depth: number, also: SQL 
   const closesAfter = openOnly ? now : start;
   return sql`array(
     select ${topics.id} from ${topics}
-    where ${onHome} and ${topics.closesAt} > ${closesAfter} and ${topics.lastVoteAt} > ${start} and ${also}
+    where ${visibleToGuests} and ${topics.closesAt} > ${closesAfter} and ${topics.lastVoteAt} > ${start} and ${also}
     order by ${score(ballotsSince(start), now)} desc, ${topics.id} desc
     limit ${depth})`;
 }

@@ -1,15 +1,9 @@
-import {
-  limits,
-  type FeedView,
-  type MuteFilter,
-  type Page,
-  type Topic,
-} from '@live-topic-voting/contract';
+import { limits, type FeedView, type Page, type Topic } from '@live-topic-voting/contract';
 import { batched } from '~/lib/batched';
 import type { Context } from '~/lib/context';
 import { cutPage, encodeCursor, mapPage, pageProbe } from '~/lib/paging';
 import type { Viewer } from '../accounts/member';
-import { filterFor } from '../mutes/mutes';
+import { viewerFilter, type ViewerFilter } from '../filters/viewer-filter';
 import { presentAvailablePage } from '../topics/present-topic';
 import { formatView, newView } from './dated-views';
 import { rankedView } from './ranked-views';
@@ -42,11 +36,11 @@ const topOf = batched<FeedView, FeedEntry[]>(
     ),
 );
 
-async function unmutedPage(
+async function filteredPage(
   context: Context,
   view: FeedView,
   first: FeedEntry[],
-  filter: MuteFilter,
+  filter: ViewerFilter,
 ): Promise<Page<FeedEntry>> {
   const kept: FeedEntry[] = [];
   let [entries, asked] = [first, firstRead];
@@ -69,9 +63,9 @@ export async function readFeed(
 ): Promise<Page<Topic>> {
   const [first = [], filter] = await Promise.all([
     cursor ? sources[view](context, cursor, firstRead) : topOf(context, view),
-    filterFor(context, viewer),
+    viewerFilter(context, viewer),
   ]);
-  const page = await unmutedPage(context, view, first, filter);
+  const page = await filteredPage(context, view, first, filter);
   return presentAvailablePage(
     context,
     mapPage(page, ({ topic }) => topic),

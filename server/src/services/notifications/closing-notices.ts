@@ -4,7 +4,7 @@ import { HOUR, MINUTE, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { saves, topics, votes } from '~/lib/db/schema';
 import { votesOf } from '../archive/read-archive';
-import { onHome } from '../topics/topic-row';
+import { visibleToGuests } from '../topics/visibility';
 
 const leadMs = HOUR;
 /** iOS keeps 64 scheduled notifications. Later ones are listed as these pass. */
@@ -35,7 +35,7 @@ export async function closingNotices(
     .selectDistinct({ id: topics.id, title: topics.title, closesAt: topics.closesAt })
     .from(followed)
     .innerJoin(topics, eq(topics.id, followed.topicId))
-    .where(and(onHome, gt(topics.closesAt, now), arrivedEarlier))
+    .where(and(visibleToGuests, gt(topics.closesAt, now), arrivedEarlier))
     .orderBy(topics.closesAt, topics.id)
     .limit(maxNotices);
   return closing.map(({ id, title, closesAt }) => ({

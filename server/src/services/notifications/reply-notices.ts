@@ -1,10 +1,11 @@
 import type { MemberNotification, User } from '@live-topic-voting/contract';
-import { and, desc, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
 import { DAY, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { only, type Tx } from '~/lib/db/database';
 import { notifications, topics } from '~/lib/db/schema';
 import { settingsOf } from '../accounts/settings';
+import { visibleToMembers } from '../topics/visibility';
 
 /** How long a reply waits for a device that has not synced. */
 export const replyNoticeLifeMs = 7 * DAY;
@@ -29,12 +30,15 @@ export async function storeReplyNotice(
   ).id;
 }
 
-async function findNotices({ db }: Context, where: SQL | undefined): Promise<AddressedNotice[]> {
+async function findNotices(
+  { db, clock }: Context,
+  where: SQL | undefined,
+): Promise<AddressedNotice[]> {
   const rows = await db
     .select({ notice: notifications, topic: { id: topics.id, title: topics.title } })
     .from(notifications)
     .innerJoin(topics, eq(topics.id, notifications.topicId))
-    .where(and(where, eq(notifications.kind, 'reply'), isNull(topics.hiddenBy)))
+    .where(and(where, eq(notifications.kind, 'reply'), visibleToMembers(clock.now())))
     .orderBy(desc(notifications.dueAt))
     .limit(maxNotices);
   return rows.map(({ notice: { id, userId, dueAt }, topic }) => ({

@@ -4,7 +4,7 @@ import type { Context } from '~/lib/context';
 import { topics, votes } from '~/lib/db/schema';
 import { pageProbe } from '~/lib/paging';
 import { listLinkedTopics, votesOf } from '../archive/read-archive';
-import { filterFor } from '../mutes/mutes';
+import { viewerFilter } from '../filters/viewer-filter';
 import { isAvailable, presentForViewer } from '../topics/present-topic';
 import { loadTopicRows, openAndUnvoted, type TopicRow } from '../topics/topic-row';
 
@@ -19,14 +19,14 @@ export async function waitingQuestions(
   member: User,
   now: Date,
 ): Promise<WaitingQuestion[]> {
-  const { id, opensAt, closesAt, categoryId, title, description } = topics;
+  const { id, opensAt, closesAt, authorId, isPulse, categoryId, title, description } = topics;
   const [questions, filter] = await Promise.all([
     context.db
-      .select({ id, opensAt, closesAt, categoryId, title, description })
+      .select({ id, opensAt, closesAt, authorId, isPulse, categoryId, title, description })
       .from(topics)
       .where(and(topics.isPulse.getSQL(), openAndUnvoted(member.id, now)))
       .orderBy(opensAt, topics.createdAt, id),
-    filterFor(context, member),
+    viewerFilter(context, member),
   ]);
   return questions.filter((question) => !filter.hidesTopic(question));
 }

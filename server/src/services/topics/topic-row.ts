@@ -5,14 +5,12 @@ import type { Context } from '~/lib/context';
 import { topics } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
 import type { Viewer } from '../accounts/member';
+import { isRemoved, notRemoved, visibilityOf, type Removable } from './visibility';
 
 const { searchText, idempotencyKey, hiddenAt, ...shownColumns } = getTableColumns(topics);
 
 export const topicColumns = shownColumns;
 export type TopicRow = Pick<typeof topics.$inferSelect, keyof typeof topicColumns>;
-
-/** The topics that Home may list. Spelled as its indexes are, so that they apply. */
-export const onHome = sql`not ${topics.isPulse} and ${topics.hiddenBy} is null`;
 
 export const loadTopicRow = batched<string, TopicRow>(({ db }) => {
   const query = db
@@ -28,17 +26,14 @@ export async function loadTopicRows(context: Context, ids: string[]): Promise<To
   return rows.filter((row) => row !== undefined);
 }
 
-export function statusOf(row: Pick<TopicRow, 'hiddenBy' | 'closesAt'>, now: Date): TopicStatus {
-  return statusAt(
-    { hidden: row.hiddenBy !== null, closesAt: row.closesAt.getTime() },
-    now.getTime(),
-  );
+export function statusOf(row: Removable & Pick<TopicRow, 'closesAt'>, now: Date): TopicStatus {
+  return statusAt({ hidden: isRemoved(row), closesAt: row.closesAt.getTime() }, now.getTime());
 }
 
-/** The topic, hidden or not, if this viewer may know of it: Pulse is for members, once it is due. */
+/** The topic, hidden or not, if this viewer may know of it. */
 export async function knownTopic(context: Context, id: string, viewer: Viewer): Promise<TopicRow> {
   const row = await loadTopicRow(context, id);
-  if (!row || (row.isPulse && (!viewer || row.opensAt > context.clock.now())))
+  if (!row || visibilityOf(row, viewer, context.clock.now()) === 'unknown')
     throw new Refusal('not_found');
   return row;
 }
@@ -49,7 +44,7 @@ export async function visibleTopic(
   viewer: Viewer,
 ): Promise<TopicRow> {
   const row = await knownTopic(context, id, viewer);
-  if (row.hiddenBy) throw new Refusal('topic_hidden');
+  if (isRemoved(row)) throw new Refusal('topic_hidden');
   return row;
 }
 
@@ -58,6 +53,6 @@ export async function visibleTopic(
  * probe for each topic, never a read of the member's whole history.
  */
 export function openAndUnvoted(userId: string, now: Date): SQL {
-  return sql`${topics.hiddenBy} is null and ${topics.closesAt} > ${now} and not exists (
+  return sql`${notRemoved} and ${topics.closesAt} > ${now} and not exists (
     select from votes as mine where mine.topic_id = ${topics}.id and mine.user_id = ${userId} offset 0)`;
 }

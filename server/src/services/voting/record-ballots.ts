@@ -1,7 +1,9 @@
 import { limits } from '@live-topic-voting/contract';
+import { sql } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
-import { asQueryError } from '~/lib/db/database';
+import { asQueryError, sqlText } from '~/lib/db/database';
 import type { TopicRow } from '../topics/topic-row';
+import { visibleToMembers } from '../topics/visibility';
 
 export interface Ballot {
   /** As it was read when the ballot was judged valid. */
@@ -32,7 +34,7 @@ const statement = `
   open_topic as materialized (
     select id, is_pulse, participant_count, greatest(last_vote_at, $4) as voted_at
     from topics
-    where id = any($2::uuid[]) and hidden_by is null and closes_at > $4
+    where id = any($2::uuid[]) and ${sqlText(visibleToMembers(sql.raw('$4')))} and closes_at > $4
       and closes_at = ($3::timestamptz[])[array_position($2::uuid[], id)]
     order by id
     for no key update

@@ -1,3 +1,4 @@
+export * from './blocks';
 export * from './comments';
 export * from './likes';
 export * from './mutes';

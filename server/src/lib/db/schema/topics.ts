@@ -39,6 +39,8 @@ export const topics = pgTable(
     closesAt: instant().notNull(),
     createdAt: instant().notNull(),
     ...hiding,
+    /** Set when its author deletes it. Apart from hiding, so that no moderator can restore it. */
+    deletedAt: instant(),
     optionCounts: integer().array().notNull(),
     participantCount: integer().notNull().default(0),
     lastVoteAt: instant(),
@@ -49,7 +51,7 @@ export const topics = pgTable(
       .$onUpdate(() => sql`revision + 1`),
   },
   (table) => {
-    const onHome = sql`not ${table.isPulse} and ${table.hiddenBy} is null`;
+    const onHome = sql`not ${table.isPulse} and ${table.hiddenBy} is null and ${table.deletedAt} is null`;
     return [
       index('topics_newest').on(table.createdAt, table.id).where(onHome),
       index('topics_by_format')

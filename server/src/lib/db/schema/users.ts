@@ -1,6 +1,6 @@
 import type { Settings } from '@live-topic-voting/contract';
 import { isNotNull } from 'drizzle-orm';
-import { index, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 /** A role is not stored: moderators are the addresses in MODERATOR_EMAILS. */
@@ -17,6 +17,8 @@ export const users = pgTable(
     settings: jsonb().$type<Partial<Settings>>().notNull().default({}),
     suspendedAt: instant(),
     deletionRequestedAt: instant(),
+    /** Rises with every change to the member's mutes or blocks. */
+    filterRevision: integer().notNull().default(0),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -7,7 +7,7 @@ export const votes = pgTable(
   {
     /**
      * No foreign key, whose check is a fifth of a ballot's cost: ballots are inserted from their
-     * locked topic, and a topic that has opened is never deleted.
+     * locked topic, and the row of a topic that has opened is never removed.
      */
     topicId: uuid().notNull(),
     userId: uuid().references(...contributor),
