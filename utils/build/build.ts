@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { compressFiles } from './compress';
 import { bundleServer } from './server-bundle';
 
 interface Part {
@@ -15,7 +16,7 @@ interface Part {
 
 if (existsSync('.env')) process.loadEnvFile();
 
-function exportWebApp(settingChanged: boolean): void {
+async function exportWebApp(settingChanged: boolean): Promise<void> {
   // Metro's cache would keep the old value.
   const clear = settingChanged ? '--clear' : '';
   execSync(`npx expo export --platform web --output-dir ../dist/web ${clear}`, {
@@ -24,6 +25,7 @@ function exportWebApp(settingChanged: boolean): void {
     // The web app talks to the server that serves it, whatever address phone builds are given.
     env: { ...process.env, EXPO_PUBLIC_SERVER_URL: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  await compressFiles(filesUnder('dist/web'));
 }
 
 const parts: Record<string, Part> = {
@@ -40,6 +42,7 @@ const parts: Record<string, Part> = {
       'app/index.ts',
       'app/app.config.ts',
       'app/metro.config.js',
+      'utils/build/compress.ts',
     ],
     output: 'dist/web/index.html',
     setting: process.env.EXPO_PUBLIC_SENTRY_DSN?.trim(),

@@ -60,5 +60,7 @@ export function sendRefusal(
   const { retryAfterMs } = refusal.details;
   if (retryAfterMs !== undefined)
     response.setHeader('retry-after', Math.max(1, Math.ceil(retryAfterMs / SECOND)));
+  // Set for a compressed file, before its Range or If-Match was found wanting.
+  response.removeHeader('content-encoding');
   sendJson(context, response, refusals[refusal.code].status, refusal.body);
 }

@@ -1,5 +1,5 @@
-import compression from 'compression';
 import express, { Router, type RequestHandler } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import helmet from 'helmet';
 import { webBuildFolder } from '~/bundled-paths';
 import type { Context } from '~/lib/context';
@@ -31,11 +31,15 @@ export function pageSecurity({ config }: Context): RequestHandler {
 
 /** The app's web build. A path with no extension is one of its screens, and gets its page. */
 export function webApp(context: Context): Router {
-  const hashedFiles = { immutable: true, maxAge: '1y' };
+  // Sends the copies that the build compressed. Compressing for each visitor takes megabytes each.
+  const hashedFiles = expressStaticGzip(webBuildFolder, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: { immutable: true, maxAge: '1y' },
+  });
   return Router()
-    .use(pageSecurity(context), compression())
-    .use('/_expo', express.static(`${webBuildFolder}/_expo`, hashedFiles))
-    .use('/assets', express.static(`${webBuildFolder}/assets`, hashedFiles))
+    .use(pageSecurity(context))
+    .get(['/_expo/*file', '/assets/*file'], hashedFiles)
     .use(express.static(webBuildFolder))
     .get(/^[^.]*$/, (_, response) => response.sendFile('index.html', { root: webBuildFolder }));
 }
