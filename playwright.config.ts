@@ -3,10 +3,12 @@ import { systemChromium } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './server/test/support/start-demo-host.ts',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  // Each test starts a server and a database of its own, perhaps on two busy cores.
+  // Long enough for two busy cores.
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {

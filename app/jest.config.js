@@ -13,11 +13,11 @@ const untranspiled = [
   'standard-navigation',
 ];
 
-/** Every test runs under both phones' presets, against a real server. */
-const project = (platform) => ({
+const project = (platform, extensions) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  testMatch: extensions.map((extension) => `<rootDir>/test/**/*.test.${extension}`),
+  globalSetup: '<rootDir>/../server/test/support/start-demo-host.ts',
   setupFilesAfterEnv: ['<rootDir>/test/support/native-modules.ts'],
   moduleNameMapper: {
     '^~/(.*)$': '<rootDir>/src/$1',
@@ -28,4 +28,8 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+// Tests that draw screens (.tsx) run under both phones' presets, and the rest (.ts) once.
+module.exports = {
+  projects: [project('ios', ['ts', 'tsx']), project('android', ['tsx'])],
+  testTimeout: 180_000,
+};

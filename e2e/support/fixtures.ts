@@ -8,7 +8,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { signIn } from '../../server/test/support/api-client';
-import { spawnServer } from '../../server/test/support/spawn-server';
+import { startEmptyDemo, type EmptyDemo } from '../../server/test/support/empty-demo';
 
 export { expect };
 
@@ -29,7 +29,7 @@ export interface Fixtures {
   /** Settings for the test's server. Set with `test.use`. */
   serverEnv: Record<string, string>;
   /** An empty demo of the test's own. */
-  server: Awaited<ReturnType<typeof spawnServer>>;
+  server: EmptyDemo;
   /** Signs a member up over HTTP. The handle `moderator` is the moderator's. */
   member: (handle?: string) => Promise<Member>;
   /** Opens the app in a browser context of its own. */
@@ -63,9 +63,9 @@ export const test = base.extend<Fixtures>({
   serverEnv: [{}, { option: true }],
 
   server: async ({ serverEnv }, use) => {
-    const server = await spawnServer({ env: serverEnv });
+    const server = await startEmptyDemo(serverEnv);
     await use(server);
-    await server.stop('SIGKILL');
+    await server.stop();
   },
 
   member: ({ server }, use) => use((handle) => signIn(server.url, handle)),

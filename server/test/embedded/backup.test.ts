@@ -6,9 +6,9 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { backUp } from '~/lib/db/backup/back-up';
 import { openBackupFile } from '~/lib/db/backup/backup-file';
 import { restore } from '~/lib/db/backup/restore';
-import { openInMemory } from '~/lib/db/embedded/open';
 import { runCommand } from '../support/spawn-server';
 import { backupIn, fillStorage } from '../support/backups';
+import { openEmptyDatabase } from '../support/empty-database';
 import { contentsOf, newDataFolder, runToEnd, scratchFolder, withQuery } from '../support/storage';
 
 const folder = mkdtempSync(join(tmpdir(), 'voting-test-'));
@@ -65,7 +65,7 @@ test('a backup from a newer release is refused before anything is made', async (
 });
 
 test('a damaged backup leaves nothing behind, so a whole one can follow', async () => {
-  const { db, close } = await openInMemory();
+  const { db, close } = await openEmptyDatabase();
   const query = async (text) => (await db.$client.query(text)).rows;
   const restoreFrom = async (path) => restore(db, await openBackupFile(path));
   const countKeys = () => query("select count(*) from pg_constraint where contype = 'f'");
@@ -91,7 +91,7 @@ test('a damaged backup leaves nothing behind, so a whole one can follow', async 
 });
 
 test('a table that a later migration adds is backed up with no change to the code', async () => {
-  const { db, close } = await openInMemory();
+  const { db, close } = await openEmptyDatabase();
   const path = backupIn(scratchFolder());
   await db.execute(`create table badges (
     id int generated always as identity primary key,

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setEnvironmentData } from 'node:worker_threads';
 import { afterAll, expect, test, vi } from 'vitest';
+import * as paths from '~/bundled-paths';
 import { maintainEmbedded } from '~/jobs/maintain-embedded';
 import { readConfig } from '~/lib/config';
 import { openEmbedded } from '~/lib/db/embedded/open';
@@ -12,11 +13,6 @@ import { standInParts } from '~/stand-ins/demo-server';
 import { caller, signIn } from '../support/api-client';
 import { connectLive } from '../support/live-client';
 
-vi.mock('~/bundled-paths', async (original) => ({
-  ...(await original()),
-  pgliteThreadScript: new URL('../support/watched-disk.js', import.meta.url),
-}));
-
 const sharedNumber = () => new Int32Array(new SharedArrayBuffer(4));
 /** The state of the write-ahead log, shared with PGlite's thread. */
 const disk = {
@@ -25,8 +21,10 @@ const disk = {
   isStalled: sharedNumber(),
   isFull: sharedNumber(),
 };
-const { pgliteThreadScript: realScript } = await vi.importActual('~/bundled-paths');
-setEnvironmentData('watchedDisk', { ...disk, realScript });
+setEnvironmentData('watchedDisk', { ...disk, realScript: paths.pgliteThreadScript });
+vi.spyOn(paths, 'pgliteThreadScript', 'get').mockReturnValue(
+  new URL('../support/watched-disk.js', import.meta.url),
+);
 
 const folder = fs.mkdtempSync(join(tmpdir(), 'voting-test-'));
 const database = await openEmbedded(folder, createLogger('silent'));

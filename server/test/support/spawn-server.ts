@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { onceListening, startProcess } from '../../../utils/process/start-process';
 
 // Found from the working directory, because Jest has no import.meta and Playwright no __dirname.
-const projectRoot = resolve(existsSync('app.config.ts') ? '..' : '.');
+export const projectRoot = resolve(existsSync('app.config.ts') ? '..' : '.');
 
 /** Runs the built command, away from the developer's own `.env` and settings. */
 export const runCommand = (args: string[], env = {}) =>

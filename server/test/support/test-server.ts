@@ -1,13 +1,13 @@
 import { limits } from '@live-topic-voting/contract';
 import { inject } from 'vitest';
 import { readConfig } from '~/lib/config';
-import { openInMemory } from '~/lib/db/embedded/open';
 import { openPostgres } from '~/lib/db/postgres';
 import { createLogger } from '~/lib/logger';
 import { startServer } from '~/server';
 import { standInParts } from '~/stand-ins/demo-server';
 import { createDatabase } from '../../../utils/postgres/throwaway-postgres';
 import { advanceClock, caller, signIn } from './api-client';
+import { openEmptyDatabase } from './empty-database';
 
 /**
  * The real server in this process, with the stand-ins, on an empty database of the kind that the
@@ -19,7 +19,7 @@ export async function startTestServer({ env = {}, parts = {} } = {}) {
   const config = readConfig({ PORT: '0', LOG_LEVEL: 'error', DATABASE_URL, ...env });
   const database = await (DATABASE_URL
     ? openPostgres(DATABASE_URL, createLogger('error'))
-    : openInMemory());
+    : openEmptyDatabase());
   const server = await startServer({ ...standInParts(config, database), ...parts });
   const { url } = server;
   const query = async (text: string, values = []) =>

@@ -24,7 +24,10 @@ function poolOver({ connect }: Engine): pg.Pool {
   return pool.on('error', () => undefined);
 }
 
-async function serve(engine: Engine, { migrateTo }: OpenOptions = {}): Promise<Database> {
+export async function openEngine(
+  engine: Engine,
+  { migrateTo }: OpenOptions = {},
+): Promise<Database> {
   const pool = poolOver(engine);
   const db = drizzleOver(pool);
   const close = async (): Promise<void> => {
@@ -41,7 +44,7 @@ async function serve(engine: Engine, { migrateTo }: OpenOptions = {}): Promise<D
 }
 
 export async function openInMemory(): Promise<Database> {
-  return serve(await startEngine());
+  return openEngine(await startEngine());
 }
 
 async function initialise(path: string): Promise<void> {
@@ -65,7 +68,7 @@ export async function openEmbedded(
     return startEngine(clusterPath, onCrash);
   };
   try {
-    const database = await serve(await selfRestarting(start, log), options);
+    const database = await openEngine(await selfRestarting(start, log), options);
     return { ...database, close: () => database.close().finally(release) };
   } catch (error) {
     release();
