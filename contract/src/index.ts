@@ -21,6 +21,7 @@ export * from './rules/age';
 export * from './rules/mutes';
 export * from './rules/results';
 export * from './rules/text';
+export * from './shapes/activity';
 export * from './shapes/category';
 export * from './shapes/comment';
 export * from './shapes/common';

@@ -23,6 +23,7 @@ export const limits = {
   /** No chart point or pairing rests on fewer ballots, so that none gives a voter away. */
   ballotsPerInsight: 10,
   historyPoints: 60,
+  activity: { days: 90, resultDays: 30, unread: 100 },
   socket: {
     messageBytes: 1024,
     subscriptions: 50,

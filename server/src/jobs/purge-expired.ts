@@ -1,15 +1,7 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { lt } from 'drizzle-orm';
 import { HOUR, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
-import {
-  notifications,
-  rankings,
-  sessions,
-  signInCodes,
-  throttles,
-  tickets,
-} from '~/lib/db/schema';
-import { replyNoticeLifeMs } from '~/services/notifications/reply-notices';
+import { rankings, sessions, signInCodes, throttles, tickets } from '~/lib/db/schema';
 
 /** How long a cursor into Live, Trend or Popular stays good. */
 const rankingLifeMs = HOUR;
@@ -20,10 +12,4 @@ export async function purgeExpired({ db, clock }: Context): Promise<void> {
     await db.delete(table).where(lt(table.expiresAt, now));
   await db.delete(throttles).where(lt(throttles.expire, now.getTime()));
   await db.delete(rankings).where(lt(rankings.rankedAt, shifted(now, -rankingLifeMs)));
-  // A member's last Pulse notice stays, as the record of what has been announced.
-  const oldReplies = and(
-    eq(notifications.kind, 'reply'),
-    lt(notifications.dueAt, shifted(now, -replyNoticeLifeMs)),
-  );
-  await db.delete(notifications).where(oldReplies);
 }

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 /** Each carries the id of what changed. */
-export const changeKinds = ['topic', 'sessions', 'notification', 'pulse'] as const;
+export const changeKinds = ['topic', 'sessions', 'activity', 'activityRead', 'pulse'] as const;
 type ChangeKind = (typeof changeKinds)[number];
 
 /**

@@ -72,7 +72,7 @@ export function startLive(context: Context, server: Server): () => void {
   bus
     .on('topic', (id) => subscriptions.topicChanged(id))
     .on('sessions', (id) => void members.dropEndedSessions(id).catch(onError))
-    .on('notification', (id) => void members.deliverNotice(id).catch(onError))
+    .on('activity', (id) => void members.deliverNotice(id).catch(onError))
     .on(
       'pulse',
       coalesced(() => members.announcePulse()),

@@ -34,7 +34,7 @@ test('a reply to a reply joins the thread, which outlives its first comment', as
   const gone = { body: '[deleted]', status: 'deleted', authorId: null, authorHandle: null };
   expect(answer.parentId).toBe(first.id);
   expect(await threadsOf(topic)).toMatchObject([{ ...gone, replies: [reply, answer] }]);
-  expect((await author.read(topic)).commentCount).toBe(3);
+  expect((await author.read(topic)).commentCount).toBe(2);
   expect(await outcome(like(replier, first))).toBe('403 comment_unavailable');
 });
 

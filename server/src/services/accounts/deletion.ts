@@ -3,6 +3,7 @@ import { eq, lte } from 'drizzle-orm';
 import { DAY, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { comments, sessions, users } from '~/lib/db/schema';
+import { changeComments } from '../comments/change-comments';
 import { erased } from '../comments/delete-comment';
 import { withMemberLock } from './member';
 
@@ -16,7 +17,7 @@ export async function requestDeletion(context: Context, member: User): Promise<v
       .set({ deletionRequestedAt: context.clock.now() })
       .where(eq(users.id, member.id));
     await tx.delete(sessions).where(eq(sessions.userId, member.id));
-    await tx.update(comments).set(erased).where(eq(comments.authorId, member.id));
+    await changeComments(tx, eq(comments.authorId, member.id), erased);
   });
   context.bus.publish('sessions', member.id);
 }

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import {
+  activity,
   comments,
   likes,
   mutes,
@@ -76,6 +77,7 @@ export async function exportMember(
     saves: await db.select().from(saves).where(eq(saves.userId, id)),
     mutes: await db.select().from(mutes).where(eq(mutes.userId, id)),
     reports: await db.select().from(reports).where(eq(reports.reporterId, id)),
+    activity: await db.select().from(activity).where(eq(activity.userId, id)),
     notifications: await db.select().from(notifications).where(eq(notifications.userId, id)),
     passkeys: await db.select().from(passkeys).where(eq(passkeys.userId, id)),
     sessions: await db

@@ -3,6 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { comments, likes } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
+import { changeComments } from './change-comments';
 import { commentStatus, reachableComment } from './comment-row';
 
 /** Sets a state, so it is safe to repeat. */
@@ -23,9 +24,7 @@ export async function setLiked(
           .onConflictDoNothing()
       : tx.delete(likes).where(and(eq(likes.userId, member.id), eq(likes.commentId, commentId))));
     if (!rowCount) return;
-    await tx
-      .update(comments)
-      .set({ likeCount: sql`${comments.likeCount} + ${liked ? 1 : -1}` })
-      .where(eq(comments.id, commentId));
+    const likeCount = sql`${comments.likeCount} + ${liked ? 1 : -1}`;
+    await changeComments(tx, eq(comments.id, commentId), { likeCount });
   });
 }

@@ -1,16 +1,18 @@
 import { limits, type Comment, type InputOf, type User } from '@live-topic-voting/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { MINUTE } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
-import { comments, topics } from '~/lib/db/schema';
+import { comments } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
 import { withMemberLock } from '../accounts/member';
 import { enforceRate, type RateLimit } from '../accounts/rate-limit';
-import { storeReplyNotice } from '../notifications/reply-notices';
+import { announceActivity } from '../activity/record-activity';
+import { recordComment } from '../activity/record-comment';
 import { ballotOn } from '../topics/viewer-state';
 import { pickedOptions } from '../topics/present-topic';
 import { visibleTopic, type TopicRow } from '../topics/topic-row';
+import { addToCommentCounts } from './change-comments';
 import { findComment } from './comment-row';
 import { presentComment } from './present-comment';
 
@@ -37,15 +39,12 @@ export async function postComment(
   { id: topicId, body, parentId }: InputOf<'POST /topics/:id/comments'>,
   idempotencyKey?: string,
 ): Promise<Comment> {
-  const stanceOptionId = await stanceOf(
-    context,
-    await visibleTopic(context, topicId, author),
-    author,
-  );
+  const topic = await visibleTopic(context, topicId, author);
+  const stanceOptionId = await stanceOf(context, topic, author);
   const parent = parentId ? await findComment(context, parentId) : undefined;
   if (parent && parent.topicId !== topicId) throw new Refusal('not_found');
 
-  const { comment, noticeId } = await withMemberLock(context, author, async (tx) => {
+  const { comment, activityIds = [] } = await withMemberLock(context, author, async (tx) => {
     const mine = eq(comments.authorId, author.id);
     if (idempotencyKey) {
       const [earlier] = await tx
@@ -69,18 +68,13 @@ export async function postComment(
       createdAt,
     };
     const comment = only(await tx.insert(comments).values(values).returning());
-    const userId = parent?.body && parent.authorId !== author.id ? parent.authorId : null;
-    const noticeId = userId
-      ? await storeReplyNotice(tx, { userId, topicId, dueAt: createdAt })
-      : undefined;
-    // Last, because ballots wait on this row until the commit.
-    await tx
-      .update(topics)
-      .set({ commentCount: sql`${topics.commentCount} + 1` })
-      .where(eq(topics.id, topicId));
-    return { comment, noticeId };
+    const repliedTo = parent?.body ? parent.authorId : null;
+    const activityIds = await recordComment(tx, comment, { repliedTo, asker: topic.authorId });
+    await addToCommentCounts(tx, new Map([[topicId, 1]]));
+    return { comment, activityIds };
   });
 
-  if (noticeId) context.bus.publish('notification', noticeId);
+  context.bus.publish('topic', topicId);
+  announceActivity(context, activityIds);
   return presentComment({ ...comment, authorHandle: author.handle, liked: false }, author);
 }

@@ -30,10 +30,10 @@ const sorts = {
   top: {
     order: keyset(
       'desc',
-      [comments.likeCount, comments.createdAt, comments.id],
+      [comments.score, comments.createdAt, comments.id],
       z.tuple([z.int32(), cursorTime, idSchema]),
     ),
-    keyOf: (comment: ShownComment): Key => [comment.likeCount, ...byTime(comment)],
+    keyOf: (comment: ShownComment): Key => [comment.score, ...byTime(comment)],
   },
 };
 const oldestFirst = keyset('asc', [comments.createdAt, comments.id]);

@@ -4,6 +4,7 @@ import type { Context } from '~/lib/context';
 import type { Tx } from '~/lib/db/database';
 import { comments, reports, topics } from '~/lib/db/schema';
 import { found } from '~/lib/refusal';
+import { changeComments } from '../comments/change-comments';
 
 type HiddenBy = (typeof topics.$inferSelect)['hiddenBy'];
 
@@ -33,11 +34,9 @@ export async function setHiddenBy(
   hiddenBy: HiddenBy,
   now: Date,
 ): Promise<void> {
-  const table = targetTables[targetType];
-  await tx
-    .update(table)
-    .set({ hiddenBy, hiddenAt: hiddenBy && now })
-    .where(eq(table.id, targetId));
+  const change = { hiddenBy, hiddenAt: hiddenBy && now };
+  if (targetType === 'comment') await changeComments(tx, eq(comments.id, targetId), change);
+  else await tx.update(topics).set(change).where(eq(topics.id, targetId));
 }
 
 export function announceTarget({ bus }: Context, { targetType, targetId }: TargetRef): void {

@@ -3,7 +3,7 @@ import {
   type MemberNotification,
   type User,
 } from '@live-topic-voting/contract';
-import { and, desc, eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '~/lib/context';
 import { notifications } from '~/lib/db/schema';
@@ -49,7 +49,7 @@ export async function pulseNotices(
   enabled: boolean,
 ): Promise<MemberNotification[]> {
   const questions = enabled ? await waitingQuestions(context, member, context.clock.now()) : [];
-  const mine = and(eq(notifications.userId, member.id), eq(notifications.kind, 'pulse'));
+  const mine = eq(notifications.userId, member.id);
 
   return withMemberLock(context, member, async (tx) => {
     const now = context.clock.now();
@@ -62,7 +62,7 @@ export async function pulseNotices(
     if (JSON.stringify(planned) !== JSON.stringify(stored)) {
       await tx.delete(notifications).where(mine);
       for (const notice of planned)
-        await tx.insert(notifications).values({ ...notice, userId: member.id, kind: 'pulse' });
+        await tx.insert(notifications).values({ ...notice, userId: member.id });
     }
     return planned
       .filter(({ dueAt }) => questions.some(({ opensAt }) => opensAt <= dueAt))

@@ -1,14 +1,11 @@
 import type { MemberNotification, User } from '@live-topic-voting/contract';
-import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, type SQL } from 'drizzle-orm';
 import { DAY, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
-import { only, type Tx } from '~/lib/db/database';
-import { notifications, topics } from '~/lib/db/schema';
-import { settingsOf } from '../accounts/settings';
-import { visibleToMembers } from '../topics/visibility';
+import { activity, topics } from '~/lib/db/schema';
 
 /** How long a reply waits for a device that has not synced. */
-export const replyNoticeLifeMs = 7 * DAY;
+const replyNoticeLifeMs = 7 * DAY;
 const maxNotices = 10;
 
 interface AddressedNotice {
@@ -16,32 +13,15 @@ interface AddressedNotice {
   notification: MemberNotification;
 }
 
-/** Returns the notice's id, unless its member has turned these off. */
-export async function storeReplyNotice(
-  tx: Tx,
-  notice: { userId: string; topicId: string; dueAt: Date },
-): Promise<string | undefined> {
-  if (!(await settingsOf(tx, notice.userId)).notifyReplies) return undefined;
-  return only(
-    await tx
-      .insert(notifications)
-      .values({ ...notice, kind: 'reply' })
-      .returning(),
-  ).id;
-}
-
-async function findNotices(
-  { db, clock }: Context,
-  where: SQL | undefined,
-): Promise<AddressedNotice[]> {
+async function findNotices({ db }: Context, where: SQL | undefined): Promise<AddressedNotice[]> {
   const rows = await db
-    .select({ notice: notifications, topic: { id: topics.id, title: topics.title } })
-    .from(notifications)
-    .innerJoin(topics, eq(topics.id, notifications.topicId))
-    .where(and(where, eq(notifications.kind, 'reply'), visibleToMembers(clock.now())))
-    .orderBy(desc(notifications.dueAt))
+    .select({ notice: activity, topic: { id: topics.id, title: topics.title } })
+    .from(activity)
+    .innerJoin(topics, eq(topics.id, activity.topicId))
+    .where(and(where, eq(activity.notifies, true), isNull(topics.hiddenBy)))
+    .orderBy(desc(activity.createdAt))
     .limit(maxNotices);
-  return rows.map(({ notice: { id, userId, dueAt }, topic }) => ({
+  return rows.map(({ notice: { id, userId, createdAt: dueAt }, topic }) => ({
     userId,
     notification: { id, kind: 'reply', dueAt: dueAt.toISOString(), topic },
   }));
@@ -51,11 +31,11 @@ export async function replyNotice(
   context: Context,
   id: string,
 ): Promise<AddressedNotice | undefined> {
-  return (await findNotices(context, eq(notifications.id, id)))[0];
+  return (await findNotices(context, eq(activity.id, id)))[0];
 }
 
 export async function replyNotices(context: Context, member: User): Promise<MemberNotification[]> {
-  const recent = gt(notifications.dueAt, shifted(context.clock.now(), -replyNoticeLifeMs));
-  const notices = await findNotices(context, and(eq(notifications.userId, member.id), recent));
+  const recent = gt(activity.createdAt, shifted(context.clock.now(), -replyNoticeLifeMs));
+  const notices = await findNotices(context, and(eq(activity.userId, member.id), recent));
   return notices.map(({ notification }) => notification);
 }

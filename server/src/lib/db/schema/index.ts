@@ -1,3 +1,4 @@
+export * from './activity';
 export * from './blocks';
 export * from './comments';
 export * from './likes';

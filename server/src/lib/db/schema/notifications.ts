@@ -1,8 +1,8 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { ofTopic } from './topics';
 import { owner } from './users';
 
+/** Each member's last Pulse notification and their next. The other kinds are worked out on reading. */
 export const notifications = pgTable(
   'notifications',
   {
@@ -10,13 +10,7 @@ export const notifications = pgTable(
     userId: uuid()
       .notNull()
       .references(...owner),
-    kind: text({ enum: ['pulse', 'reply'] }).notNull(),
-    topicId: uuid().references(...ofTopic),
-    /** When it is shown. A Pulse notification may be planned ahead. */
     dueAt: instant().notNull(),
   },
-  (table) => [
-    index('notifications_of_user').on(table.userId, table.kind, table.dueAt),
-    index('notifications_age').on(table.dueAt),
-  ],
+  (table) => [index('notifications_of_user').on(table.userId, table.dueAt)],
 );
