@@ -18,6 +18,8 @@ export * from './routes/request';
 export * from './routes/route';
 export * from './routes/topics';
 export * from './rules/age';
+export * from './rules/characters';
+export * from './rules/folding';
 export * from './rules/mutes';
 export * from './rules/results';
 export * from './rules/text';

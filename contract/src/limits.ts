@@ -11,6 +11,7 @@ export const limits = {
   search: { min: 0, max: 140 },
   handle: { min: 3, max: 20 },
   bytesPerGrapheme: 32,
+  marksPerLetter: 10,
   minimumAge: 13,
   mutes: 100,
   blocks: 1000,

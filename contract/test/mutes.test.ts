@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { muteFilter } from '../src';
+import { scotland, wales } from './any-text';
 // Model-labelled examples.
 import cases from './cases/mutes.json';
 
@@ -11,6 +12,23 @@ const seeded = { seed: 3, numRuns: 2000 };
 const word = fc.string({ unit: fc.constantFrom(...'abéЖ7'), minLength: 1, maxLength: 3 });
 
 test.each(cases)('$keyword in $text: $why', ({ keyword, text, hidden }) => {
+  expect(hides(keyword, text)).toBe(hidden);
+});
+
+test.each([
+  ['pizza', 'Best piz\u00ADza?', true],
+  ['pizza', 'Best p\u200Diz\u202Ez\u034Fa?', true],
+  ['NHK', 'ＮＨＫの朝ドラ', true],
+  ['ｐｉｚｚａ', 'Best 𝐩𝐢𝐳𝐳𝐚?', true],
+  ['ガム', 'ｶﾞﾑが好き', true],
+  ['ice cream', 'Best ice \u200B\u2800cream?', true],
+  ['pizza', 'Is Pizza™ or pizza´s crust best?', true],
+  ['میروم', 'من می\u200Cروم', true],
+  [scotland, `Come on ${scotland}`, true],
+  [scotland, `Come on ${wales}`, false],
+  ['art', 'Best p\u00ADart\u00ADy snack?', false],
+  ['\u200B', 'Tea\u200B or coffee?', false],
+])('%s in %s is %s', (keyword, text, hidden) => {
   expect(hides(keyword, text)).toBe(hidden);
 });
 

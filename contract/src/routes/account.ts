@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { categoryIds, categoryIdSchema } from '../shapes/category';
-import { emptySchema, storableString, timeSchema } from '../shapes/common';
+import { boundedArray, boundedString, emptySchema, timeSchema } from '../shapes/common';
 import type { RouteTable } from './route';
 
 export const languages = ['en', 'es', 'ja'] as const;
@@ -16,9 +16,9 @@ export const settingsSchema = z.object({
   notifyPulse: z.boolean(),
   notifyReplies: z.boolean(),
   notifyClosing: z.boolean(),
-  pushToken: storableString.max(512).nullable(),
+  pushToken: boundedString(512).nullable(),
   /** Category ids that pickers list first. */
-  interests: z.array(categoryIdSchema).max(categoryIds.length),
+  interests: boundedArray(z.array(categoryIdSchema), categoryIds.length),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

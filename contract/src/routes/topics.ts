@@ -1,6 +1,14 @@
 import { z } from 'zod';
+import { limits } from '../limits';
 import { categorySchema } from '../shapes/category';
-import { byIdSchema, cursorSchema, emptySchema, idSchema, pageOf } from '../shapes/common';
+import {
+  boundedArray,
+  byIdSchema,
+  cursorSchema,
+  emptySchema,
+  idSchema,
+  pageOf,
+} from '../shapes/common';
 import { newTopicSchema } from '../shapes/new-topic';
 import { insightsSchema, listedTopicSchema, topicSchema } from '../shapes/topic';
 import type { RouteTable } from './route';
@@ -13,7 +21,10 @@ export const topicRoutes = {
     summary: 'Cast a ballot',
     access: 'active',
     // Anything malformed reads as an empty ballot: "already voted" and "closed" come before "invalid".
-    input: z.object({ id: idSchema, optionIds: z.array(z.string()).catch([]) }),
+    input: z.object({
+      id: idSchema,
+      optionIds: boundedArray(z.array(idSchema), limits.options.max).catch([]),
+    }),
     output: topicSchema,
     status: 201,
   },

@@ -1,4 +1,4 @@
-import { foldCase } from './text';
+import { foldKeyword } from './folding';
 
 interface MuteRule {
   kind: 'category' | 'keyword';
@@ -10,27 +10,25 @@ export interface MuteFilter {
   hidesTopic: (topic: { categoryId: string; title: string; description: string | null }) => boolean;
 }
 
-const wordCharacter = /[\p{L}\p{M}\p{N}]/u;
-// Scripts written without spaces, Korean (whose particles attach), kana signs and the emoji keycap.
+// Scripts written without spaces, Korean (whose particles attach), the kana length sign and emoji.
 const ownBoundary =
-  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}\p{Extended_Pictographic}\u30FC\uFF70\uFF9E\uFF9F]|\u20E3/u;
+  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}\p{Extended_Pictographic}\u30FC]|\u20E3/u;
+const word = new RegExp(String.raw`(?:(?!${ownBoundary.source})[\p{L}\p{M}\p{N}])+`, 'gu');
 
-function continuesWord(character: string | undefined): boolean {
-  return character !== undefined && wordCharacter.test(character) && !ownBoundary.test(character);
-}
+/** Puts NUL, which folding removes, at both ends of each word. A substring is then word-bounded. */
+const markWordEnds = (folded: string): string => folded.replace(word, '\0$&\0');
 
-/** Whether `index` falls inside a word. Reads two UTF-16 units a side, to see whole code points. */
-function splitsWord(text: string, index: number): boolean {
-  const before = Array.from(text.slice(Math.max(0, index - 2), index)).pop();
-  const [after] = Array.from(text.slice(index, index + 2));
-  return continuesWord(before) && continuesWord(after);
-}
-
-function holdsKeyword(text: string, keyword: string): boolean {
-  for (let at = text.indexOf(keyword); at !== -1; at = text.indexOf(keyword, at + 1)) {
-    if (!splitsWord(text, at) && !splitsWord(text, at + keyword.length)) return true;
-  }
-  return false;
+/** Whether a text holds any of the keywords, as whole words where its script has spaces. */
+export function keywordMatcher(keywords: readonly string[]): (text: string) => boolean {
+  const sought = keywords.map(foldKeyword).filter(Boolean);
+  if (sought.length === 0) return () => false;
+  return (text) => {
+    const folded = foldKeyword(text);
+    const candidates = sought.filter((keyword) => folded.includes(keyword));
+    if (candidates.length === 0) return false;
+    const marked = markWordEnds(folded);
+    return candidates.some((keyword) => marked.includes(markWordEnds(keyword)));
+  };
 }
 
 /** The one matcher for feeds, Pulse and comments, on the server and in the app. */
@@ -38,15 +36,7 @@ export function muteFilter(mutes: readonly MuteRule[]): MuteFilter {
   const valuesOf = (kind: MuteRule['kind']): string[] =>
     mutes.filter((mute) => mute.kind === kind).map((mute) => mute.value);
   const categories = new Set(valuesOf('category'));
-  const keywords = valuesOf('keyword')
-    .map((keyword) => foldCase(keyword).trim())
-    .filter((keyword) => keyword !== '');
-
-  const hidesText = (text: string): boolean => {
-    if (keywords.length === 0) return false;
-    const folded = foldCase(text);
-    return keywords.some((keyword) => holdsKeyword(folded, keyword));
-  };
+  const hidesText = keywordMatcher(valuesOf('keyword'));
 
   return {
     hidesText,

@@ -1,61 +1,45 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { clipMarks, hasVisibleCharacter } from './characters';
 
-/** Text as it is stored: composed, with plain line ends, trimmed. */
+const lineBreak = /\r\n|[\n-\r\x85\u2028\u2029]/;
+/** Control characters but the tab, and those that embed, override or isolate a direction. */
+const controls = /[^\P{Cc}\t]|[\u202A-\u202E\u2066-\u2069]/gu;
+const rightToLeft =
+  /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
+
+/** Text as it is stored: composed and trimmed, with no controls and no two blank lines in a row. */
 export function cleanText(text: string): string {
-  return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+  return clipMarks(text)
+    .split(lineBreak)
+    .map((line) => (hasVisibleCharacter(line) ? line.replace(controls, '') : ''))
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .normalize('NFC')
+    .trim();
 }
 
 /** As `cleanText`, for a one-line field: a pasted line break or tab becomes a space. */
 export function cleanLine(text: string): string {
-  return cleanText(text).replace(/\s+/g, (gap) => (/[\t-\r\u2028\u2029]/.test(gap) ? ' ' : gap));
+  return cleanText(text).replace(/\s+/g, (gap) => (/[\t\n]/.test(gap) ? ' ' : gap));
+}
+
+/**
+ * A member's text, to be put into a sentence that runs left to right. It is cleaned because
+ * release 1.0.0 stored overrides, and isolated if its own letters could reorder their neighbours.
+ */
+export function isolated(text: string): string {
+  const line = cleanLine(text);
+  return rightToLeft.test(line) ? `\u2068${line}\u2069` : line;
 }
 
 /** Length as a reader counts it. Text with nothing visible in it counts as empty. */
 export function textLength(text: string): number {
-  return /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u.test(text) ? countGraphemes(text) : 0;
+  return hasVisibleCharacter(text) ? countGraphemes(text) : 0;
 }
 
-/** Makes texts equal that differ only in case, apostrophes, spacing or emoji style. */
-export function foldCase(text: string): string {
-  return (
-    text
-      .normalize('NFD')
-      // Down, up and down again is full case folding, but for dotless ı, which folds to itself.
-      .replace(/[^ı]+/g, (run) => run.toLowerCase().toUpperCase().toLowerCase())
-      .replace(/ς/g, 'σ')
-      .replace(/[‘’ʼ]/g, "'")
-      .replace(/\uFE0E|\uFE0F/g, '')
-      .replace(/\s+/g, ' ')
-      .normalize('NFC')
-  );
-}
-
-const strokedLetters: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
-
-/** As `foldCase`, also blind to accents, curly quotes and character width. */
-export function foldForSearch(text: string): string {
-  return (
-    foldCase(text.normalize('NFKC'))
-      .normalize('NFD')
-      // Accents, and Hebrew and Arabic vowel points. Marks in other scripts spell the word.
-      .replace(/[\u0300-\u036F]|[\u0591-\u05BD]|[\u064B-\u065F]/g, '')
-      .replace(/[øłđı]/g, (letter) => strokedLetters[letter] ?? letter)
-      .replace(/[“”]/g, '"')
-      .normalize('NFC')
-      .trim()
-  );
-}
-
-/** A search matches a topic whose `searchableText` holds every one of these. */
-export function searchWords(search: string): string[] {
-  return foldForSearch(search).split(' ').filter(Boolean);
-}
-
-/** What archive search looks through. A folded query has no line break, so it never spans two parts. */
-export function searchableText(
-  title: string,
-  description: string | null,
-  labels: readonly string[],
-): string {
-  return [title, description ?? '', ...labels].map(foldForSearch).join('\n');
+/** What counts towards a minimum: the graphemes that can be seen, and one for each gap between words. */
+export function visibleLength(text: string): number {
+  const words = text.split(/\p{White_Space}+/u).filter(hasVisibleCharacter);
+  const seen = words.flatMap((word) => [...splitGraphemes(word)].filter(hasVisibleCharacter));
+  return seen.length + Math.max(0, words.length - 1);
 }

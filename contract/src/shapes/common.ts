@@ -1,12 +1,40 @@
 import { z } from 'zod';
 import { fieldMessages } from '../field-messages';
 import { limits } from '../limits';
-import { cleanLine, cleanText, textLength } from '../rules/text';
+import { hasStackedMarks } from '../rules/characters';
+import { cleanLine, cleanText, textLength, visibleLength } from '../rules/text';
+
+/** Every string in a request starts from this. Whatever is chained to it never sees a longer one. */
+export function boundedString(maxLength: number, message?: string): z.ZodString {
+  return (
+    z
+      .string(message)
+      .max(maxLength, { error: message, abort: true })
+      // PostgreSQL stores neither NUL nor half of a surrogate pair.
+      .refine((text) => !/[\0\p{Cs}]/u.test(text), {
+        error: fieldMessages.unstorableText,
+        abort: true,
+      })
+  );
+}
+
+/** Every array in a request starts from this. Zod's own `max` checks each item before it counts them. */
+export function boundedArray<Item extends z.ZodType>(
+  list: z.ZodArray<Item>,
+  maxItems: number,
+  message?: string,
+): z.ZodPipe<z.ZodTransform<unknown, z.input<Item>[]>, z.ZodArray<Item>> {
+  return z.preprocess((input: z.input<Item>[], context): unknown => {
+    if (Array.isArray(input) && input.length > maxItems)
+      context.addIssue({ code: 'too_big', origin: 'array', maximum: maxItems, message });
+    return input;
+  }, list.max(maxItems));
+}
 
 export const idSchema = z.guid().toLowerCase();
 export const timeSchema = z.iso.datetime();
 export const countSchema = z.int().nonnegative();
-export const cursorSchema = z.string().max(512).optional();
+export const cursorSchema = boundedString(512).optional();
 export const emptySchema = z.object({});
 export const byIdSchema = z.object({ id: idSchema });
 
@@ -26,26 +54,27 @@ interface LengthRange {
   max: number;
 }
 
-/** PostgreSQL stores neither NUL nor half of a surrogate pair. */
-export const storableString = z
-  .string()
-  .refine((text) => !/[\0\p{Cs}]/u.test(text), fieldMessages.unstorableText);
+const fewMarks = z.refine<string>((text) => !hasStackedMarks(text), {
+  error: fieldMessages.stackedMarks,
+  abort: true,
+});
 
 function boundedText(
   clean: (text: string) => string,
   { min, max }: LengthRange,
   message: string,
 ): z.ZodString {
-  return storableString
+  const maxBytes = max * limits.bytesPerGrapheme;
+  const fits = (text: string): boolean =>
+    new TextEncoder().encode(text).length <= maxBytes &&
+    textLength(text) <= max &&
+    visibleLength(text) >= min;
+  // Marks are counted twice because normalising splits a few of them in two.
+  return boundedString(maxBytes, message)
+    .check(fewMarks)
     .overwrite(clean)
-    .refine((text) => {
-      const length = textLength(text);
-      return length >= min && length <= max;
-    }, message)
-    .refine(
-      (text) => new TextEncoder().encode(text).length <= max * limits.bytesPerGrapheme,
-      fieldMessages.stackedMarks,
-    );
+    .check(fewMarks)
+    .refine(fits, message);
 }
 
 /** One line of a member's text, cleaned and then measured. */

@@ -1,18 +1,17 @@
 import { z } from 'zod';
 import { fieldMessages } from '../field-messages';
 import { limits } from '../limits';
-import { foldCase } from '../rules/text';
+import { foldOption } from '../rules/folding';
 import { categoryIdSchema } from './category';
-import { lineSchema, paragraphSchema } from './common';
+import { boundedArray, lineSchema, paragraphSchema } from './common';
 import { topicFormats, topicTypes } from './topic';
 
 const labelsSchema = z
   .array(lineSchema(limits.optionLabel, fieldMessages.optionLabel))
   .min(limits.options.min, fieldMessages.tooFewOptions)
-  .max(limits.options.max, fieldMessages.tooManyOptions)
   .superRefine((labels, context) => {
     const seen = new Set<string>();
-    labels.map(foldCase).forEach((label, position) => {
+    labels.map(foldOption).forEach((label, position) => {
       if (seen.has(label))
         context.addIssue({
           code: 'custom',
@@ -31,7 +30,7 @@ export const newTopicSchema = z
     categoryId: categoryIdSchema,
     type: z.enum(topicTypes),
     format: z.enum(topicFormats).default('standard'),
-    options: labelsSchema,
+    options: boundedArray(labelsSchema, limits.options.max, fieldMessages.tooManyOptions),
     /** Left out, a multi-choice topic allows every option. */
     maxChoices: z.int().optional(),
     /** A duration, not a time, so that delay or a wrong clock cannot push it out of range. */

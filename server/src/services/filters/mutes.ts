@@ -1,4 +1,10 @@
-import { foldCase, limits, type InputOf, type Mute, type User } from '@live-topic-voting/contract';
+import {
+  foldKeyword,
+  limits,
+  type InputOf,
+  type Mute,
+  type User,
+} from '@live-topic-voting/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
@@ -21,15 +27,13 @@ export function addMute(
   member: User,
   { kind, value }: InputOf<'POST /mutes'>,
 ): Promise<Mute> {
-  const valueKey = foldCase(value);
-  const mine = eq(mutes.userId, member.id);
+  const valueKey = foldKeyword(value);
   return changeFilter(context, member, async (tx) => {
-    const [same] = await tx
-      .select(muteColumns)
-      .from(mutes)
-      .where(and(mine, eq(mutes.kind, kind), eq(mutes.valueKey, valueKey)));
+    const mine = await tx.select(muteColumns).from(mutes).where(eq(mutes.userId, member.id));
+    // Folded afresh, because release 1.0.0 stored keys that tell more keywords apart.
+    const same = mine.find((mute) => mute.kind === kind && foldKeyword(mute.value) === valueKey);
     if (same) return same;
-    if ((await tx.$count(mutes, mine)) >= limits.mutes) throw new Refusal('too_many_mutes');
+    if (mine.length >= limits.mutes) throw new Refusal('too_many_mutes');
     const mute = { userId: member.id, kind, value, valueKey, createdAt: context.clock.now() };
     return only(await tx.insert(mutes).values(mute).returning(muteColumns));
   });
