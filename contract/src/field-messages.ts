@@ -11,6 +11,8 @@ export const fieldMessages = {
   comment: `Write a comment of ${comment.min} to ${comment.max} characters`,
   reportNote: `Keep the note to ${reportNote.max} characters`,
   keyword: `Write a keyword of ${keyword.min} to ${keyword.max} characters`,
+  heldWords: `Hold at most ${limits.heldWords} words`,
+  decisionReason: `Keep the reason to ${limits.decisionReason.max} characters`,
   search: `Keep the search to ${search.max} characters`,
   unstorableText: 'Remove the control or broken characters from this text',
   stackedMarks: 'This text has too many stacked marks',

@@ -37,6 +37,10 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('notification'), notification: notificationSchema }),
   /** To members, when a Pulse question is published, moved or withdrawn. */
   z.object({ type: z.literal('pulse') }),
+  /** To a member whose suspension or role may have changed: read `GET /me` again. */
+  z.object({ type: z.literal('account') }),
+  /** To moderators, when the queue, the log or the community's settings may have changed. */
+  z.object({ type: z.literal('moderation') }),
   /** `now` is the server's clock in epoch ms. */
   z.object({ type: z.literal('pong'), now: z.number() }),
   z.object({

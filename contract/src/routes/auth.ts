@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { fieldMessages } from '../field-messages';
 import { limits } from '../limits';
 import { emptySchema, lineSchema } from '../shapes/common';
-import { signedInSchema, userSchema } from '../shapes/user';
+import { meSchema, signedInSchema } from '../shapes/user';
 import type { RouteTable } from './route';
 
 // NFKC, because a Japanese keyboard types full-width letters and digits.
@@ -62,7 +62,7 @@ export const authRoutes = {
     summary: 'Who is signed in',
     access: 'member',
     input: emptySchema,
-    output: userSchema,
+    output: meSchema,
     status: 200,
   },
 } as const satisfies RouteTable;

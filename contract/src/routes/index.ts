@@ -3,6 +3,7 @@ import { accountRoutes } from './account';
 import { archiveRoutes } from './archive';
 import { authRoutes } from './auth';
 import { commentRoutes } from './comments';
+import { communityRoutes } from './community';
 import { healthRoutes } from './health';
 import { moderationRoutes } from './moderation';
 import { muteRoutes } from './mutes';
@@ -19,6 +20,7 @@ export const routes = {
   ...commentRoutes,
   ...muteRoutes,
   ...moderationRoutes,
+  ...communityRoutes,
   ...authRoutes,
   ...passkeyRoutes,
   ...accountRoutes,

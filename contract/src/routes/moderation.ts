@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { fieldMessages } from '../field-messages';
 import { limits } from '../limits';
 import { cursorSchema, idSchema, pageOf, paragraphSchema, timeSchema } from '../shapes/common';
+import { hideCauses, targetRefSchema } from '../shapes/moderation';
 import { userSchema } from '../shapes/user';
 import type { RouteTable } from './route';
 
@@ -14,9 +15,6 @@ export const reportReasons = [
   'other',
 ] as const;
 export type ReportReason = (typeof reportReasons)[number];
-
-const targetRefSchema = z.object({ targetType: z.enum(['topic', 'comment']), targetId: idSchema });
-export type TargetRef = z.infer<typeof targetRefSchema>;
 
 const newReportSchema = targetRefSchema.extend({
   reason: z.union([
@@ -46,7 +44,7 @@ const targetSchema = z.object({
   body: z.string().nullable(),
   optionLabels: z.array(z.string()),
   status: z.enum(['open', 'closed', 'visible', 'hidden', 'deleted']),
-  hiddenBy: z.enum(['reports', 'moderator']).nullable(),
+  hiddenBy: z.enum(hideCauses).nullable(),
   authorId: idSchema.nullable(),
   author: userSchema.nullable(),
 });
@@ -110,7 +108,10 @@ export const moderationRoutes = {
   'POST /moderation/suspend': {
     summary: 'Suspend a member',
     access: 'moderator',
-    input: userRefSchema,
+    input: userRefSchema.extend({
+      reason: paragraphSchema(limits.decisionReason, fieldMessages.decisionReason).nullish(),
+      hours: z.int().min(1).max(limits.suspensionHours).nullish(),
+    }),
     status: 204,
   },
   'POST /moderation/unsuspend': {

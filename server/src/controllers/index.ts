@@ -3,6 +3,7 @@ import { accountControllers } from './account';
 import { archiveControllers } from './archive';
 import { authControllers } from './auth';
 import { commentControllers } from './comments';
+import { communityControllers } from './community';
 import type { Controllers } from './controller';
 import { healthControllers } from './health';
 import { moderationControllers } from './moderation';
@@ -17,6 +18,7 @@ export const controllers: Controllers<Routes> = {
   ...archiveControllers,
   ...authControllers,
   ...commentControllers,
+  ...communityControllers,
   ...healthControllers,
   ...moderationControllers,
   ...muteControllers,

@@ -13,6 +13,7 @@ export const moderationControllers: Controllers<typeof moderationRoutes> = {
   'POST /moderation/hide': ({ context, input }) => decide(context, input, 'hide'),
   'POST /moderation/unhide': ({ context, input }) => decide(context, input, 'unhide'),
   'POST /moderation/dismiss': ({ context, input }) => decide(context, input, 'dismiss'),
-  'POST /moderation/suspend': ({ context, input }) => setSuspended(context, input.userId, true),
+  'POST /moderation/suspend': ({ context, input }) =>
+    setSuspended(context, input.userId, true, input),
   'POST /moderation/unsuspend': ({ context, input }) => setSuspended(context, input.userId, false),
 };

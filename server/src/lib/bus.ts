@@ -1,7 +1,14 @@
 import { EventEmitter } from 'node:events';
 
 /** Each carries the id of what changed. */
-export const changeKinds = ['topic', 'sessions', 'activity', 'activityRead', 'pulse'] as const;
+export const changeKinds = [
+  'topic',
+  'sessions',
+  'activity',
+  'activityRead',
+  'pulse',
+  'moderation',
+] as const;
 type ChangeKind = (typeof changeKinds)[number];
 
 /**

@@ -66,16 +66,20 @@ export function startLive(context: Context, server: Server): () => void {
   const coalesced = (task: () => Promise<void>): (() => void) =>
     coalesceRuns(task, { waitMs: () => SECOND / 4, onError });
   const catchUp = coalesced(() => subscriptions.catchUp());
-  const checkSessions = coalesced(() => members.dropEndedSessions());
+  const checkSessions = coalesced(() => members.checkSessions());
 
   server.on('upgrade', acceptSockets(context, addPeer));
   bus
     .on('topic', (id) => subscriptions.topicChanged(id))
-    .on('sessions', (id) => void members.dropEndedSessions(id).catch(onError))
+    .on('sessions', (id) => void members.checkSessions(id).catch(onError))
     .on('activity', (id) => void members.deliverNotice(id).catch(onError))
     .on(
       'pulse',
       coalesced(() => members.announcePulse()),
+    )
+    .on(
+      'moderation',
+      coalesced(() => members.announceModeration()),
     )
     .on('resync', () => {
       subscriptions.checkDeadlines();

@@ -1,4 +1,5 @@
 import { closeCodes } from '@live-topic-voting/contract';
+import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '~/lib/context';
 import { memberOfSession } from '~/services/accounts/sessions';
 import { replyNotice } from '~/services/notifications/reply-notices';
@@ -23,12 +24,19 @@ export class MembersOnline {
     if (devices?.size === 0) this.devices.delete(id);
   }
 
-  /** Closes the sockets whose token has ended: one member's, or everyone's. */
-  async dropEndedSessions(memberId?: string): Promise<void> {
+  /**
+   * Closes the sockets whose token has ended, and tells the rest of a change to their account. With
+   * no member named it checks everyone, which finds the suspensions that have run out.
+   */
+  async checkSessions(memberId?: string): Promise<void> {
     const peers = memberId ? [...(this.devices.get(memberId) ?? [])] : this.everyone();
-    const check = async ({ session, socket }: Peer): Promise<void> => {
-      if (session && !(await memberOfSession(this.context, session.tokenDigest)))
-        socket.close(closeCodes.signedOut, 'Signed out');
+    const check = async (peer: Peer): Promise<void> => {
+      const { session, socket } = peer;
+      if (!session) return;
+      const member = await memberOfSession(this.context, session.tokenDigest);
+      if (!member) return socket.close(closeCodes.signedOut, 'Signed out');
+      if (memberId || !isDeepStrictEqual(member, session.member)) peer.send({ type: 'account' });
+      session.member = member;
     };
     // A few hundred at a time, so that many sockets do not block the event loop.
     while (peers.length > 0) await Promise.all(peers.splice(0, 250).map(check));
@@ -44,6 +52,11 @@ export class MembersOnline {
   announcePulse(): Promise<void> {
     const frame = frameOf({ type: 'pulse' });
     return forEachYielding(this.everyone(), (peer) => peer.sendFrame(frame));
+  }
+
+  announceModeration(): Promise<void> {
+    const moderators = this.everyone().filter((peer) => peer.session?.member.role === 'moderator');
+    return forEachYielding(moderators, (peer) => peer.send({ type: 'moderation' }));
   }
 
   private everyone(): Peer[] {

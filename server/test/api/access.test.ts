@@ -116,6 +116,9 @@ const table = {
   'POST /moderation/dismiss': [moderators, target],
   'POST /moderation/suspend': [moderators, ownerId],
   'POST /moderation/unsuspend': [moderators, ownerId],
+  'GET /community': [anyone, nothing],
+  'GET /moderation/community': [moderators, nothing],
+  'PUT /moderation/community': [moderators, async () => ({ heldWords: ['casino'] })],
 
   'POST /auth/code': [anyone, async ({ owner }) => ({ email: owner.email })],
   'POST /auth/verify': [anyone, () => fixedCode('new@example.com')],

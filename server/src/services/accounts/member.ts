@@ -10,6 +10,7 @@ export const userColumns = {
   email: users.email,
   handle: users.handle,
   suspendedAt: users.suspendedAt,
+  suspendedUntil: users.suspendedUntil,
   deletionRequestedAt: users.deletionRequestedAt,
 };
 
@@ -18,14 +19,21 @@ export type UserRow = Pick<typeof users.$inferSelect, keyof typeof userColumns>;
 /** Whoever is reading: a member, or null for a guest. */
 export type Viewer = User | null;
 
-function statusOf({ suspendedAt, deletionRequestedAt }: UserRow): User['status'] {
-  if (deletionRequestedAt) return 'deletionRequested';
-  return suspendedAt ? 'suspended' : 'active';
+export function isSuspended(
+  { suspendedAt, suspendedUntil }: Pick<UserRow, 'suspendedAt' | 'suspendedUntil'>,
+  now: Date,
+): boolean {
+  return suspendedAt !== null && (suspendedUntil === null || suspendedUntil > now);
 }
 
-export function presentUser({ config }: Context, row: UserRow): User {
+function statusOf(row: UserRow, now: Date): User['status'] {
+  if (row.deletionRequestedAt) return 'deletionRequested';
+  return isSuspended(row, now) ? 'suspended' : 'active';
+}
+
+export function presentUser({ config, clock }: Context, row: UserRow): User {
   const role = config.MODERATOR_EMAILS.includes(row.email) ? 'moderator' : 'member';
-  return { id: row.id, handle: row.handle, role, status: statusOf(row) };
+  return { id: row.id, handle: row.handle, role, status: statusOf(row, clock.now()) };
 }
 
 /** Locks the member's row, so that their writes run one at a time and limits count exactly. */

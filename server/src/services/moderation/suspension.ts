@@ -1,5 +1,6 @@
 import type { Page, User } from '@live-topic-voting/contract';
 import { and, eq, isNotNull } from 'drizzle-orm';
+import { HOUR, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { users } from '~/lib/db/schema';
 import { cutPage, keyset, mapPage, pageProbe } from '~/lib/paging';
@@ -12,6 +13,7 @@ export async function setSuspended(
   context: Context,
   userId: string,
   suspended: boolean,
+  { reason, hours }: { reason?: string | null; hours?: number | null } = {},
 ): Promise<void> {
   const [row] = await context.db.select(userColumns).from(users).where(eq(users.id, userId));
   const user = found(row);
@@ -19,7 +21,12 @@ export async function setSuspended(
   if (suspended && presentUser(context, user).role === 'moderator')
     throw new Refusal('moderator_protected');
   const suspendedAt = suspended ? (user.suspendedAt ?? context.clock.now()) : null;
-  await context.db.update(users).set({ suspendedAt }).where(eq(users.id, userId));
+  const suspendedUntil = hours ? shifted(context.clock.now(), hours * HOUR) : null;
+  await context.db
+    .update(users)
+    .set({ suspendedAt, suspendedUntil, suspensionReason: reason || null })
+    .where(eq(users.id, userId));
+  context.bus.publish('sessions', userId);
 }
 
 export async function listSuspended(context: Context, cursor?: string): Promise<Page<User>> {

@@ -1,3 +1,4 @@
+import { hideCauses } from '@live-topic-voting/contract';
 import { isNotNull, type AnyColumn, type SQL } from 'drizzle-orm';
 import { text, timestamp } from 'drizzle-orm/pg-core';
 
@@ -13,6 +14,6 @@ export const forTimeRanges = (time: AnyColumn): SQL => isNotNull(time);
 
 /** Stored apart from closing and deletion, so that lifting a hide undoes nothing else. */
 export const hiding = {
-  hiddenBy: text({ enum: ['reports', 'moderator'] }),
+  hiddenBy: text({ enum: hideCauses }),
   hiddenAt: instant(),
 };

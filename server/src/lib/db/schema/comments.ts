@@ -43,7 +43,7 @@ export const comments = pgTable(
       .on(table.parentId, table.createdAt, table.id)
       .where(isNotNull(table.parentId)),
     index('comments_of_author').on(table.authorId, table.createdAt),
-    index('comments_hidden').on(table.hiddenAt).where(isNotNull(table.hiddenAt)),
+    index('comments_hidden').on(table.hiddenBy, table.hiddenAt).where(isNotNull(table.hiddenAt)),
     unique('comments_idempotency').on(table.authorId, table.idempotencyKey),
   ],
 );

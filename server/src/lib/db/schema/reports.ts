@@ -1,8 +1,9 @@
 import { reportReasons } from '@live-topic-voting/contract';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { contributor } from './users';
+import { decisions } from './decisions';
+import { contributor, owner } from './users';
 
 export const reports = pgTable(
   'reports',
@@ -16,6 +17,8 @@ export const reports = pgTable(
     status: text({ enum: ['open', 'actioned', 'dismissed'] })
       .notNull()
       .default('open'),
+    /** What resolved it, so that undoing that can open it again. */
+    decisionId: uuid().references(() => decisions.id, { onDelete: 'set null' }),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -23,5 +26,16 @@ export const reports = pgTable(
     index('reports_open')
       .on(table.targetId, table.createdAt)
       .where(sql`${table.status} = 'open'`),
+    index('reports_of_decision').on(table.decisionId).where(isNotNull(table.decisionId)),
   ],
 );
+
+/** A target's text while it has open reports, so that deleting it hides nothing from moderators. */
+export const reportedTexts = pgTable('reported_texts', {
+  targetId: uuid().primaryKey(),
+  authorId: uuid().references(...owner),
+  /** Null for a comment. */
+  title: text(),
+  body: text(),
+  optionLabels: text().array().notNull(),
+});

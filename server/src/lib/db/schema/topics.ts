@@ -62,7 +62,7 @@ export const topics = pgTable(
       index('topics_pulse')
         .on(table.closesAt)
         .where(sql`${table.isPulse}`),
-      index('topics_hidden').on(table.hiddenAt).where(isNotNull(table.hiddenAt)),
+      index('topics_hidden').on(table.hiddenBy, table.hiddenAt).where(isNotNull(table.hiddenAt)),
       unique('topics_idempotency').on(table.authorId, table.idempotencyKey),
     ];
   },

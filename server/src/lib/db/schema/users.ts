@@ -15,7 +15,11 @@ export const users = pgTable(
     birthYear: smallint().notNull(),
     /** Only those that the member has set. */
     settings: jsonb().$type<Partial<Settings>>().notNull().default({}),
+    /** Stays set once `suspendedUntil` has passed: the clock says whether a suspension holds. */
     suspendedAt: instant(),
+    /** Null for a suspension that lasts until it is lifted. */
+    suspendedUntil: instant(),
+    suspensionReason: text(),
     deletionRequestedAt: instant(),
     /** Rises with every change to the member's mutes or blocks. */
     filterRevision: integer().notNull().default(0),
