@@ -5,6 +5,8 @@ export function topicAfter(ballots: number[][], overrides: Partial<Topic> = {}):
   return {
     id: 'topic',
     authorId: null,
+    authorHandle: null,
+    authorIsModerator: false,
     categoryId: 'food',
     title: 'What do you drink in the morning?',
     description: null,

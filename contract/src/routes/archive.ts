@@ -1,13 +1,11 @@
 import { z } from 'zod';
-import { fieldMessages } from '../field-messages';
-import { limits } from '../limits';
 import {
   countSchema,
   cursorSchema,
   emptySchema,
   idSchema,
-  lineSchema,
   pageOf,
+  searchSchema,
   timeSchema,
 } from '../shapes/common';
 import { listedTopicSchema } from '../shapes/topic';
@@ -31,7 +29,7 @@ export const archiveRoutes = {
     input: z.object({
       segment: z.enum(archiveSegments).default('joined'),
       range: z.enum(archiveRanges).default('all'),
-      q: lineSchema(limits.search, fieldMessages.search).optional(),
+      q: searchSchema,
       /** For Saved: only the open topics that I have not voted on, closing soonest first. */
       filter: z.literal('unvoted').optional(),
       cursor: cursorSchema,

@@ -3,11 +3,13 @@ import { limits } from '../limits';
 import { categorySchema } from '../shapes/category';
 import {
   boundedArray,
+  boundedString,
   byIdSchema,
   cursorSchema,
   emptySchema,
   idSchema,
   pageOf,
+  searchSchema,
 } from '../shapes/common';
 import { newTopicSchema } from '../shapes/new-topic';
 import { insightsSchema, listedTopicSchema, topicSchema } from '../shapes/topic';
@@ -29,9 +31,19 @@ export const topicRoutes = {
     status: 201,
   },
   'GET /topics': {
-    summary: 'A page of one Home view',
+    summary: 'A page of one Home view, searched and filtered if asked',
     access: 'guest',
-    input: z.object({ view: z.enum(feedViews).default('new'), cursor: cursorSchema }),
+    input: z.object({
+      view: z.enum(feedViews).default('new'),
+      q: searchSchema,
+      /** Ids with commas between. One that names no category matches nothing. */
+      category: boundedString(1000)
+        .transform((ids) => ids.split(',').filter(Boolean))
+        .optional(),
+      /** Only the open topics that the caller has not voted on. */
+      unvoted: z.stringbool({ truthy: ['true'], falsy: ['false'] }).optional(),
+      cursor: cursorSchema,
+    }),
     output: pageOf(topicSchema),
     status: 200,
   },

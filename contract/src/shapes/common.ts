@@ -86,3 +86,6 @@ export function lineSchema(range: LengthRange, message: string): z.ZodString {
 export function paragraphSchema(range: LengthRange, message: string): z.ZodString {
   return boundedText(cleanText, range, message);
 }
+
+/** The `q` of Home and of the archive. */
+export const searchSchema = lineSchema(limits.search, fieldMessages.search).optional();

@@ -15,8 +15,11 @@ export type TopicOption = z.infer<typeof optionSchema>;
 
 export const topicSchema = z.object({
   id: idSchema,
-  /** Null once the author's account is deleted. */
+  /** Null wherever the handle is, except to the author and to moderators. */
   authorId: idSchema.nullable(),
+  /** Null for a Pulse question, a topic published by release 1.0.0, and a deleted account. */
+  authorHandle: z.string().nullable().default(null),
+  authorIsModerator: z.boolean().default(false),
   categoryId: z.string(),
   title: z.string(),
   description: z.string().nullable(),

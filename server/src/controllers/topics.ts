@@ -11,8 +11,7 @@ import { wholeList, type Controllers } from './controller';
 export const topicControllers: Controllers<typeof topicRoutes> = {
   'POST /topics/:id/votes': ({ context, caller, input }) =>
     castVote(context, caller, input.id, input.optionIds),
-  'GET /topics': ({ context, caller, input }) =>
-    readFeed(context, caller, input.view, input.cursor),
+  'GET /topics': ({ context, caller, input }) => readFeed(context, caller, input),
   'POST /topics': ({ context, caller, input, request }) =>
     publishTopic(context, caller, input, { idempotencyKey: idempotencyKeyOf(request) }),
   'GET /topics/:id': ({ context, caller, input }) => readTopic(context, input.id, caller),

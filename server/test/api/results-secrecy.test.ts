@@ -24,13 +24,17 @@ function secretsIn(value) {
   return Object.values(value).flatMap(secretsIn);
 }
 
+const narrowed = { q: 'cats', category: 'food', unvoted: true };
+
 async function everythingShownTo(viewer) {
   const live = await connectLive(viewer);
   await live.subscribe(battle);
   const { id } = battle;
   const replies = await Promise.all([
     ...feedViews.map((view) => viewer.call('GET /topics', { view })),
+    ...feedViews.map((view) => viewer.call('GET /topics', { view, ...narrowed })),
     ...['joined', 'saved'].map((segment) => viewer.call('GET /archive', { segment })),
+    ...['joined', 'saved'].map((segment) => viewer.call('GET /archive', { segment, q: 'cats' })),
     ...['', '/comments', '/insights'].map((part) => viewer.call(`GET /topics/:id${part}`, { id })),
     ...['/saves', '/archive/summary', '/me/topics', '/me/export', '/moderation/queue'].map((path) =>
       viewer.call(`GET ${path}`),
@@ -53,6 +57,8 @@ test.each([
     voteCount: 48,
     options: [{ voteCount: null }, { voteCount: null }],
   });
+  const found = await viewer.all('GET /topics', narrowed);
+  expect(found).toEqual([await viewer.read(battle)]);
   const insights = viewer.call('GET /topics/:id/insights', { id: battle.id });
   expect(await outcome(insights)).toBe('403 results_hidden');
 });

@@ -13,11 +13,21 @@ const fixtures = join(import.meta.dirname, '../fixtures');
 export const releases = readdirSync(fixtures);
 export const fixtureOf = (release, file) => join(fixtures, release, file);
 
+/** Release 1.0.0 sent the id of a topic's author without their handle. Now only the author gets it. */
+function withoutUnnamedAuthors(reply, me) {
+  return JSON.parse(JSON.stringify(reply), (_, value) =>
+    value?.options && !value.authorHandle && value.authorId !== me.id
+      ? { ...value, authorId: null }
+      : value,
+  );
+}
+
 /** Serves stored data at the time that its fixture was made, and expects the same answers. */
 export async function expectDataWhole(release, storage) {
   const { madeAt, token, topicId, replies } = JSON.parse(
     readFileSync(fixtureOf(release, 'replies.json'), 'utf8'),
   );
+  const me = replies.find(({ route }) => route === 'GET /me').reply;
   const { url, stop } = await startServer({
     ...standInParts(readConfig({ PORT: '0' }), await openStorage(storage)),
     clock: { now: () => new Date(madeAt) },
@@ -26,7 +36,7 @@ export async function expectDataWhole(release, storage) {
   try {
     const member = caller(url, { token });
     for (const { route, input, reply } of replies)
-      expect(await member.ok(route, input), route).toMatchObject(reply);
+      expect(await member.ok(route, input), route).toMatchObject(withoutUnnamedAuthors(reply, me));
 
     const topic = await member.read({ id: topicId });
     const voted = await (await signIn(url)).vote(topic, 0);

@@ -4,6 +4,7 @@ import type { Context } from '~/lib/context';
 import type { Tx } from '~/lib/db/database';
 import { users } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
+import { roleOf } from './role';
 
 export const userColumns = {
   id: users.id,
@@ -31,9 +32,9 @@ function statusOf(row: UserRow, now: Date): User['status'] {
   return isSuspended(row, now) ? 'suspended' : 'active';
 }
 
-export function presentUser({ config, clock }: Context, row: UserRow): User {
-  const role = config.MODERATOR_EMAILS.includes(row.email) ? 'moderator' : 'member';
-  return { id: row.id, handle: row.handle, role, status: statusOf(row, clock.now()) };
+export function presentUser(context: Context, row: UserRow): User {
+  const role = roleOf(context, row.email);
+  return { id: row.id, handle: row.handle, role, status: statusOf(row, context.clock.now()) };
 }
 
 /** Locks the member's row, so that their writes run one at a time and limits count exactly. */

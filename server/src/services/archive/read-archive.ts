@@ -13,6 +13,8 @@ import { only } from '~/lib/db/database';
 import { saves, topics, votes } from '~/lib/db/schema';
 import { cutPage, keyset, mapPage, pageProbe } from '~/lib/paging';
 import type { Viewer } from '../accounts/member';
+import { meetsCriteria } from '../search/criteria';
+import { searchList, type Listed } from '../search/search-list';
 import { presentPage } from '../topics/present-topic';
 import { loadTopicRows, openAndUnvoted } from '../topics/topic-row';
 import { visibleToGuests } from '../topics/visibility';
@@ -24,26 +26,37 @@ interface Listing {
   links: Links;
   where: SQL | undefined;
   closingSoonest?: boolean;
+  /** From `searchWords`. */
+  words?: string[];
   cursor: string | undefined;
+}
+
+function linkedKeys(
+  context: Context,
+  { links, where, closingSoonest, words = [], cursor }: Listing,
+): Promise<Listed[]> {
+  const id = links.topicId;
+  const time = closingSoonest ? topics.closesAt : links.createdAt;
+  const order = keyset(closingSoonest ? 'asc' : 'desc', [time, id]);
+  const rest = and(where, order.after(cursor));
+  if (words.length > 0 && !closingSoonest)
+    return searchList(context, { table: links, id, time, where: rest }, { words }, pageProbe);
+
+  const linked = context.db.select({ time, id }).from(links);
+  return (closingSoonest ? linked.innerJoin(topics, eq(topics.id, id)) : linked)
+    .where(and(rest, words.length > 0 ? meetsCriteria(id, { words }) : undefined))
+    .orderBy(...order.orderBy)
+    .limit(pageProbe);
 }
 
 /** Pages through topics by way of a member's votes or saves: the latest first, by default. */
 export async function listLinkedTopics(
   context: Context,
   viewer: Viewer,
-  { links, where, closingSoonest, cursor }: Listing,
+  listing: Listing,
 ): Promise<Page<ListedTopic>> {
-  const time = closingSoonest ? topics.closesAt : links.createdAt;
-  const order = keyset(closingSoonest ? 'asc' : 'desc', [time, links.topicId]);
-  const linked = context.db.select({ time, id: links.topicId }).from(links);
-  const keys = await (
-    closingSoonest ? linked.innerJoin(topics, eq(topics.id, links.topicId)) : linked
-  )
-    .where(and(where, order.after(cursor)))
-    .orderBy(...order.orderBy)
-    .limit(pageProbe);
   const { items: ids, nextCursor } = mapPage(
-    cutPage(keys, (key) => [key.time, key.id]),
+    cutPage(await linkedKeys(context, listing), (key) => [key.time, key.id]),
     ({ id }) => id,
   );
   return presentPage(context, { items: await loadTopicRows(context, ids), nextCursor }, viewer);
@@ -51,19 +64,6 @@ export async function listLinkedTopics(
 
 export function votesOf(member: User, kind: 'pulse' | 'topics'): SQL | undefined {
   return and(eq(votes.userId, member.id), eq(votes.isPulse, kind === 'pulse'));
-}
-
-/** A hidden topic never matches, or searching would spell out its text. */
-function matching(links: Links, search: string): SQL | undefined {
-  const words = searchWords(search);
-  if (words.length === 0) return undefined;
-  const matches = and(
-    eq(topics.id, links.topicId),
-    visibleToGuests,
-    ...words.map((word) => sql`strpos(${topics.searchText}, ${word}) > 0`),
-  );
-  // OFFSET 0 keeps it a probe for each of the member's topics, never a scan of the community's.
-  return sql`exists (select from ${topics} where ${matches} offset 0)`;
 }
 
 export function readArchive(
@@ -77,10 +77,15 @@ export function readArchive(
   const where = and(
     segment === 'joined' ? votesOf(member, 'topics') : eq(saves.userId, member.id),
     gte(links.createdAt, new Date(rangeStart(range, now.getTime()))),
-    matching(links, q),
     closingSoonest ? openAndUnvoted(member.id, now) : undefined,
   );
-  return listLinkedTopics(context, member, { links, where, closingSoonest, cursor });
+  return listLinkedTopics(context, member, {
+    links,
+    where,
+    closingSoonest,
+    words: searchWords(q),
+    cursor,
+  });
 }
 
 export async function summariseArchive(

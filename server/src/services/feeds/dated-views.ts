@@ -1,30 +1,42 @@
-import { idSchema, limits } from '@live-topic-voting/contract';
-import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { idSchema } from '@live-topic-voting/contract';
+import { and, eq, lte, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { MINUTE, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { topics } from '~/lib/db/schema';
 import { cursorTime, decodeCursor } from '~/lib/paging';
+import { needsSearch } from '../search/criteria';
+import { searchList } from '../search/search-list';
 import { newestFirst } from '../topics/read-topic';
-import { topicColumns, type TopicRow } from '../topics/topic-row';
+import { loadTopicRows, topicColumns, type TopicRow } from '../topics/topic-row';
 import { visibleToGuests } from '../topics/visibility';
-import type { FeedEntry, FeedSource } from './source';
+import { openAt } from './open-at';
+import type { FeedEntry, FeedSource, Narrowing } from './source';
 
-function newest(
-  { db }: Context,
+async function newest(
+  context: Context,
   limit: number,
+  narrowing: Narrowing | undefined,
   ...conditions: (SQL | undefined)[]
 ): Promise<TopicRow[]> {
-  return db
+  const where = and(visibleToGuests, narrowing?.unvoted, ...conditions);
+  if (narrowing && needsSearch(narrowing)) {
+    const list = { table: topics, id: topics.id, time: topics.createdAt, where };
+    const found = await searchList(context, list, narrowing, limit);
+    return loadTopicRows(
+      context,
+      found.map(({ id }) => id),
+    );
+  }
+  return context.db
     .select(topicColumns)
     .from(topics)
-    .where(and(visibleToGuests, ...conditions))
+    .where(where)
     .orderBy(...newestFirst.orderBy)
     .limit(limit);
 }
 
-export const newView: FeedSource = async (context, cursor, limit) => {
-  const rows = await newest(context, limit, newestFirst.after(cursor));
+export const newView: FeedSource = async (context, { cursor, limit, narrowing }) => {
+  const rows = await newest(context, limit, narrowing, newestFirst.after(cursor));
   return rows.map((topic) => ({ topic, key: [topic.createdAt, topic.id] }));
 };
 
@@ -35,25 +47,26 @@ const formatCursor = z.tuple([cursorTime, z.enum(['open', 'closed']), cursorTime
  * that closes while someone is paging does not come round again.
  */
 export function formatView(format: 'debate' | 'battle'): FeedSource {
-  return async (context, cursor, limit) => {
+  return async (context, { cursor, limit, narrowing }) => {
     const [asOf, startPart, ...key] = cursor
       ? decodeCursor(formatCursor, cursor)
       : ([context.clock.now(), 'open'] as const);
-    const parts = {
-      // Nothing older can still be open, which ends the index scan there.
-      open: and(
-        gt(topics.closesAt, asOf),
-        gt(topics.createdAt, shifted(asOf, -limits.durationMinutes.max * MINUTE)),
-      ),
-      closed: lte(topics.closesAt, asOf),
-    };
+    const parts = { open: openAt(asOf), closed: lte(topics.closesAt, asOf) };
     const read = async (part: keyof typeof parts, count: number): Promise<FeedEntry[]> => {
       const past = cursor && part === startPart ? newestFirst.past(key) : undefined;
-      const rows = await newest(context, count, eq(topics.format, format), parts[part], past);
+      const rows = await newest(
+        context,
+        count,
+        narrowing && { ...narrowing, format },
+        eq(topics.format, format),
+        parts[part],
+        past,
+      );
       return rows.map((topic) => ({ topic, key: [asOf, part, topic.createdAt, topic.id] }));
     };
 
     const open = startPart === 'open' ? await read('open', limit) : [];
-    return open.length < limit ? [...open, ...(await read('closed', limit - open.length))] : open;
+    if (open.length === limit || narrowing?.unvoted) return open;
+    return [...open, ...(await read('closed', limit - open.length))];
   };
 }

@@ -1,7 +1,8 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import { DAY, MINUTE, shifted } from '~/lib/clock';
 import { topics, votes, type rankings } from '~/lib/db/schema';
 import { visibleToGuests } from '../topics/visibility';
+import { oldestOpenAt } from './open-at';
 
 export type RankedView = (typeof rankings.$inferSelect)['view'];
 
@@ -27,24 +28,50 @@ const formulas: Record<RankedView, Formula> = {
   popular: { windowMs: 30 * DAY, score: (ballots) => ballots },
 };
 
-/** No ballot is scanned: the window's first one records how many came before it. */
-function ballotsSince(start: Date): SQL {
-  const before = sql`(
-    select ${votes.ballotsBefore} from ${votes}
-    where ${votes.topicId} = ${topics.id} and ${votes.createdAt} > ${start}
-    order by ${votes.createdAt}, ${votes.ballotsBefore} limit 1)`;
-  return sql`(${topics.participantCount} - case when ${topics.opensAt} > ${start} then 0 else ${before} end)`;
+const windowStart = (view: RankedView, rankedAt: Date): Date =>
+  shifted(rankedAt, -formulas[view].windowMs);
+
+/** A topic's ballots up to a time. None is scanned: the next one records how many came before it. */
+function ballotsUntil(time: Date): SQL {
+  return sql`case
+    when ${topics.opensAt} > ${time} then 0
+    when ${topics.lastVoteAt} <= ${time} then ${topics.participantCount}
+    else (
+      select ${votes.ballotsBefore} from ${votes}
+      where ${votes.topicId} = ${topics.id} and ${votes.createdAt} > ${time}
+      order by ${votes.createdAt}, ${votes.ballotsBefore} limit 1) end`;
 }
+
+function scoreOf(view: RankedView, rankedAt: Date, ballots: SQL | AnyColumn): SQL {
+  const inWindow = sql`(${ballots} - ${ballotsUntil(windowStart(view, rankedAt))})`;
+  return formulas[view].score(inWindow, rankedAt);
+}
+
+/** The score that a topic had when a ranking was made, whatever it has gained since. */
+export function scoreAsOf(view: RankedView, rankedAt: Date): SQL {
+  return sql`(${scoreOf(view, rankedAt, ballotsUntil(rankedAt))})::float8`;
+}
+
+/** The topics of a ranking that its view still lists at `now`. */
+export function inView(view: RankedView, rankedAt: Date, now = rankedAt): SQL {
+  const start = windowStart(view, rankedAt);
+  // A topic that closed before the window has no ballot in it, so the index leaves out history.
+  const closesAfter = formulas[view].openOnly ? now : start;
+  return sql`(${visibleToGuests} and ${topics.closesAt} > ${closesAfter} and ${topics.lastVoteAt} > ${start})`;
+}
+
+/** No topic of a ranking was created before this. */
+export const oldestInView = (view: RankedView, rankedAt: Date): Date =>
+  oldestOpenAt(windowStart(view, rankedAt));
+
+export const notAmong = (ids: string[]): SQL =>
+  sql`${topics.id} not in (select unnest(${sql.param(ids)}::uuid[]))`;
 
 /** An array of the view's best `depth` topic ids, among those that `also` admits. */
 export function rankedIds(view: RankedView, now: Date, depth: number, also: SQL = sql`true`): SQL {
-  const { windowMs, openOnly, score } = formulas[view];
-  const start = shifted(now, -windowMs);
-  // A topic that closed before the window has no ballot in it, so the index leaves out history.
-  const closesAfter = openOnly ? now : start;
   return sql`array(
     select ${topics.id} from ${topics}
-    where ${visibleToGuests} and ${topics.closesAt} > ${closesAfter} and ${topics.lastVoteAt} > ${start} and ${also}
-    order by ${score(ballotsSince(start), now)} desc, ${topics.id} desc
+    where ${inView(view, now)} and ${also}
+    order by ${scoreOf(view, now, topics.participantCount)} desc, ${topics.id} desc
     limit ${depth})`;
 }

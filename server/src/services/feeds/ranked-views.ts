@@ -2,8 +2,9 @@ import { countSchema, idSchema } from '@live-topic-voting/contract';
 import { z } from 'zod';
 import { decodeCursor } from '~/lib/paging';
 import { loadTopicRow, statusOf } from '../topics/topic-row';
+import { narrowedRanking } from './narrowed-ranking';
 import type { RankedView } from './rank-topics';
-import { currentRanking, deepenRanking, storedRanking } from './rankings';
+import { deepenRanking, rankingFor } from './rankings';
 import type { FeedEntry, FeedSource } from './source';
 
 const rankedCursor = z.tuple([idSchema, countSchema]);
@@ -11,11 +12,12 @@ const rankedCursor = z.tuple([idSchema, countSchema]);
 /** Takes the order from a stored ranking and everything else from the topics as they are now. */
 export function rankedView(view: RankedView): FeedSource {
   const listed = view === 'live' ? ['open'] : ['open', 'closed'];
-  return async (context, cursor, limit) => {
+  return async (context, request) => {
+    const { cursor, limit, narrowing } = request;
+    if (narrowing) return narrowedRanking(context, view, request, narrowing);
+
     const [rankingId, start] = cursor ? decodeCursor(rankedCursor, cursor) : [undefined, 0];
-    let ranking = await (rankingId
-      ? storedRanking(context, view, rankingId)
-      : currentRanking(context, view));
+    let ranking = await rankingFor(context, view, rankingId);
     const entries: FeedEntry[] = [];
 
     for (let place = start; entries.length < limit;) {

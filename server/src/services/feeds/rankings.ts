@@ -2,14 +2,14 @@ import { and, eq, sql } from 'drizzle-orm';
 import { SECOND } from '~/lib/clock';
 import { perServer, type Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
-import { rankings, topics } from '~/lib/db/schema';
+import { rankings } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
-import { rankedIds, type RankedView } from './rank-topics';
+import { notAmong, rankedIds, type RankedView } from './rank-topics';
 
-type Ranking = typeof rankings.$inferSelect;
+export type Ranking = typeof rankings.$inferSelect;
 
 /** How many topics are ranked at a time. */
-const depth = 1000;
+export const rankingDepth = 1000;
 
 interface ViewState {
   ranking?: Ranking;
@@ -29,7 +29,7 @@ async function rank({ db, clock }: Context, view: RankedView, state: ViewState):
   const ranking = only(
     await db
       .insert(rankings)
-      .values({ view, rankedAt, topicIds: rankedIds(view, rankedAt, depth) })
+      .values({ view, rankedAt, topicIds: rankedIds(view, rankedAt, rankingDepth) })
       .returning(),
   );
   // A slow ranking is reused for longer, so ranking takes a bounded share of the database's time.
@@ -39,7 +39,7 @@ async function rank({ db, clock }: Context, view: RankedView, state: ViewState):
 }
 
 /** Ranks only while someone is reading, and ahead of need, so that readers seldom wait. */
-export async function currentRanking(context: Context, view: RankedView): Promise<Ranking> {
+async function currentRanking(context: Context, view: RankedView): Promise<Ranking> {
   const state = viewStates(context)[view];
   const { ranking, allowedLagMs } = state;
   const lagMs = ranking ? context.clock.now().getTime() - ranking.rankedAt.getTime() : Infinity;
@@ -59,11 +59,13 @@ export async function refreshRankings(context: Context): Promise<void> {
   }
 }
 
-export async function storedRanking(
+/** The ranking that a cursor names, or for a first page, the current one. */
+export async function rankingFor(
   context: Context,
   view: RankedView,
-  id: string,
+  id?: string,
 ): Promise<Ranking> {
+  if (!id) return currentRanking(context, view);
   const current = viewStates(context)[view].ranking;
   if (current?.id === id) return current;
   const [ranking] = await context.db
@@ -77,11 +79,12 @@ export async function storedRanking(
 /** Appends the best of the topics not yet in it, so paging has no floor and repeats nothing. */
 export async function deepenRanking({ db }: Context, ranking: Ranking): Promise<Ranking> {
   const { id, view, rankedAt, topicIds } = ranking;
-  if (topicIds.length === 0 || topicIds.length % depth !== 0) return ranking;
-  const unranked = sql`${topics.id} not in (select unnest(${sql.param(topicIds)}::uuid[]))`;
+  if (topicIds.length === 0 || topicIds.length % rankingDepth !== 0) return ranking;
   await db
     .update(rankings)
-    .set({ topicIds: sql`${rankings.topicIds} || ${rankedIds(view, rankedAt, depth, unranked)}` })
+    .set({
+      topicIds: sql`${rankings.topicIds} || ${rankedIds(view, rankedAt, rankingDepth, notAmong(topicIds))}`,
+    })
     .where(and(eq(rankings.id, id), eq(sql`cardinality(${rankings.topicIds})`, topicIds.length)));
   const [deepened = ranking] = await db.select().from(rankings).where(eq(rankings.id, id));
   return deepened;

@@ -1,13 +1,24 @@
-import { limits, type FeedView, type Page, type Topic } from '@live-topic-voting/contract';
+import {
+  limits,
+  searchWords,
+  type FeedView,
+  type InputOf,
+  type Page,
+  type Topic,
+} from '@live-topic-voting/contract';
+import { and } from 'drizzle-orm';
 import { batched } from '~/lib/batched';
 import type { Context } from '~/lib/context';
 import { cutPage, encodeCursor, mapPage, pageProbe } from '~/lib/paging';
 import type { Viewer } from '../accounts/member';
 import { viewerFilter, type ViewerFilter } from '../filters/viewer-filter';
+import { needsSearch } from '../search/criteria';
 import { presentAvailablePage } from '../topics/present-topic';
+import { openAndUnvoted } from '../topics/topic-row';
 import { formatView, newView } from './dated-views';
+import { openAt } from './open-at';
 import { rankedView } from './ranked-views';
-import type { FeedEntry, FeedSource } from './source';
+import type { FeedEntry, FeedSource, Narrowing } from './source';
 
 const sources: Record<FeedView, FeedSource> = {
   new: newView,
@@ -30,15 +41,14 @@ const topOf = batched<FeedView, FeedEntry[]>(
     new Map(
       await Promise.all(
         views.map(
-          async (view) => [view, await sources[view](context, undefined, firstRead)] as const,
+          async (view) => [view, await sources[view](context, { limit: firstRead })] as const,
         ),
       ),
     ),
 );
 
 async function filteredPage(
-  context: Context,
-  view: FeedView,
+  read: (cursor: string, limit: number) => Promise<FeedEntry[]>,
   first: FeedEntry[],
   filter: ViewerFilter,
 ): Promise<Page<FeedEntry>> {
@@ -51,21 +61,37 @@ async function filteredPage(
     const last = entries[asked - 1];
     if (!last || kept.length > limits.pageSize) return cutPage(kept, ({ key }) => key);
     if (reads === maxLaterReads) return { items: kept, nextCursor: encodeCursor(last.key) };
-    [entries, asked] = [await sources[view](context, encodeCursor(last.key), laterRead), laterRead];
+    [entries, asked] = [await read(encodeCursor(last.key), laterRead), laterRead];
   }
+}
+
+function narrowingOf(
+  { q = '', category = [], unvoted }: InputOf<'GET /topics'>,
+  viewer: Viewer,
+  now: Date,
+): Narrowing | undefined {
+  const criteria = { words: searchWords(q), categoryIds: category };
+  if (!unvoted) return needsSearch(criteria) ? criteria : undefined;
+  return {
+    ...criteria,
+    unvoted: and(openAt(now), viewer ? openAndUnvoted(viewer.id, now) : undefined),
+  };
 }
 
 export async function readFeed(
   context: Context,
   viewer: Viewer,
-  view: FeedView,
-  cursor?: string,
+  input: InputOf<'GET /topics'>,
 ): Promise<Page<Topic>> {
+  const { view, cursor } = input;
+  const narrowing = narrowingOf(input, viewer, context.clock.now());
+  const read = (after: string | undefined, limit: number): Promise<FeedEntry[]> =>
+    sources[view](context, { cursor: after, limit, narrowing });
   const [first = [], filter] = await Promise.all([
-    cursor ? sources[view](context, cursor, firstRead) : topOf(context, view),
+    cursor || narrowing ? read(cursor, firstRead) : topOf(context, view),
     viewerFilter(context, viewer),
   ]);
-  const page = await filteredPage(context, view, first, filter);
+  const page = await filteredPage(read, first, filter);
   return presentAvailablePage(
     context,
     mapPage(page, ({ topic }) => topic),

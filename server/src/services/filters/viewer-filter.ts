@@ -10,7 +10,7 @@ import type { TopicRow } from '../topics/topic-row';
 
 type FilteredTopic = Pick<
   TopicRow,
-  'authorId' | 'isPulse' | 'categoryId' | 'title' | 'description'
+  'authorId' | 'showsAuthor' | 'categoryId' | 'title' | 'description'
 >;
 
 /** What one viewer's mutes and blocks keep out of their lists and notifications. */
@@ -23,9 +23,9 @@ function buildFilter(rules: Omit<Mute, 'id'>[], blockedIds: string[]): ViewerFil
   const muted = muteFilter(rules);
   const blocked = new Set<string | null>(blockedIds);
   return {
-    // A Pulse question shows no author, so blocking a moderator does not remove it.
+    // Removing a topic that shows no author would tell the viewer who wrote it.
     hidesTopic: (topic) =>
-      (!topic.isPulse && blocked.has(topic.authorId)) || muted.hidesTopic(topic),
+      (topic.showsAuthor && blocked.has(topic.authorId)) || muted.hidesTopic(topic),
     hidesComment: ({ authorId, body }) => blocked.has(authorId) || muted.hidesText(body ?? ''),
   };
 }

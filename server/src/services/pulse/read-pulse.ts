@@ -19,10 +19,10 @@ export async function waitingQuestions(
   member: User,
   now: Date,
 ): Promise<WaitingQuestion[]> {
-  const { id, opensAt, closesAt, authorId, isPulse, categoryId, title, description } = topics;
+  const { id, opensAt, closesAt, authorId, showsAuthor, categoryId, title, description } = topics;
   const [questions, filter] = await Promise.all([
     context.db
-      .select({ id, opensAt, closesAt, authorId, isPulse, categoryId, title, description })
+      .select({ id, opensAt, closesAt, authorId, showsAuthor, categoryId, title, description })
       .from(topics)
       .where(and(topics.isPulse.getSQL(), openAndUnvoted(member.id, now)))
       .orderBy(opensAt, topics.createdAt, id),

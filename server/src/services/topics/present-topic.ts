@@ -9,6 +9,7 @@ import type { Context } from '~/lib/context';
 import { Refusal } from '~/lib/refusal';
 import type { Viewer } from '../accounts/member';
 import { viewerStatesOn, emptyViewerState, type ViewerState } from './viewer-state';
+import { bylineFor, type Byline } from './topic-author';
 import { statusOf, type TopicRow } from './topic-row';
 
 // Every per-option number leaves the server through this file or through insights.
@@ -19,7 +20,12 @@ export function pickedOptions({ options }: TopicRow, picks: number[]): TopicRow[
   return picks.flatMap((position) => options[position] ?? []);
 }
 
-export function presentTopic(row: TopicRow, state: ViewerState, now: Date): ListedTopic {
+export function presentTopic(
+  row: TopicRow,
+  state: ViewerState,
+  byline: Byline,
+  now: Date,
+): ListedTopic {
   const status = statusOf(row, now);
   if (status === 'hidden') return { id: row.id, status };
 
@@ -30,7 +36,9 @@ export function presentTopic(row: TopicRow, state: ViewerState, now: Date): List
   const opensAt = row.opensAt.toISOString();
   return {
     id: row.id,
-    authorId: row.authorId,
+    authorId: byline.authorId,
+    authorHandle: byline.authorHandle,
+    authorIsModerator: byline.authorIsModerator,
     categoryId: row.categoryId,
     title: row.title,
     description: row.description,
@@ -85,7 +93,9 @@ export async function presentForViewer(
     viewer,
   );
   const now = context.clock.now();
-  return rows.map((row) => presentTopic(row, states.get(row.id) ?? emptyViewerState, now));
+  return rows.map((row) =>
+    presentTopic(row, states.get(row.id) ?? emptyViewerState, bylineFor(context, row, viewer), now),
+  );
 }
 
 export const isAvailable = (topic: ListedTopic): topic is Topic => topic.status !== 'hidden';

@@ -1,6 +1,5 @@
 import {
   limits,
-  searchableText,
   textLength,
   type NewTopic,
   type Topic,
@@ -14,6 +13,7 @@ import { only } from '~/lib/db/database';
 import { topics } from '~/lib/db/schema';
 import { withMemberLock } from '../accounts/member';
 import { enforceRate, type RateLimit } from '../accounts/rate-limit';
+import { addToSearch } from '../search/add-to-search';
 import { presentOne } from './present-topic';
 import { topicColumns } from './topic-row';
 
@@ -41,11 +41,11 @@ function toRow(draft: NewTopic, now: Date, pulseAt?: Date): typeof topics.$infer
     description,
     options: labels.map((label) => ({ id: randomUUID(), label })),
     optionCounts: labels.map(() => 0),
-    searchText: searchableText(title, description, labels),
     type,
     format,
     maxChoices: draft.maxChoices ?? (type === 'single' ? 1 : labels.length),
     isPulse: pulseAt !== undefined,
+    showsAuthor: pulseAt === undefined,
     opensAt,
     closesAt: shifted(opensAt, draft.durationMinutes * MINUTE),
     createdAt: now,
@@ -71,7 +71,9 @@ export async function publishTopic(
     const now = context.clock.now();
     if (!pulseAt) await enforceRate(tx, dailyTopics, and(mine, not(topics.isPulse)), now);
     const values = { ...toRow(draft, now, pulseAt), authorId: author.id, idempotencyKey };
-    return only(await tx.insert(topics).values(values).returning(topicColumns));
+    const published = only(await tx.insert(topics).values(values).returning(topicColumns));
+    if (!pulseAt) await addToSearch(tx, published);
+    return published;
   });
   return presentOne(context, row, author);
 }

@@ -5,12 +5,18 @@ import type { Context } from '~/lib/context';
 import { topics } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
 import type { Viewer } from '../accounts/member';
+import { shownAuthor, type Author } from './topic-author';
 import { isRemoved, notRemoved, visibilityOf, type Removable } from './visibility';
 
-const { searchText, idempotencyKey, hiddenAt, ...shownColumns } = getTableColumns(topics);
+const { idempotencyKey, hiddenAt, ...shownColumns } = getTableColumns(topics);
 
-export const topicColumns = shownColumns;
-export type TopicRow = Pick<typeof topics.$inferSelect, keyof typeof topicColumns>;
+export const topicColumns = {
+  ...shownColumns,
+  author: sql<Author | null>`${sql.raw(shownAuthor)}`,
+};
+export type TopicRow = Pick<typeof topics.$inferSelect, keyof typeof shownColumns> & {
+  author: Author | null;
+};
 
 export const loadTopicRow = batched<string, TopicRow>(({ db }) => {
   const query = db

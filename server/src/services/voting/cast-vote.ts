@@ -27,7 +27,7 @@ export async function castVote(
   const picks = picksOf(topic, optionIds);
   const ballot = picks && { topic, userId: voter.id, picks };
   const counted = ballot && (await queue.cast(ballot));
-  if (counted) return available(receiptFor(ballot, counted, context.clock.now()));
+  if (counted) return available(receiptFor(context, voter, ballot, counted));
 
   // Look for the reason only after a refusal: hidden, already voted, closed, then invalid.
   const current = await visibleTopic(context, topicId, voter);

@@ -1,19 +1,23 @@
-import type { ListedTopic } from '@live-topic-voting/contract';
+import type { ListedTopic, User } from '@live-topic-voting/contract';
+import type { Context } from '~/lib/context';
 import { oncePer } from '~/lib/once-per';
 import { presentTopic } from '../topics/present-topic';
+import { bylineFor } from '../topics/topic-author';
 import type { Ballot, CountedTopic } from './record-ballots';
 
 const receiptsOf = oncePer<CountedTopic, Map<string, ListedTopic>>(() => new Map());
 
 /** The topic as its voter now sees it. Voters in one batch with identical replies share one. */
 export function receiptFor(
-  { topic, userId, picks }: Ballot,
+  context: Context,
+  voter: User,
+  { topic, picks }: Ballot,
   counted: CountedTopic,
-  now: Date,
 ): ListedTopic {
-  const savedAt = counted.voters[userId];
+  const savedAt = counted.voters[voter.id];
+  const byline = bylineFor(context, counted, voter);
   const receipts = receiptsOf(counted);
-  const key = `${picks.join()} ${savedAt}`;
+  const key = `${picks.join()} ${savedAt} ${byline.authorId}`;
   const shared = receipts.get(key);
   if (shared) return shared;
 
@@ -21,7 +25,8 @@ export function receiptFor(
   const receipt = presentTopic(
     { ...topic, ...changed },
     { ballot: { picks, ballotsBefore, votedAt }, savedAt: savedAt ? new Date(savedAt) : null },
-    now,
+    byline,
+    context.clock.now(),
   );
   receipts.set(key, Object.freeze(receipt));
   return receipt;

@@ -2,6 +2,7 @@ import { limits } from '@live-topic-voting/contract';
 import { sql } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { asQueryError, sqlText } from '~/lib/db/database';
+import { shownAuthor } from '../topics/topic-author';
 import type { TopicRow } from '../topics/topic-row';
 import { visibleToMembers } from '../topics/visibility';
 
@@ -13,7 +14,10 @@ export interface Ballot {
 }
 
 /** What a reply shows of a topic that can change while it is open. */
-type Changing = Pick<TopicRow, 'authorId' | 'commentCount' | 'optionCounts' | 'participantCount'>;
+type Changing = Pick<
+  TopicRow,
+  'authorId' | 'author' | 'commentCount' | 'optionCounts' | 'participantCount'
+>;
 
 /** A topic just after a batch. */
 export interface CountedTopic extends Changing {
@@ -70,7 +74,8 @@ const statement = `
       last_vote_at = added.voted_at,
       revision = revision + 1
     from added where topics.id = added.topic_id and topics.id = any($2::uuid[])
-    returning id, type, author_id, comment_count, option_counts, participant_count,
+    returning id, type, author_id, ${shownAuthor} as author,
+      comment_count, option_counts, participant_count,
       participant_count - added.ballots as ballots_before, added.voted_at, added.voters
   ),
   snapshot as (
@@ -84,7 +89,7 @@ const statement = `
     where type = 'multi' group by 1, 2
     on conflict (topic_id, picks) do update set ballots = pick_sets.ballots + excluded.ballots
   )
-  select id, author_id as "authorId", comment_count as "commentCount",
+  select id, author_id as "authorId", author, comment_count as "commentCount",
     option_counts as "optionCounts", participant_count as "participantCount",
     ballots_before as "ballotsBefore", voted_at as "votedAt", voters
   from counted`;

@@ -16,6 +16,7 @@ export * from './sign-in-codes';
 export * from './tally-snapshots';
 export * from './throttles';
 export * from './tickets';
+export * from './topic-search';
 export * from './topics';
 export * from './users';
 export * from './votes';

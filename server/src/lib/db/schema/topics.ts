@@ -23,13 +23,14 @@ export const topics = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     authorId: uuid().references(...contributor),
+    /** False for Pulse, and for what release 1.0.0 published, which showed no author. */
+    showsAuthor: boolean().notNull().default(false),
     idempotencyKey: text(),
     categoryId: text().notNull(),
     title: text().notNull(),
     description: text(),
     /** In the author's order. An option's position is its index. */
     options: jsonb().$type<{ id: string; label: string }[]>().notNull(),
-    searchText: text().notNull(),
     type: text({ enum: topicTypes }).notNull(),
     format: text({ enum: topicFormats }).notNull(),
     maxChoices: smallint().notNull(),
