@@ -22,9 +22,15 @@ export const limits = {
   suspensionHours: 366 * 24,
   topicsPerDay: 5,
   commentsPerMinute: 10,
+  commentsPerDay: 1000,
+  likesPerDay: 2000,
+  saves: 10_000,
   reportsPerDay: 20,
   pageSize: 20,
   bodyBytes: 64 * 1024,
+  refusalBytes: 4000,
+  /** In each server process. A member's ballots are not counted. */
+  callsInFlight: { member: 64, connection: 64, ballotsOnConnection: 1000 },
   /** No chart point or pairing rests on fewer ballots, so that none gives a voter away. */
   ballotsPerInsight: 10,
   historyPoints: 60,

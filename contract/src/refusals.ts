@@ -30,6 +30,10 @@ export const refusals = {
   invalid_cursor: { status: 422, message: 'This list is out of date. Refresh it' },
   too_many_mutes: { status: 422, message: `You can have at most ${limits.mutes} mutes` },
   too_many_blocks: { status: 422, message: `You can block at most ${limits.blocks} members` },
+  too_many_saves: {
+    status: 422,
+    message: `You can save at most ${limits.saves} topics. Unsave one first`,
+  },
   too_many_topics: {
     status: 429,
     message: `You can publish ${limits.topicsPerDay} topics a day. Try again later`,
@@ -41,6 +45,19 @@ export const refusals = {
   too_many_reports: {
     status: 429,
     message: `You can file ${limits.reportsPerDay} reports a day. Try again later`,
+  },
+  too_many_comments_today: {
+    status: 429,
+    message: `You can post ${limits.commentsPerDay} comments a day. Try again later`,
+  },
+  too_many_likes: {
+    status: 429,
+    message: `You can like ${limits.likesPerDay} comments a day. Try again later`,
+  },
+  too_many_calls: { status: 429, message: 'Too many requests at once. Try again shortly' },
+  export_running: {
+    status: 429,
+    message: 'Your data is already being exported. Try again shortly',
   },
   too_many_attempts: { status: 429, message: 'Too many attempts. Try again later' },
   too_many_subscriptions: { status: 429, message: 'Too many topics are being watched at once' },

@@ -54,6 +54,7 @@ export const accountRoutes = {
     access: 'member',
     input: emptySchema,
     output: z.looseObject({ exportedAt: timeSchema }),
+    streamed: true,
     status: 200,
   },
   'DELETE /me': {

@@ -13,6 +13,8 @@ export interface Route {
   input: z.ZodObject;
   /** Left out when the reply has no body. */
   output?: z.ZodType;
+  /** The server sends the reply's JSON as it reads it, because it can be large. */
+  streamed?: true;
   status: 200 | 201 | 202 | 204;
 }
 

@@ -1,6 +1,6 @@
 import type { accountRoutes } from '@live-topic-voting/contract';
 import { requestDeletion } from '~/services/accounts/deletion';
-import { exportMember } from '~/services/accounts/export';
+import { exportMember } from '~/services/export/export-member';
 import { changeSettings, settingsOf } from '~/services/accounts/settings';
 import type { Controllers } from './controller';
 

@@ -1,5 +1,6 @@
 import type { InputOf, Page, ReplyOf, RouteName, Routes, User } from '@live-topic-voting/contract';
 import type { Request } from 'express';
+import type { Readable } from 'node:stream';
 import type { Context } from '~/lib/context';
 import type { Viewer } from '~/services/accounts/member';
 
@@ -11,8 +12,11 @@ export interface Call<Name extends RouteName> {
   request: Request;
 }
 
-type Reply<Name extends RouteName> =
-  ReplyOf<Name> extends undefined ? Promise<void> : Promise<ReplyOf<Name>>;
+type Reply<Name extends RouteName> = Routes[Name] extends { streamed: true }
+  ? Readable
+  : ReplyOf<Name> extends undefined
+    ? Promise<void>
+    : Promise<ReplyOf<Name>>;
 
 /** One function for each route of a table. The compiler refuses a missing one or a wrong reply. */
 export type Controllers<Table> = {

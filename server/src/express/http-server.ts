@@ -7,6 +7,7 @@ import type { Context } from '~/lib/context';
 import { Refusal } from '~/lib/refusal';
 import { version } from '../../../package.json';
 import { associationFiles } from './associations';
+import { oneCallAtATime } from './pipelining';
 import { sendRefusal } from './replies';
 import { apiRouting } from './routing';
 import { sharedPage } from './shared-page';
@@ -68,6 +69,6 @@ export function createHttpServer(context: Context, extraRouting: Routing = {}): 
       // Longer than a proxy keeps an idle connection, so it never reuses one that is closing.
       keepAliveTimeout: 125 * SECOND,
     },
-    app,
+    oneCallAtATime(context, app),
   );
 }

@@ -2,6 +2,8 @@ import { fieldErrors, refusals, serverTimeHeader } from '@live-topic-voting/cont
 import type { Request, Response } from 'express';
 import { InputValidationError } from 'express-zod-api';
 import createHttpError from 'http-errors';
+import type { ServerResponse } from 'node:http';
+import { pipeline, type Readable } from 'node:stream';
 import { SECOND } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { oncePer } from '~/lib/once-per';
@@ -13,24 +15,53 @@ const sharedJsonOf = oncePer((body: object) => JSON.stringify(body));
 const jsonOf = (body: object): string =>
   Object.isFrozen(body) ? sharedJsonOf(body) : JSON.stringify(body);
 
-export function sendJson(
-  { clock }: Context,
-  response: Response,
-  status: number,
-  body?: object,
-): void {
-  const headers: Record<string, string | number> = {
+const jsonType = 'application/json; charset=utf-8';
+
+function apiHeaders({ clock }: Context): Record<string, string | number> {
+  return {
     [serverTimeHeader]: clock.now().getTime(),
     // Replies differ by viewer and by the moment.
     'cache-control': 'no-store',
     'x-content-type-options': 'nosniff',
   };
-  const json = body && jsonOf(body);
+}
+
+export function writeJsonHead(
+  context: Context,
+  response: ServerResponse,
+  status: number,
+  json: string | undefined,
+): ServerResponse {
+  const headers = apiHeaders(context);
   if (json !== undefined) {
-    headers['content-type'] = 'application/json; charset=utf-8';
+    headers['content-type'] = jsonType;
     headers['content-length'] = Buffer.byteLength(json);
   }
-  response.writeHead(status, headers).end(json);
+  return response.writeHead(status, headers);
+}
+
+export function sendJson(
+  context: Context,
+  response: Response,
+  status: number,
+  body?: object,
+): void {
+  const json = body && jsonOf(body);
+  writeJsonHead(context, response, status, json).end(json);
+}
+
+/** Drops the connection if the stream fails or the caller stops reading, so no part passes for the whole. */
+export function sendJsonStream(
+  context: Context,
+  response: Response,
+  status: number,
+  json: Readable,
+): void {
+  response.writeHead(status, { ...apiHeaders(context), 'content-type': jsonType });
+  response.setTimeout(30 * SECOND, () => response.destroy());
+  pipeline(json, response, (err) => {
+    if (err) context.log.warn({ err }, 'A streamed reply was cut short');
+  });
 }
 
 /** What Express, its body parser or a schema found wrong with the request. */

@@ -13,12 +13,14 @@ import {
   type Method,
   type Routing,
 } from 'express-zod-api';
+import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { controllers } from '~/controllers';
 import type { Context } from '~/lib/context';
 import { authenticate } from '~/middleware/authenticate';
+import { withinMemberCap } from '~/middleware/member-calls';
 import type { Viewer } from '~/services/accounts/member';
-import { sendJson, sendRefusal } from './replies';
+import { sendJson, sendJsonStream, sendRefusal } from './replies';
 
 const refusalStatuses = [...new Set(Object.values(refusals).map(({ status }) => status))] as [
   number,
@@ -44,6 +46,8 @@ export function endpointFor(
   const [verb = '', path = ''] = name.split(' ');
   const method = verb.toLowerCase() as Method;
   const { summary, access, input, output, status } = route;
+  // Ballots have a bounded queue of their own.
+  const isBallot = name === 'POST /topics/:id/votes';
 
   const resultHandler = new ResultHandler({
     positive: output
@@ -52,6 +56,8 @@ export function endpointFor(
     negative: { schema: refusalSchema, statusCode: refusalStatuses },
     handler: ({ error, output: result, request, response }) => {
       if (error) sendRefusal(context, request, response, error);
+      else if (result.reply instanceof Readable)
+        sendJsonStream(context, response, status, result.reply);
       else sendJson(context, response, status, result.reply as object | undefined);
     },
   });
@@ -67,9 +73,14 @@ export function endpointFor(
     shortDescription: summary,
     input,
     output: uncheckedReply,
-    handler: async ({ input: checked, ctx: { caller, request } }) => ({
-      reply: await controller({ context, input: checked, caller, request }),
-    }),
+    handler: async ({ input: checked, ctx: { caller, request } }) => {
+      const run = (): Promise<unknown> => controller({ context, input: checked, caller, request });
+      return {
+        reply: await (isBallot
+          ? run()
+          : withinMemberCap(context, { name, input: checked, caller }, run)),
+      };
+    },
   });
   return { [`${method} ${path}`]: endpoint };
 }

@@ -1,4 +1,4 @@
-import { refusals, type RefusalBody, type RefusalCode } from '@live-topic-voting/contract';
+import { limits, refusals, type RefusalBody, type RefusalCode } from '@live-topic-voting/contract';
 import type { Logger } from 'pino';
 import { SECOND } from './clock';
 import { isOutage } from './db/database';
@@ -7,6 +7,8 @@ interface Details {
   fields?: Record<string, string>;
   retryAfterMs?: number;
 }
+
+const jsonBytes = (value: object): number => Buffer.byteLength(JSON.stringify(value));
 
 /** Thrown by a service to say no. */
 export class Refusal extends Error {
@@ -18,7 +20,17 @@ export class Refusal extends Error {
   }
 
   get body(): RefusalBody {
-    return { error: { code: this.code, message: this.message, fields: this.details.fields } };
+    const { code, message, details } = this;
+    if (!details.fields) return { error: { code, message } };
+    // As many fields as fit, so that a large bad request never earns a large reply.
+    const fields: Record<string, string> = {};
+    let room = limits.refusalBytes - jsonBytes({ error: { code, message, fields } });
+    for (const [name, fault] of Object.entries(details.fields)) {
+      room -= jsonBytes({ [name]: fault });
+      if (room < 0) break;
+      fields[name] = fault;
+    }
+    return { error: { code, message, fields } };
   }
 }
 

@@ -1,6 +1,6 @@
 import { limits, type Comment, type InputOf, type User } from '@live-topic-voting/contract';
 import { and, eq } from 'drizzle-orm';
-import { MINUTE } from '~/lib/clock';
+import { DAY, MINUTE } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { comments } from '~/lib/db/schema';
@@ -16,12 +16,20 @@ import { addToCommentCounts } from './change-comments';
 import { findComment } from './comment-row';
 import { presentComment } from './present-comment';
 
-const commentRate: RateLimit = {
-  table: comments,
-  most: limits.commentsPerMinute,
-  windowMs: MINUTE,
-  refusal: 'too_many_comments',
-};
+const commentRates: RateLimit[] = [
+  {
+    table: comments,
+    most: limits.commentsPerDay,
+    windowMs: DAY,
+    refusal: 'too_many_comments_today',
+  },
+  {
+    table: comments,
+    most: limits.commentsPerMinute,
+    windowMs: MINUTE,
+    refusal: 'too_many_comments',
+  },
+];
 
 /** In a Debate, the commenter's choice as they write. */
 async function stanceOf(
@@ -54,7 +62,7 @@ export async function postComment(
       if (earlier) return { comment: earlier };
     }
     const createdAt = context.clock.now();
-    await enforceRate(tx, commentRate, mine, createdAt);
+    for (const rate of commentRates) await enforceRate(tx, rate, mine, createdAt);
 
     // A reply to a reply joins the same thread.
     const threadId = parent?.parentId ?? parent?.id;
