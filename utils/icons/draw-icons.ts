@@ -1,12 +1,12 @@
 // Draws the app's icons: `npx tsx utils/icons/draw-icons.ts`. The pictures are committed.
 import { chromium } from '@playwright/test';
+import { logoStrokes } from '../../app/src/lib/theme/logo';
 import { palettes } from '../../app/src/lib/theme/palette';
 import { systemChromium } from '../../e2e/support/chromium';
 
 const { chrome, onChrome } = palettes.light;
 
-/** Three result bars, one of them ticked, centred on the origin and within 30 units of it. */
-const mark = `<path d="M-19 -14H-3M-19 0H19M-19 14H5" stroke-width="9"/><path d="M9 -15l4 4 8-9" stroke-width="4.5"/>`;
+const mark = logoStrokes.map(({ d, width }) => `<path d="${d}" stroke-width="${width}"/>`).join('');
 
 interface Picture {
   pixels: number;

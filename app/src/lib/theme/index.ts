@@ -1,3 +1,4 @@
+export { accentAt, accentFor, type Accent } from './accents';
 export * from './metrics';
 export type { ColorName } from './palette';
 export * from './provider';

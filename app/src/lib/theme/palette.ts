@@ -1,4 +1,7 @@
+import { darkAccents, lightAccents } from './accents';
+
 const light = {
+  ...lightAccents,
   page: '#F6F5F5',
   surface: '#FFFFFF',
   sunken: '#ECEAE9',
@@ -37,6 +40,7 @@ export type Colors = typeof light;
 export type ColorName = keyof Colors;
 
 const dark: Colors = {
+  ...darkAccents,
   page: '#121113',
   surface: '#1E1C1F',
   sunken: '#2C292D',
