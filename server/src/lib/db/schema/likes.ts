@@ -1,5 +1,5 @@
-import { pgTable, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { index, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
+import { forTimeRanges, instant } from './columns';
 import { comments } from './comments';
 import { contributor } from './users';
 
@@ -12,5 +12,8 @@ export const likes = pgTable(
       .references(() => comments.id),
     createdAt: instant().notNull(),
   },
-  (table) => [unique('likes_one_each').on(table.userId, table.commentId)],
+  (table) => [
+    unique('likes_one_each').on(table.userId, table.commentId),
+    index('likes_in_order').on(table.userId, table.createdAt).where(forTimeRanges(table.createdAt)),
+  ],
 );

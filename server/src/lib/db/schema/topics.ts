@@ -38,6 +38,8 @@ export const topics = pgTable(
     /** A Pulse question's pulseAt. */
     opensAt: instant().notNull(),
     closesAt: instant().notNull(),
+    /** Set when its author closes it, which stays final even if the clock steps back past closesAt. */
+    closedEarly: boolean().notNull().default(false),
     createdAt: instant().notNull(),
     ...hiding,
     /** Set when its author deletes it. Apart from hiding, so that no moderator can restore it. */

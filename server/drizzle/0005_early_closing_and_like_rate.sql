@@ -1,0 +1,2 @@
+ALTER TABLE "topics" ADD COLUMN "closed_early" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX "likes_in_order" ON "likes" USING btree ("user_id","created_at") WHERE "likes"."created_at" is not null;
