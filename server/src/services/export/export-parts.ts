@@ -17,9 +17,18 @@ import {
 } from '~/lib/db/schema';
 import { presentComment } from '../comments/present-comment';
 import { pickedOptions, presentForViewer } from '../topics/present-topic';
-import { loadTopicRow } from '../topics/topic-row';
+import { loadTopicRow, loadTopicRows } from '../topics/topic-row';
 import { isRemoved } from '../topics/visibility';
 import { exportPart, type ExportPart } from './export-part';
+
+async function presentTopics(
+  context: Context,
+  rows: { id: string }[],
+  member: User,
+): Promise<object[]> {
+  const ids = rows.map(({ id }) => id);
+  return presentForViewer(context, await loadTopicRows(context, ids), member);
+}
 
 async function presentVotes(
   context: Context,
@@ -59,7 +68,7 @@ async function presentComments(
 
 /** The export's lists. They go through the usual presenters, so they hold no result that a screen would not. */
 export const exportParts: Record<string, ExportPart> = {
-  topics: exportPart(topics, 'authorId', ['createdAt', 'id'], presentForViewer),
+  topics: exportPart(topics, 'authorId', ['createdAt', 'id'], presentTopics),
   votes: exportPart(votes, 'userId', ['isPulse', 'createdAt', 'topicId'], presentVotes),
   comments: exportPart(comments, 'authorId', ['createdAt', 'id'], presentComments),
   likes: exportPart(likes, 'userId', ['commentId']),
