@@ -1,3 +1,5 @@
+const day = 24 * 60;
+
 /** Every size and rate that the product states. Text lengths count graphemes. */
 export const limits = {
   title: { min: 10, max: 140 },
@@ -35,6 +37,33 @@ export const limits = {
   ballotsPerInsight: 10,
   historyPoints: 60,
   activity: { days: 90, resultDays: 30, unread: 100 },
+  codeMinutes: 10,
+  /** The newest code for an address, and the two before it. */
+  goodCodes: 3,
+  signUpMinutes: 60,
+  sessionDays: 180,
+  sessions: 50,
+  passkeys: 20,
+  /** A passkey's id, and its public key. */
+  passkeyPartBytes: 1024,
+  signInsWaiting: 10_000,
+  mailsWaiting: 10_000,
+  /** Rolling allowances. One network gets a quarter of a mailbox's, so it cannot lock the owner out. */
+  signIn: {
+    codesToMailbox: { most: 20, minutes: 10 },
+    codesFromNetwork: { most: 5, minutes: 10 },
+    dailyCodesToMailbox: { most: 80, minutes: day },
+    dailyCodesFromNetwork: { most: 20, minutes: day },
+    guessesAtMailbox: { most: 100, minutes: day },
+    guessesFromNetwork: { most: 25, minutes: day },
+    triesAtCode: { most: 5, minutes: 10 },
+    // For a whole network. A school shares one address.
+    unusedCodes: { most: 3000, minutes: 10 },
+    accounts: { most: 5000, minutes: day },
+    // A passkey challenge lasts as long as it counts.
+    networkChallenges: { most: 3000, minutes: 5 },
+    memberChallenges: { most: 20, minutes: 5 },
+  },
   socket: {
     messageBytes: 1024,
     subscriptions: 50,

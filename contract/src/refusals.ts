@@ -23,6 +23,10 @@ export const refusals = {
   already_voted: { status: 409, message: 'You have already voted on this topic' },
   already_reported: { status: 409, message: 'You have already reported this' },
   handle_taken: { status: 409, message: 'That handle is taken' },
+  mailbox_taken: {
+    status: 409,
+    message: 'This mailbox already has an account. Sign in with the address you first used',
+  },
   pulse_published: { status: 409, message: 'This question is already published' },
   too_large: { status: 413, message: 'The request is too large' },
   invalid: { status: 422, message: 'Check what you entered' },
@@ -34,6 +38,7 @@ export const refusals = {
     status: 422,
     message: `You can save at most ${limits.saves} topics. Unsave one first`,
   },
+  too_many_passkeys: { status: 422, message: `You can have at most ${limits.passkeys} passkeys` },
   too_many_topics: {
     status: 429,
     message: `You can publish ${limits.topicsPerDay} topics a day. Try again later`,

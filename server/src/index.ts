@@ -2,7 +2,7 @@ import { systemClock } from './lib/clock';
 import { requireEncryptedTransport, type Config } from './lib/config';
 import { openStoredDatabase } from './lib/db/open-stored';
 import { createLogger } from './lib/logger';
-import { createMailer } from './lib/mailer';
+import { createMailer } from './lib/mail/mailer';
 import { startServer, type RunningServer } from './server';
 import { realSignInPolicy } from './services/accounts/sessions';
 
@@ -15,7 +15,7 @@ export async function startStoredServer(config: Config): Promise<RunningServer> 
     log,
     database: await openStoredDatabase(config, log),
     clock: systemClock,
-    mailer: createMailer(config),
+    mailer: createMailer(config, log),
     signInPolicy: realSignInPolicy,
   });
 }

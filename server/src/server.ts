@@ -11,7 +11,7 @@ import type { Config } from './lib/config';
 import type { Context, SignInPolicy } from './lib/context';
 import type { Database } from './lib/db/database';
 import { startRelay } from './lib/db/relay';
-import type { Mailer } from './lib/mailer';
+import type { Mailer } from './lib/mail/mailer';
 import { OperatorError } from './lib/operator-error';
 import { startLive } from './live/hub';
 
@@ -101,7 +101,7 @@ export async function startServer({
     stop: async () => {
       stopLive();
       await Promise.all([drain(server), stopJobs()]);
-      await stopRelay?.();
+      await Promise.all([stopRelay?.(), context.mailer.close?.()]);
       await database.close();
     },
   };

@@ -1,23 +1,40 @@
+import punycode from 'punycode/punycode.js';
 import { z } from 'zod';
 import { fieldMessages } from '../field-messages';
 import { limits } from '../limits';
-import { emptySchema, lineSchema } from '../shapes/common';
+import { withoutInvisible } from '../rules/characters';
+import { boundedString, emptySchema, lineSchema } from '../shapes/common';
 import { meSchema, signedInSchema } from '../shapes/user';
 import type { RouteTable } from './route';
 
-// NFKC, because a Japanese keyboard types full-width letters and digits.
-export const emailSchema = z
-  .string(fieldMessages.email)
-  .normalize('NFKC')
-  .trim()
-  .toLowerCase()
+/** A Japanese keyboard types full-width letters, and a paste brings direction marks along. */
+const asTyped = (text: string): string => withoutInvisible(text).normalize('NFKC').trim();
+
+// A phone's keyboard curls the apostrophe of o'neil.
+const plainAddress = (text: string): string =>
+  asTyped(text)
+    .toLowerCase()
+    .replace(/[‘’ʼ]/g, "'")
+    .replace(/[^@]+$/, (domain) => punycode.toASCII(domain));
+
+export const emailSchema = boundedString(320, fieldMessages.email)
+  .overwrite(plainAddress)
   .max(254, fieldMessages.email)
   .check(z.email({ pattern: z.regexes.html5Email, error: fieldMessages.email }));
 
-const codeSchema = z
-  .string(fieldMessages.code)
-  .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+const codeSchema = boundedString(64, fieldMessages.code)
+  .overwrite((code) => asTyped(code).replace(/[\s\p{Pd}]/gu, ''))
   .regex(/^\d{6}$/, fieldMessages.code);
+
+/** Joiners and stops that spell a name, as in علی‌رضا, ශ්‍රී, བསྟན་འཛིན, Gal·la and メアリー・アン. */
+const insideName = /(?<=[\p{Script=Arabic}\p{M}])\p{Join_Control}|(?<=[\p{L}\p{M}])[·׳・་]/gu;
+// Some letters and marks are invisible, and would let one handle pass for another.
+const handleCharacters = /^(?:(?!\p{Default_Ignorable_Code_Point})[\p{L}\p{M}\p{N}._-])+$/u;
+
+const handleSchema = lineSchema(limits.handle, fieldMessages.handle).refine(
+  (handle) => handleCharacters.test(handle.replace(insideName, '')),
+  fieldMessages.handle,
+);
 
 export const authRoutes = {
   'POST /auth/code': {
@@ -37,12 +54,8 @@ export const authRoutes = {
     summary: 'Create an account',
     access: 'public',
     input: z.object({
-      signupToken: z.string().max(512),
-      handle: lineSchema(limits.handle, fieldMessages.handle).regex(
-        // Some letters and marks are invisible, and would let one handle pass for another.
-        /^(?:(?!\p{Default_Ignorable_Code_Point})[\p{L}\p{M}\p{N}._-])+$/u,
-        fieldMessages.handle,
-      ),
+      signupToken: boundedString(512),
+      handle: handleSchema,
       birthYear: z
         .int(fieldMessages.birthYear)
         .min(1900, fieldMessages.birthYear)

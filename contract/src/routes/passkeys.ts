@@ -1,11 +1,36 @@
 import { z } from 'zod';
-import { byIdSchema, emptySchema, idSchema, pageOf, timeSchema } from '../shapes/common';
+import {
+  boundedString,
+  byIdSchema,
+  emptySchema,
+  idSchema,
+  pageOf,
+  timeSchema,
+} from '../shapes/common';
 import { signedInSchema } from '../shapes/user';
 import type { RouteTable } from './route';
 
-// WebAuthn defines these shapes and its libraries check them, so they pass through whole.
+// WebAuthn defines this shape and its libraries check it, so it passes through whole.
 const optionsSchema = z.looseObject({ challenge: z.string() });
-const credentialSchema = z.object({ credential: z.looseObject({ id: z.base64url().max(1400) }) });
+
+const encoded = boundedString(8192).optional();
+
+/** The parts of a registration or an assertion that the server's WebAuthn library reads and checks. */
+const credentialSchema = z.object({
+  credential: z.object({
+    id: boundedString(1400),
+    rawId: encoded,
+    type: boundedString(32).optional(),
+    response: z
+      .object({
+        clientDataJSON: encoded,
+        attestationObject: encoded,
+        authenticatorData: encoded,
+        signature: encoded,
+      })
+      .optional(),
+  }),
+});
 
 const passkeySchema = z.object({ id: idSchema, createdAt: timeSchema });
 export type Passkey = z.infer<typeof passkeySchema>;

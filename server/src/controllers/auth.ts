@@ -1,6 +1,6 @@
 import type { authRoutes } from '@live-topic-voting/contract';
+import { clientNetwork } from '~/lib/client-network';
 import { bearerToken } from '~/middleware/authenticate';
-import { throttled } from '~/middleware/throttled';
 import { sendCode, verifyCode } from '~/services/accounts/email-codes';
 import { readMe } from '~/services/accounts/read-me';
 import { endSession } from '~/services/accounts/sessions';
@@ -8,11 +8,12 @@ import { signUp } from '~/services/accounts/sign-up';
 import type { Controllers } from './controller';
 
 export const authControllers: Controllers<typeof authRoutes> = {
-  'POST /auth/code': throttled(({ context, input }) => sendCode(context, input.email)),
-  'POST /auth/verify': throttled(({ context, input }) =>
-    verifyCode(context, input.email, input.code),
-  ),
-  'POST /auth/signup': throttled(({ context, input }) => signUp(context, input)),
+  'POST /auth/code': ({ context, input, request }) =>
+    sendCode(context, input.email, clientNetwork(request.ip)),
+  'POST /auth/verify': ({ context, input, request }) =>
+    verifyCode(context, input, clientNetwork(request.ip)),
+  'POST /auth/signup': ({ context, input, request }) =>
+    signUp(context, input, clientNetwork(request.ip)),
   'POST /auth/signout': ({ context, caller, request }) =>
     endSession(context, caller, bearerToken(request) ?? ''),
   'GET /me': ({ context, caller }) => readMe(context, caller),

@@ -1,5 +1,5 @@
 import type { passkeyRoutes } from '@live-topic-voting/contract';
-import { throttled } from '~/middleware/throttled';
+import { clientNetwork } from '~/lib/client-network';
 import {
   addPasskey,
   beginAddingPasskey,
@@ -11,17 +11,16 @@ import {
 import { wholeList, type Controllers } from './controller';
 
 export const passkeyControllers: Controllers<typeof passkeyRoutes> = {
-  'POST /auth/passkeys/register/options': throttled(async ({ context, caller }) => ({
+  'POST /auth/passkeys/register/options': async ({ context, caller }) => ({
     ...(await beginAddingPasskey(context, caller)),
-  })),
+  }),
   'POST /auth/passkeys/register': ({ context, caller, input }) =>
     addPasskey(context, caller, input.credential),
-  'POST /auth/passkeys/assert/options': throttled(async ({ context }) => ({
-    ...(await beginPasskeySignIn(context)),
-  })),
-  'POST /auth/passkeys/assert': throttled(({ context, input }) =>
+  'POST /auth/passkeys/assert/options': async ({ context, request }) => ({
+    ...(await beginPasskeySignIn(context, clientNetwork(request.ip))),
+  }),
+  'POST /auth/passkeys/assert': ({ context, input }) =>
     signInWithPasskey(context, input.credential),
-  ),
   'GET /me/passkeys': ({ context, caller }) => wholeList(listPasskeys(context, caller)),
   'DELETE /me/passkeys/:id': ({ context, caller, input }) =>
     removePasskey(context, caller, input.id),

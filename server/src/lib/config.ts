@@ -88,10 +88,12 @@ export function readConfig(environment: Record<string, string | undefined>): Con
   throw new OperatorError(`Bad setting. ${[...new Set(faults)].join('; ')}`);
 }
 
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|::1|\[::1\]|127(\.\d+){3})$/i.test(host);
+
 /** Stored data never travels in the clear: beyond this machine, a proxy must add TLS. */
 export function requireEncryptedTransport({ HOST, PUBLIC_URL }: Config): void {
-  const loopback = /^(localhost|::1|127(\.\d+){3})$/.test(HOST);
-  if (!loopback && !PUBLIC_URL?.startsWith('https:')) {
+  if (!isLoopback(HOST) && !PUBLIC_URL?.startsWith('https:')) {
     throw new OperatorError(
       `Bad setting. HOST ${HOST} is reachable from other machines, so PUBLIC_URL must be https`,
     );

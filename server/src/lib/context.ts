@@ -3,7 +3,7 @@ import type { Bus } from './bus';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Db } from './db/database';
-import type { Mailer } from './mailer';
+import type { Mailer } from './mail/mailer';
 import { oncePer } from './once-per';
 
 /** The parts of sign-in that the stand-ins replace. */

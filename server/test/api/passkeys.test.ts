@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { createAuthenticator } from '../support/authenticator';
-import { outcome, outcomes } from '../support/replies';
+import { outcome, outcomes, times } from '../support/replies';
 import { startTestServer } from '../support/test-server';
 
 const site = 'https://vote.example.org';
@@ -67,6 +67,45 @@ test('a passkey cannot be claimed by a second member', async () => {
   const { device } = await memberWithPasskey();
   const other = await server.member();
   expect(await outcome(add(other, device.register(await beginAdding(other))))).toBe(refused);
+});
+
+test('a member has at most 20 passkeys, however many are added at once', async () => {
+  const member = await server.member();
+  const challenges = await Promise.all(times(22, () => beginAdding(member)));
+  const adding = challenges.map((options) =>
+    add(member, createAuthenticator(site).register(options)),
+  );
+  const tooMany = '422 too_many_passkeys';
+  expect(await outcomes(adding)).toEqual([...times(20, () => '201'), tooMany, tooMany]);
+  expect(await outcome(member.call('POST /auth/passkeys/register/options'))).toBe(tooMany);
+});
+
+test.each([
+  ['the longest id that WebAuthn allows', { idBytes: 1023 }, '201'],
+  ['a key as long as RSA’s', { padding: 500 }, '201'],
+  ['a padded key', { padding: 1000 }, refused],
+  ['a key padded to 45 KB', { padding: 45_000 }, '422 invalid'],
+  ['its own signature', { attest: (sig) => ({ fmt: 'packed', alg: -7, sig }) }, '201'],
+])('a passkey with %s is taken or refused', async (_, shape, expected) => {
+  const member = await server.member();
+  const answer = createAuthenticator(site, shape).register(await beginAdding(member), shape);
+  expect(await outcome(add(member, answer))).toBe(expected);
+});
+
+test('a padded id is refused, whatever id is claimed for it', async () => {
+  const member = await server.member();
+  const device = createAuthenticator(site, { idBytes: 4000 });
+  const { credential } = device.register(await beginAdding(member));
+  const claimed = { credential: { ...credential, id: 'AAAA', rawId: 'AAAA' } };
+  expect(await outcome(add(member, claimed))).toBe(refused);
+});
+
+test('a certificate is refused unread, so the challenge is still good', async () => {
+  const member = await server.member();
+  const [device, options] = [createAuthenticator(site), await beginAdding(member)];
+  const attest = () => ({ fmt: 'apple', x5c: [Buffer.alloc(8)] });
+  expect(await outcome(add(member, device.register(options, { attest })))).toBe(refused);
+  expect(await outcome(add(member, device.register(options)))).toBe('201');
 });
 
 test('an unknown, malformed or removed passkey is refused', async () => {

@@ -14,6 +14,7 @@ const signUp = (ticket, fields) =>
   server.guest.call('POST /auth/signup', { ...ticket, birthYear: 2000, ...fields });
 
 test.each([
+  [-1, undefined, '422 invalid'],
   [12, undefined, '403 too_young'],
   [12, true, '403 too_young'],
   [13, false, '403 too_young'],
@@ -25,17 +26,27 @@ test.each([
   expect(await outcome(signUp(await verify(), fields))).toBe(expected);
 });
 
+test('a refusal for age ends the sign-up token, and a mistyped year does not', async () => {
+  const [child, typist] = [await verify(), await verify()];
+  await signUp(child, { handle: 'young', birthYear: thisYear() - 9 });
+  expect(await outcome(signUp(child, { handle: 'young' }))).toBe('401 signup_expired');
+  const { body } = await signUp(typist, { handle: 'typist', birthYear: thisYear() + 80 });
+  expect(body.error.fields).toHaveProperty('birthYear');
+  expect(await outcome(signUp(typist, { handle: 'typist' }))).toBe('201');
+});
+
 test('nothing is kept of someone too young', async () => {
   await signUp(await verify('child@example.com'), { handle: 'child', birthYear: thisYear() - 9 });
   expect(await server.everythingStored()).not.toContain('child');
 });
 
-test.each(['ab', 'x'.repeat(21), 'two words', '<b>', 'moderator\u034F', 'moderator\u3164'])(
-  'the handle %j is refused',
-  async (handle) => {
-    expect((await signUp(await verify(), { handle })).body.error.fields).toHaveProperty('handle');
-  },
-);
+test.each([
+  ...['ab', 'x'.repeat(21), 'two words', '<b>', 'someone\u034F', 'someone\u3164', 'some\u200Done'],
+  `abc${'\u0301'.repeat(200)}`,
+])('the handle %j is refused', async (handle) => {
+  const { status, body } = await signUp(await verify(), { handle });
+  expect([status, Object.keys(body.error.fields)]).toEqual([422, ['handle']]);
+});
 
 test('a handle is taken whatever its case or width, and another can then be tried', async () => {
   await signUp(await verify(), { handle: 'Straße' });

@@ -6,9 +6,9 @@ const sha256 = (data) => createHash('sha256').update(data).digest();
 const encode = (bytes) => Buffer.from(bytes).toString('base64url');
 
 /** One ES256 passkey in software, so that a test can also answer as a browser never would. */
-export function createAuthenticator(siteUrl: string) {
+export function createAuthenticator(siteUrl: string, { idBytes = 16 } = {}) {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const id = randomBytes(16);
+  const id = randomBytes(idBytes);
   let uses = 0;
 
   const clientData = (type, challenge, origin) =>
@@ -23,7 +23,7 @@ export function createAuthenticator(siteUrl: string) {
   });
 
   return {
-    register({ challenge }, { origin = siteUrl } = {}) {
+    register({ challenge }, { origin = siteUrl, padding = 0, attest = () => ({}) } = {}) {
       const { x, y } = publicKey.export({ format: 'jwk' });
       const [xBytes, yBytes] = [x, y].map((part) => Buffer.from(part, 'base64url'));
       // COSE: an EC2 key for ES256 on P-256, and its point.
@@ -34,18 +34,24 @@ export function createAuthenticator(siteUrl: string) {
         [-2, xBytes],
         [-3, yBytes],
       ]);
+      if (padding) coseKey.set(-99, Buffer.alloc(padding));
       const model = Buffer.alloc(16);
       const authData = Buffer.concat([
         authenticatorData(flags.verified | flags.attested, 0),
         model,
-        Buffer.of(0, id.length),
+        Buffer.of(id.length >> 8, id.length),
         id,
         isoCBOR.encode(coseKey),
       ]);
-      const attestation = new Map(Object.entries({ fmt: 'none', attStmt: new Map(), authData }));
+      const client = clientData('webauthn.create', challenge, origin);
+      const signature = sign('sha256', Buffer.concat([authData, sha256(client)]), privateKey);
+      const { fmt = 'none', ...statement } = attest(signature);
+      const attStmt = new Map(Object.entries(statement));
       return credential({
-        clientDataJSON: encode(clientData('webauthn.create', challenge, origin)),
-        attestationObject: encode(isoCBOR.encode(attestation)),
+        clientDataJSON: encode(client),
+        attestationObject: encode(
+          isoCBOR.encode(new Map(Object.entries({ fmt, attStmt, authData }))),
+        ),
       });
     },
     assert(

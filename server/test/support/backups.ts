@@ -16,8 +16,9 @@ export async function fillStorage(storage) {
     await liveALittle(server.url);
     const query = async (text) => (await database.db.$client.query(text)).rows;
     // More rows than one batch, with a number that JavaScript would round.
-    await query(`insert into throttles
-      select 'key' || n, n, 9007199254740993 from generate_series(1, 2500) as n`);
+    await query(`insert into sign_in_codes (id, email_digest, code_digest, expires_at)
+      overriding system value
+      select 9007199254740993 + n, n, n, 'infinity' from generate_series(1, 2500) as n`);
     return await contentsOf(query);
   } finally {
     await server.stop();

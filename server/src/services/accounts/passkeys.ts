@@ -1,4 +1,4 @@
-import type { Passkey, SignedIn, User } from '@live-topic-voting/contract';
+import { limits, type Passkey, type SignedIn, type User } from '@live-topic-voting/contract';
 import {
   generateAuthenticationOptions,
   generateRegistrationOptions,
@@ -8,22 +8,47 @@ import {
   type PublicKeyCredentialCreationOptionsJSON,
   type PublicKeyCredentialRequestOptionsJSON,
   type RegistrationResponseJSON,
+  type WebAuthnCredential,
 } from '@simplewebauthn/server';
+import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/helpers';
 import { and, eq } from 'drizzle-orm';
 import { MINUTE } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { isOutage } from '~/lib/db/database';
 import { passkeys, users } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
-import { userColumns } from './member';
+import { digest } from '~/lib/secrets';
+import { refund, spend, useOf, type Use } from './allowances';
+import { userColumns, withMemberLock } from './member';
 import { startSession } from './sessions';
+import { signInStep } from './sign-in-queue';
 import { issueTicket, redeemTicket } from './tickets';
 
-const challengeMs = 5 * MINUTE;
 const signingIn = 'passkey sign-in';
 const adding = (member: User): string => `passkey for ${member.id}`;
 
 const relyingPartyId = (context: Context): string => new URL(context.publicUrl()).hostname;
+
+/** A challenge counts against `use` until it is answered. */
+function issueChallenge(
+  context: Context,
+  purpose: string,
+  secret: string,
+  use: Use,
+): Promise<void> {
+  return signInStep(context, async (tx) => {
+    await spend(context, tx, [{ ...use, receipt: digest(secret) }]);
+    await issueTicket(context, tx, { purpose, secret }, use.minutes * MINUTE);
+  });
+}
+
+function redeemChallenge(context: Context, purpose: string, secret: string): Promise<boolean> {
+  return signInStep(context, async (tx) => {
+    const redeemed = await redeemTicket(tx, { purpose, secret }, context.clock.now());
+    if (redeemed) await refund(tx, digest(secret));
+    return redeemed;
+  });
+}
 
 interface Expectations {
   expectedRPID: string;
@@ -40,24 +65,25 @@ function expectations(context: Context, purpose: string): Expectations {
   return {
     expectedRPID: relyingPartyId(context),
     expectedOrigin: [context.publicUrl(), ...androidOrigins],
-    expectedChallenge: (secret) =>
-      redeemTicket(context.db, { purpose, secret }, context.clock.now()),
+    expectedChallenge: (secret) => redeemChallenge(context, purpose, secret),
   };
 }
 
 /** The library throws for every malformed or mismatched response. */
 function refuse(error: unknown): never {
-  throw isOutage(error) ? error : new Refusal('passkey_refused');
+  throw isOutage(error) || error instanceof Refusal ? error : new Refusal('passkey_refused');
 }
 
-const presentPasskey = ({ id, createdAt }: typeof passkeys.$inferSelect): Passkey => ({
+type PasskeyRow = Pick<typeof passkeys.$inferSelect, 'id' | 'credentialId' | 'createdAt'>;
+
+const presentPasskey = ({ id, createdAt }: PasskeyRow): Passkey => ({
   id,
   createdAt: createdAt.toISOString(),
 });
 
-function passkeysOf({ db }: Context, member: User): Promise<(typeof passkeys.$inferSelect)[]> {
+function passkeysOf({ db }: Context, member: User): Promise<PasskeyRow[]> {
   return db
-    .select()
+    .select({ id: passkeys.id, credentialId: passkeys.credentialId, createdAt: passkeys.createdAt })
     .from(passkeys)
     .where(eq(passkeys.userId, member.id))
     .orderBy(passkeys.createdAt);
@@ -78,20 +104,52 @@ export async function beginAddingPasskey(
   context: Context,
   member: User,
 ): Promise<PublicKeyCredentialCreationOptionsJSON> {
+  const held = await passkeysOf(context, member);
+  if (held.length >= limits.passkeys) throw new Refusal('too_many_passkeys');
   const options = await generateRegistrationOptions({
     rpName: 'Live Topic Voting',
     rpID: relyingPartyId(context),
     userName: member.handle,
     userDisplayName: member.handle,
     userID: new TextEncoder().encode(member.id),
-    excludeCredentials: (await passkeysOf(context, member)).map(({ credentialId }) => ({
-      id: credentialId,
-    })),
+    excludeCredentials: held.map(({ credentialId }) => ({ id: credentialId })),
     // Discoverable, so that signing in asks for no address and so reveals none.
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
-  await issueTicket(context, { purpose: adding(member), secret: options.challenge }, challengeMs);
+  await issueChallenge(
+    context,
+    adding(member),
+    options.challenge,
+    useOf('memberChallenges', member.id),
+  );
   return options;
+}
+
+/**
+ * No attestation is asked for, so a device sends none or signs its own. To check a certificate, the
+ * library would fetch whatever address the sender had written in it.
+ */
+function needsNoCertificate({ response }: RegistrationResponseJSON): boolean {
+  const attestation = decodeAttestationObject(isoBase64URL.toBuffer(response.attestationObject));
+  const format = attestation.get('fmt');
+  return format === 'none' || (format === 'packed' && !attestation.get('attStmt').get('x5c'));
+}
+
+async function verifyNewCredential(
+  context: Context,
+  member: User,
+  response: RegistrationResponseJSON,
+): Promise<WebAuthnCredential> {
+  if (!needsNoCertificate(response)) throw new Refusal('passkey_refused');
+  const { registrationInfo } = await verifyRegistrationResponse({
+    response,
+    ...expectations(context, adding(member)),
+  });
+  if (!registrationInfo) throw new Refusal('passkey_refused');
+  const { id, publicKey } = registrationInfo.credential;
+  if (Math.max(Buffer.byteLength(id, 'base64url'), publicKey.length) > limits.passkeyPartBytes)
+    throw new Refusal('passkey_refused');
+  return registrationInfo.credential;
 }
 
 export async function addPasskey(
@@ -99,36 +157,40 @@ export async function addPasskey(
   member: User,
   response: { id: string },
 ): Promise<Passkey> {
-  const { registrationInfo } = await verifyRegistrationResponse({
-    response: response as RegistrationResponseJSON,
-    ...expectations(context, adding(member)),
-  }).catch(refuse);
-  if (!registrationInfo) throw new Refusal('passkey_refused');
+  const { id, publicKey, counter } = await verifyNewCredential(
+    context,
+    member,
+    response as RegistrationResponseJSON,
+  ).catch(refuse);
 
-  const { id, publicKey, counter } = registrationInfo.credential;
-  const [added] = await context.db
-    .insert(passkeys)
-    .values({
-      userId: member.id,
-      credentialId: id,
-      publicKey: Buffer.from(publicKey).toString('base64url'),
-      counter,
-      createdAt: context.clock.now(),
-    })
-    .onConflictDoNothing()
-    .returning();
-  if (!added) throw new Refusal('passkey_refused');
-  return presentPasskey(added);
+  return withMemberLock(context, member, async (tx) => {
+    if ((await tx.$count(passkeys, eq(passkeys.userId, member.id))) >= limits.passkeys)
+      throw new Refusal('too_many_passkeys');
+    const [added] = await tx
+      .insert(passkeys)
+      .values({
+        userId: member.id,
+        credentialId: id,
+        publicKey: Buffer.from(publicKey).toString('base64url'),
+        counter,
+        createdAt: context.clock.now(),
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!added) throw new Refusal('passkey_refused');
+    return presentPasskey(added);
+  });
 }
 
 export async function beginPasskeySignIn(
   context: Context,
+  network: string,
 ): Promise<PublicKeyCredentialRequestOptionsJSON> {
   const options = await generateAuthenticationOptions({
     rpID: relyingPartyId(context),
     userVerification: 'required',
   });
-  await issueTicket(context, { purpose: signingIn, secret: options.challenge }, challengeMs);
+  await issueChallenge(context, signingIn, options.challenge, useOf('networkChallenges', network));
   return options;
 }
 

@@ -1,5 +1,5 @@
-import type { SignedIn, User } from '@live-topic-voting/contract';
-import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import { limits, type SignedIn, type User } from '@live-topic-voting/contract';
+import { and, desc, eq, gt, inArray, isNull, ne, or, sql } from 'drizzle-orm';
 import { batched } from '~/lib/batched';
 import { DAY, shifted } from '~/lib/clock';
 import type { Context, SignInPolicy } from '~/lib/context';
@@ -10,7 +10,7 @@ import { presentUser, userColumns, type UserRow } from './member';
 
 export const realSignInPolicy: SignInPolicy = {
   throttled: true,
-  sessionDays: 180,
+  sessionDays: limits.sessionDays,
   newToken: randomToken,
   waivesCode: () => false,
 };
@@ -35,6 +35,21 @@ export const memberOfSession = batched<string, User>((context) => {
   };
 });
 
+async function endOldestSessions(
+  { db, bus }: Context,
+  userId: string,
+  token: string,
+): Promise<void> {
+  const surplus = db
+    .select({ tokenDigest: sessions.tokenDigest })
+    .from(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.tokenDigest, digest(token))))
+    .orderBy(desc(sessions.createdAt))
+    .offset(limits.sessions - 1);
+  const { rowCount } = await db.delete(sessions).where(inArray(sessions.tokenDigest, surplus));
+  if (rowCount) bus.publish('sessions', userId);
+}
+
 export async function startSession(context: Context, user: UserRow): Promise<SignedIn> {
   if (user.deletionRequestedAt) throw new Refusal('deletion_pending');
   const { newToken, sessionDays } = context.signInPolicy;
@@ -45,6 +60,7 @@ export async function startSession(context: Context, user: UserRow): Promise<Sig
     .insert(sessions)
     .values({ tokenDigest: digest(token), userId: user.id, createdAt, expiresAt })
     .onConflictDoNothing();
+  await endOldestSessions(context, user.id, token);
   return { token, user: presentUser(context, user) };
 }
 

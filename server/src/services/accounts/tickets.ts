@@ -1,7 +1,7 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
-import type { Db, Tx } from '~/lib/db/database';
+import type { Tx } from '~/lib/db/database';
 import { tickets } from '~/lib/db/schema';
 import { digest } from '~/lib/secrets';
 
@@ -14,18 +14,19 @@ interface Ticket {
 const digestOf = ({ purpose, secret }: Ticket): string => digest(`${purpose} ${secret}`);
 
 export async function issueTicket(
-  { db, clock }: Context,
+  { clock }: Context,
+  tx: Tx,
   ticket: Ticket,
   validMs: number,
 ): Promise<void> {
-  await db
+  await tx
     .insert(tickets)
     .values({ digest: digestOf(ticket), expiresAt: shifted(clock.now(), validMs) });
 }
 
 /** True at most once for each ticket. */
-export async function redeemTicket(db: Db | Tx, ticket: Ticket, now: Date): Promise<boolean> {
-  const { rowCount } = await db
+export async function redeemTicket(tx: Tx, ticket: Ticket, now: Date): Promise<boolean> {
+  const { rowCount } = await tx
     .delete(tickets)
     .where(and(eq(tickets.digest, digestOf(ticket)), gt(tickets.expiresAt, now)));
   return rowCount === 1;
