@@ -27,6 +27,7 @@ export const tallySchema = z.object({
   status: z.enum(['open', 'closed', 'hidden']),
   voteCount: countSchema,
   participantCount: countSchema,
+  commentCount: countSchema,
   /** Empty while results are hidden from this viewer. */
   options: z.array(z.object({ id: idSchema, voteCount: countSchema })),
 });
@@ -35,6 +36,8 @@ export type Tally = z.infer<typeof tallySchema>;
 export const serverMessageSchema = z.discriminatedUnion('type', [
   tallySchema,
   z.object({ type: z.literal('notification'), notification: notificationSchema }),
+  /** To a member whose unread count has changed in a way that brings no notification. */
+  z.object({ type: z.literal('activity') }),
   /** To members, when a Pulse question is published, moved or withdrawn. */
   z.object({ type: z.literal('pulse') }),
   /** To a member whose suspension or role may have changed: read `GET /me` again. */

@@ -44,5 +44,13 @@ export function tallyOf({ id, status, voteCount, participantCount, options }: To
   const counted = options.flatMap((option) =>
     option.voteCount === null ? [] : [{ id: option.id, voteCount: option.voteCount }],
   );
-  return { type: 'tally', topicId: id, status, voteCount, participantCount, options: counted };
+  return {
+    type: 'tally',
+    topicId: id,
+    status,
+    voteCount,
+    participantCount,
+    commentCount: 0,
+    options: counted,
+  };
 }

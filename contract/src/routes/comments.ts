@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { fieldMessages } from '../field-messages';
 import { limits } from '../limits';
-import { commentSchema, replySchema } from '../shapes/comment';
+import { commentSchema, replySchema, threadSchema } from '../shapes/comment';
 import { byIdSchema, cursorSchema, idSchema, pageOf, paragraphSchema } from '../shapes/common';
 import type { RouteTable } from './route';
 
@@ -10,6 +10,9 @@ export type CommentSort = (typeof commentSorts)[number];
 
 export const commentBodySchema = paragraphSchema(limits.comment, fieldMessages.comment);
 
+/** Names the topic's latest comment, to ask later for those that have come since. */
+const newCursor = z.string().nullable();
+
 export const commentRoutes = {
   'GET /topics/:id/comments': {
     summary: 'A page of threads',
@@ -17,9 +20,25 @@ export const commentRoutes = {
     input: z.object({
       id: idSchema,
       sort: z.enum(commentSorts).default('newest'),
+      /** An option's id. In a Debate, only the threads that are tagged with it. */
+      side: idSchema.optional(),
       cursor: cursorSchema,
     }),
-    output: pageOf(commentSchema),
+    output: pageOf(commentSchema).extend({ newCursor }),
+    status: 200,
+  },
+  'GET /topics/:id/comments/new': {
+    summary: 'The comments and replies since a newCursor, oldest first',
+    access: 'guest',
+    input: z.object({ id: idSchema, cursor: cursorSchema }),
+    output: pageOf(replySchema).extend({ newCursor }),
+    status: 200,
+  },
+  'GET /topics/:id/comments/top': {
+    summary: 'The best two comments: in a Debate, from different sides',
+    access: 'guest',
+    input: byIdSchema,
+    output: pageOf(replySchema),
     status: 200,
   },
   'POST /topics/:id/comments': {
@@ -30,10 +49,21 @@ export const commentRoutes = {
     status: 201,
   },
   'GET /comments/:id/replies': {
-    summary: 'More of one thread, from its repliesCursor',
+    summary: 'More of one thread, from its repliesCursor, or backwards from its earlierCursor',
     access: 'guest',
-    input: z.object({ id: idSchema, cursor: cursorSchema }),
+    input: z.object({
+      id: idSchema,
+      direction: z.enum(['later', 'earlier']).default('later'),
+      cursor: cursorSchema,
+    }),
     output: pageOf(replySchema),
+    status: 200,
+  },
+  'GET /comments/:id/thread': {
+    summary: 'The thread that a comment is in, with the replies around it',
+    access: 'guest',
+    input: byIdSchema,
+    output: threadSchema,
     status: 200,
   },
   'POST /comments/:id/like': {

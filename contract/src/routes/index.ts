@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountRoutes } from './account';
+import { activityRoutes } from './activity';
 import { archiveRoutes } from './archive';
 import { authRoutes } from './auth';
 import { commentRoutes } from './comments';
@@ -24,6 +25,7 @@ export const routes = {
   ...authRoutes,
   ...passkeyRoutes,
   ...accountRoutes,
+  ...activityRoutes,
   ...notificationRoutes,
   ...healthRoutes,
 } as const;

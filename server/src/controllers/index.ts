@@ -1,5 +1,6 @@
 import type { Routes } from '@live-topic-voting/contract';
 import { accountControllers } from './account';
+import { activityControllers } from './activity';
 import { archiveControllers } from './archive';
 import { authControllers } from './auth';
 import { commentControllers } from './comments';
@@ -15,6 +16,7 @@ import { topicControllers } from './topics';
 
 export const controllers: Controllers<Routes> = {
   ...accountControllers,
+  ...activityControllers,
   ...archiveControllers,
   ...authControllers,
   ...commentControllers,

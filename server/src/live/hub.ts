@@ -72,7 +72,8 @@ export function startLive(context: Context, server: Server): () => void {
   bus
     .on('topic', (id) => subscriptions.topicChanged(id))
     .on('sessions', (id) => void members.checkSessions(id).catch(onError))
-    .on('activity', (id) => void members.deliverNotice(id).catch(onError))
+    .on('activity', (id) => void members.deliverActivity(id).catch(onError))
+    .on('activityRead', (memberId) => members.send(memberId, { type: 'activity' }))
     .on(
       'pulse',
       coalesced(() => members.announcePulse()),

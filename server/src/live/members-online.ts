@@ -1,8 +1,8 @@
-import { closeCodes } from '@live-topic-voting/contract';
+import { closeCodes, type ServerMessage } from '@live-topic-voting/contract';
 import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '~/lib/context';
 import { memberOfSession } from '~/services/accounts/sessions';
-import { replyNotice } from '~/services/notifications/reply-notices';
+import { activityMessage } from '~/services/notifications/reply-notices';
 import { frameOf } from './frame';
 import { forEachYielding, type Peer } from './peer';
 
@@ -42,11 +42,14 @@ export class MembersOnline {
     while (peers.length > 0) await Promise.all(peers.splice(0, 250).map(check));
   }
 
-  async deliverNotice(noticeId: string): Promise<void> {
-    const notice = this.devices.size > 0 ? await replyNotice(this.context, noticeId) : undefined;
-    if (!notice) return;
-    for (const peer of this.devices.get(notice.userId) ?? [])
-      peer.send({ type: 'notification', notification: notice.notification });
+  send(memberId: string, message: ServerMessage): void {
+    for (const peer of this.devices.get(memberId) ?? []) peer.send(message);
+  }
+
+  async deliverActivity(activityId: string): Promise<void> {
+    if (this.devices.size === 0) return;
+    const news = await activityMessage(this.context, activityId, (id) => this.devices.has(id));
+    if (news) this.send(news.memberId, news.message);
   }
 
   announcePulse(): Promise<void> {

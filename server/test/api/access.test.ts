@@ -92,6 +92,9 @@ const table = {
     unsuspended,
     async (scene) => ({ ...(await topicId(scene)), body: 'Hi' }),
   ],
+  'GET /topics/:id/comments/new': [anyone, busyTopic],
+  'GET /topics/:id/comments/top': [anyone, busyTopic],
+  'GET /comments/:id/thread': [anyone, commentId],
   'GET /comments/:id/replies': [anyone, commentId],
   'POST /comments/:id/like': [unsuspended, commentId],
   'DELETE /comments/:id/like': [members, commentId],
@@ -151,6 +154,13 @@ const table = {
   'GET /me/export': [members, busy],
   'GET /settings': [members, nothing],
   'PUT /settings': [members, async () => ({ theme: 'dark' })],
+  'GET /activity': [members, filled(async (scene) => scene.owner.close(await busyTopic(scene)))],
+  'GET /activity/unread': [members, busy],
+  'GET /activity/hidden': [
+    members,
+    filled(async (scene) => moderator.ok('POST /moderation/hide', await target(scene))),
+  ],
+  'POST /activity/read': [members, busy],
   'POST /notifications/sync': [members, busy],
   'POST /auth/signout': [members, nothing],
   // Last, because it ends the moderator's account.

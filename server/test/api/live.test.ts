@@ -26,6 +26,7 @@ test('a subscription is answered with the current tally, each time', async () =>
     status: 'open',
     voteCount: 1,
     participantCount: 1,
+    commentCount: 0,
     options: topic.options.map(({ id, voteCount }) => ({ id, voteCount })),
   };
   expect([await live.subscribe(topic), await live.subscribe(topic)]).toEqual([tally, tally]);

@@ -34,6 +34,7 @@ test.each([
   ['an early close', (member, topic) => member.close(topic)],
   ['an unsave', (member, { id }) => member.ok('DELETE /saves/:topicId', { topicId: id })],
   ['a hide', (_, topic) => moderator.ok('POST /moderation/hide', topicRef(topic))],
+  ['a mute', (member) => member.ok('POST /mutes', { kind: 'keyword', value: 'morning' })],
   ['the toggle', (member) => member.ok('PUT /settings', { notifyClosing: false })],
 ])('%s cancels the closing notice', async (_, cancel) => {
   const member = await server.member();

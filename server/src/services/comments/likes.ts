@@ -3,6 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { comments, likes } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
+import { refuseIfBlocked } from '../filters/blocks';
 import { changeComments } from './change-comments';
 import { commentStatus, reachableComment } from './comment-row';
 
@@ -14,7 +15,10 @@ export async function setLiked(
   liked: boolean,
 ): Promise<void> {
   const comment = await reachableComment(context, commentId, member);
-  if (liked && commentStatus(comment) !== 'visible') throw new Refusal('comment_unavailable');
+  if (liked) {
+    if (commentStatus(comment) !== 'visible') throw new Refusal('comment_unavailable');
+    await refuseIfBlocked(context.db, member, [comment.authorId]);
+  }
 
   await context.db.transaction(async (tx) => {
     const { rowCount } = await (liked

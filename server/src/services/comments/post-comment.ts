@@ -1,4 +1,10 @@
-import { limits, type Comment, type InputOf, type User } from '@live-topic-voting/contract';
+import {
+  debateTag,
+  limits,
+  type Comment,
+  type InputOf,
+  type User,
+} from '@live-topic-voting/contract';
 import { and, eq } from 'drizzle-orm';
 import { DAY, MINUTE } from '~/lib/clock';
 import type { Context } from '~/lib/context';
@@ -9,11 +15,12 @@ import { withMemberLock } from '../accounts/member';
 import { enforceRate, type RateLimit } from '../accounts/rate-limit';
 import { announceActivity } from '../activity/record-activity';
 import { recordComment } from '../activity/record-comment';
-import { ballotOn } from '../topics/viewer-state';
+import { refuseIfBlocked } from '../filters/blocks';
 import { pickedOptions } from '../topics/present-topic';
-import { visibleTopic, type TopicRow } from '../topics/topic-row';
+import type { TopicRow } from '../topics/topic-row';
+import { ballotOn } from '../topics/viewer-state';
 import { addToCommentCounts } from './change-comments';
-import { findComment } from './comment-row';
+import { commentStatus, discussedTopic, findComment, type CommentRow } from './comment-row';
 import { presentComment } from './present-comment';
 
 const commentRates: RateLimit[] = [
@@ -37,9 +44,14 @@ async function stanceOf(
   topic: TopicRow,
   author: User,
 ): Promise<string | undefined> {
-  const ballot = topic.format === 'debate' ? await ballotOn(context, topic.id, author) : null;
-  return pickedOptions(topic, ballot?.picks ?? [])[0]?.id;
+  const ballot = await ballotOn(context, topic.id, author);
+  const chosenIds = pickedOptions(topic, ballot?.picks ?? []).map(({ id }) => id);
+  return debateTag(topic, chosenIds)?.id;
 }
+
+/** Who a reply to this comment reaches. A deleted comment no longer names anyone. */
+const writerOf = (comment: CommentRow | undefined): string | null =>
+  comment?.body ? comment.authorId : null;
 
 export async function postComment(
   context: Context,
@@ -47,10 +59,15 @@ export async function postComment(
   { id: topicId, body, parentId }: InputOf<'POST /topics/:id/comments'>,
   idempotencyKey?: string,
 ): Promise<Comment> {
-  const topic = await visibleTopic(context, topicId, author);
+  const topic = await discussedTopic(context, topicId, author);
   const stanceOptionId = await stanceOf(context, topic, author);
   const parent = parentId ? await findComment(context, parentId) : undefined;
   if (parent && parent.topicId !== topicId) throw new Refusal('not_found');
+  // A reply to a reply joins the same thread.
+  const thread = parent?.parentId ? await findComment(context, parent.parentId) : parent;
+  // A refusal would give away the author of a topic that shows none.
+  const namedAsker = topic.showsAuthor ? topic.authorId : null;
+  await refuseIfBlocked(context.db, author, [namedAsker, writerOf(parent), writerOf(thread)]);
 
   const { comment, activityIds = [] } = await withMemberLock(context, author, async (tx) => {
     const mine = eq(comments.authorId, author.id);
@@ -64,11 +81,9 @@ export async function postComment(
     const createdAt = context.clock.now();
     for (const rate of commentRates) await enforceRate(tx, rate, mine, createdAt);
 
-    // A reply to a reply joins the same thread.
-    const threadId = parent?.parentId ?? parent?.id;
     const values = {
       topicId,
-      parentId: threadId,
+      parentId: thread?.id,
       authorId: author.id,
       idempotencyKey,
       body,
@@ -76,13 +91,15 @@ export async function postComment(
       createdAt,
     };
     const comment = only(await tx.insert(comments).values(values).returning());
-    const repliedTo = parent?.body ? parent.authorId : null;
-    const activityIds = await recordComment(tx, comment, { repliedTo, asker: topic.authorId });
-    await addToCommentCounts(tx, new Map([[topicId, 1]]));
+    const activityIds = await recordComment(tx, comment, {
+      repliedTo: writerOf(parent),
+      asker: topic.authorId,
+    });
+    if (commentStatus(comment) === 'visible') await addToCommentCounts(tx, new Map([[topicId, 1]]));
     return { comment, activityIds };
   });
 
   context.bus.publish('topic', topicId);
   announceActivity(context, activityIds);
-  return presentComment({ ...comment, authorHandle: author.handle, liked: false }, author);
+  return presentComment({ ...comment, author, liked: false }, author);
 }

@@ -1,109 +1,85 @@
-import {
-  idSchema,
-  type Comment,
-  type InputOf,
-  type Page,
-  type Reply,
-} from '@live-topic-voting/contract';
-import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
+import type { InputOf, Page, ReplyOf } from '@live-topic-voting/contract';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
-import { comments, likes, users } from '~/lib/db/schema';
-import {
-  cursorTime,
-  cutPage,
-  keyset,
-  mapPage,
-  pageProbe,
-  type Key,
-  type Keyset,
-} from '~/lib/paging';
+import { comments } from '~/lib/db/schema';
+import { cutPage, encodeCursor, pageProbe } from '~/lib/paging';
 import type { Viewer } from '../accounts/member';
-import { visibleTopic } from '../topics/topic-row';
-import { reachableComment } from './comment-row';
+import { viewerFilter } from '../filters/viewer-filter';
+import { discussedTopic, isVisibleComment } from './comment-row';
+import { byTime, findComments, latestFirst, oldestFirst } from './find-comments';
 import { presentComment, type ShownComment } from './present-comment';
+import { withFirstReplies } from './read-replies';
+import { topThreadIds } from './top-order';
 
-const byTime = ({ createdAt, id }: ShownComment): Key => [createdAt, id];
+type Query = InputOf<'GET /topics/:id/comments'>;
 
-const sorts = {
-  newest: { order: keyset('desc', [comments.createdAt, comments.id]), keyOf: byTime },
-  top: {
-    order: keyset(
-      'desc',
-      [comments.score, comments.createdAt, comments.id],
-      z.tuple([z.int32(), cursorTime, idSchema]),
-    ),
-    keyOf: (comment: ShownComment): Key => [comment.score, ...byTime(comment)],
-  },
-};
-const oldestFirst = keyset('asc', [comments.createdAt, comments.id]);
-
-function findComments(
-  { db }: Context,
-  viewer: Viewer,
-  where: SQL | undefined,
-  order: Keyset,
-  limit: number,
-): Promise<ShownComment[]> {
-  const liked = viewer
-    ? sql<boolean>`exists (select from ${likes} where ${likes.userId} = ${viewer.id} and ${likes.commentId} = ${comments.id})`
-    : sql<boolean>`false`;
-  return db
-    .select({ ...getTableColumns(comments), authorHandle: users.handle, liked })
-    .from(comments)
-    .leftJoin(users, eq(users.id, comments.authorId))
-    .where(where)
-    .orderBy(...order.orderBy)
-    .limit(limit);
+/** Only a visible comment shows its tag, so only those are on a side. */
+function onSide(side: string | undefined): SQL | undefined {
+  return side ? and(eq(comments.stanceOptionId, side), isVisibleComment) : undefined;
 }
 
-function replyPage(rows: ShownComment[], viewer: Viewer): Page<Reply> {
-  return mapPage(cutPage(rows, byTime), (reply) => presentComment(reply, viewer));
-}
-
-/** The first page of replies in each of these threads. */
-function firstReplies(
+async function threadPage(
   context: Context,
   viewer: Viewer,
-  threadIds: string[],
-): Promise<ShownComment[]> {
-  const firstOfEach = sql`${comments.id} = any(array(
-    select reply.id from unnest(${sql.param(threadIds)}::uuid[]) as thread(id), lateral (
-      select id from comments where parent_id = thread.id order by created_at, id limit ${pageProbe}) as reply))`;
-  return findComments(context, viewer, firstOfEach, oldestFirst, threadIds.length * pageProbe);
+  { id, sort, side, cursor }: Query,
+): Promise<Page<ShownComment>> {
+  const threads = and(eq(comments.topicId, id), isNull(comments.parentId), onSide(side));
+  if (sort === 'newest') {
+    const where = and(threads, latestFirst.after(cursor));
+    return cutPage(await findComments(context, viewer, where, latestFirst, pageProbe), byTime);
+  }
+  const { items: ids, nextCursor } = await topThreadIds(context, id, threads, cursor);
+  const rows = await findComments(
+    context,
+    viewer,
+    inArray(comments.id, ids),
+    latestFirst,
+    pageProbe,
+  );
+  return { items: rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)), nextCursor };
+}
+
+async function latestCursor({ db }: Context, topicId: string): Promise<string | null> {
+  const [latest] = await db
+    .select({ id: comments.id, createdAt: comments.createdAt })
+    .from(comments)
+    .where(eq(comments.topicId, topicId))
+    .orderBy(...latestFirst.orderBy)
+    .limit(1);
+  return latest ? encodeCursor(byTime(latest)) : null;
 }
 
 export async function readComments(
   context: Context,
   viewer: Viewer,
-  { id, sort, cursor }: InputOf<'GET /topics/:id/comments'>,
-): Promise<Page<Comment>> {
-  await visibleTopic(context, id, viewer);
-  const { order, keyOf } = sorts[sort];
-  const threads = and(eq(comments.topicId, id), isNull(comments.parentId), order.after(cursor));
-  const page = cutPage(await findComments(context, viewer, threads, order, pageProbe), keyOf);
-  const replies = await firstReplies(
-    context,
-    viewer,
-    page.items.map((thread) => thread.id),
-  );
-
-  return mapPage(page, (thread) => {
-    const { items, nextCursor } = replyPage(
-      replies.filter(({ parentId }) => parentId === thread.id),
-      viewer,
-    );
-    return { ...presentComment(thread, viewer), replies: items, repliesCursor: nextCursor };
-  });
+  query: Query,
+): Promise<ReplyOf<'GET /topics/:id/comments'>> {
+  await discussedTopic(context, query.id, viewer);
+  // Before the page, so that a comment posted between the two reads is not missed by both.
+  const newCursor = await latestCursor(context, query.id);
+  const { items, nextCursor } = await threadPage(context, viewer, query);
+  return { items: await withFirstReplies(context, viewer, items), nextCursor, newCursor };
 }
 
-export async function readReplies(
+/** Comments and replies alike, oldest first, without those that the viewer would see collapsed. */
+export async function readNewComments(
   context: Context,
   viewer: Viewer,
-  id: string,
-  cursor?: string,
-): Promise<Page<Reply>> {
-  await reachableComment(context, id, viewer);
-  const thread = and(eq(comments.parentId, id), oldestFirst.after(cursor));
-  return replyPage(await findComments(context, viewer, thread, oldestFirst, pageProbe), viewer);
+  { id, cursor }: InputOf<'GET /topics/:id/comments/new'>,
+): Promise<ReplyOf<'GET /topics/:id/comments/new'>> {
+  await discussedTopic(context, id, viewer);
+  const where = and(eq(comments.topicId, id), isVisibleComment, oldestFirst.after(cursor));
+  const [rows, filter] = await Promise.all([
+    findComments(context, viewer, where, oldestFirst, pageProbe),
+    viewerFilter(context, viewer),
+  ]);
+  const { items, nextCursor } = cutPage(rows, byTime);
+  const last = items.at(-1);
+  return {
+    items: items
+      .filter((comment) => !filter.hidesComment(comment))
+      .map((comment) => presentComment(comment, viewer)),
+    nextCursor,
+    newCursor: last ? encodeCursor(byTime(last)) : (cursor ?? null),
+  };
 }

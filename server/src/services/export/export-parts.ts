@@ -59,10 +59,7 @@ async function presentComments(
     .where(and(eq(likes.userId, member.id), inArray(likes.commentId, ids)));
   const liked = new Set(ownLikes.map(({ commentId }) => commentId));
   return rows.map((comment) =>
-    presentComment(
-      { ...comment, authorHandle: member.handle, liked: liked.has(comment.id) },
-      member,
-    ),
+    presentComment({ ...comment, author: member, liked: liked.has(comment.id) }, member),
   );
 }
 

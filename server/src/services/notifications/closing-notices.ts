@@ -1,19 +1,25 @@
-import { limits, type MemberNotification, type User } from '@live-topic-voting/contract';
+import {
+  closingNotice,
+  closingNoticeLeadMs,
+  limits,
+  maxClosingNotices,
+  type MemberNotification,
+  type User,
+} from '@live-topic-voting/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { HOUR, MINUTE, shifted } from '~/lib/clock';
+import { MINUTE, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { saves, topics, votes } from '~/lib/db/schema';
 import { votesOf } from '../archive/read-archive';
+import type { ViewerFilter } from '../filters/viewer-filter';
+import { topicColumns } from '../topics/topic-row';
 import { visibleToGuests } from '../topics/visibility';
-
-const leadMs = HOUR;
-/** iOS keeps 64 scheduled notifications. Later ones are listed as these pass. */
-const maxNotices = 50;
 
 /** Worked out from the deadlines as they stand, so an early close or an unsave cancels its notice. */
 export async function closingNotices(
   { db, clock }: Context,
   member: User,
+  filter: ViewerFilter,
 ): Promise<MemberNotification[]> {
   const now = clock.now();
   const oldestStillOpen = shifted(now, -limits.durationMinutes.max * MINUTE);
@@ -29,19 +35,21 @@ export async function closingNotices(
     )
     .as('followed');
   // Someone who arrived within the last hour has just seen the deadline.
-  const arrivedEarlier = sql`${followed.since} < ${topics.closesAt} - ${leadMs} * interval '1 millisecond'`;
+  const arrivedEarlier = sql`${followed.since} < ${topics.closesAt} - ${closingNoticeLeadMs} * interval '1 millisecond'`;
 
-  const closing = await db
-    .selectDistinct({ id: topics.id, title: topics.title, closesAt: topics.closesAt })
+  const soonest = db
+    .selectDistinct({ id: topics.id, closesAt: topics.closesAt })
     .from(followed)
     .innerJoin(topics, eq(topics.id, followed.topicId))
     .where(and(visibleToGuests, gt(topics.closesAt, now), arrivedEarlier))
     .orderBy(topics.closesAt, topics.id)
-    .limit(maxNotices);
-  return closing.map(({ id, title, closesAt }) => ({
-    id: `closing-${id}`,
-    kind: 'closing',
-    dueAt: shifted(closesAt, -leadMs).toISOString(),
-    topic: { id, title },
-  }));
+    .limit(maxClosingNotices)
+    .as('soonest');
+  const closing = await db
+    .select(topicColumns)
+    .from(soonest)
+    .innerJoin(topics, eq(topics.id, soonest.id));
+  return closing
+    .filter((topic) => !filter.hidesTopic(topic))
+    .map(({ id, title, closesAt }) => closingNotice(id, title, closesAt.getTime()));
 }

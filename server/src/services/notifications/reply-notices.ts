@@ -1,41 +1,63 @@
-import type { MemberNotification, User } from '@live-topic-voting/contract';
-import { and, desc, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import type {
+  CommentActivity,
+  MemberNotification,
+  ServerMessage,
+  User,
+} from '@live-topic-voting/contract';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 import { DAY, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
-import { activity, topics } from '~/lib/db/schema';
+import { activity } from '~/lib/db/schema';
+import { findRecorded, presentRecorded } from '../activity/recorded';
+import { viewerFilter, type ViewerFilter } from '../filters/viewer-filter';
 
 /** How long a reply waits for a device that has not synced. */
-const replyNoticeLifeMs = 7 * DAY;
+const lifeMs = 7 * DAY;
 const maxNotices = 10;
+/** More than are listed, in case some are hidden or muted. */
+const maxRows = 50;
 
-interface AddressedNotice {
-  userId: string;
-  notification: MemberNotification;
+function noticeOf({
+  id,
+  createdAt,
+  topicId,
+  title,
+  commentId,
+}: CommentActivity): MemberNotification {
+  return { id, kind: 'reply', dueAt: createdAt, topic: { id: topicId, title }, commentId };
 }
 
-async function findNotices({ db }: Context, where: SQL | undefined): Promise<AddressedNotice[]> {
-  const rows = await db
-    .select({ notice: activity, topic: { id: topics.id, title: topics.title } })
-    .from(activity)
-    .innerJoin(topics, eq(topics.id, activity.topicId))
-    .where(and(where, eq(activity.notifies, true), isNull(topics.hiddenBy)))
-    .orderBy(desc(activity.createdAt))
-    .limit(maxNotices);
-  return rows.map(({ notice: { id, userId, createdAt: dueAt }, topic }) => ({
-    userId,
-    notification: { id, kind: 'reply', dueAt: dueAt.toISOString(), topic },
-  }));
-}
-
-export async function replyNotice(
+/** The latest replies that Activity shows as unread. */
+export async function replyNotices(
   context: Context,
-  id: string,
-): Promise<AddressedNotice | undefined> {
-  return (await findNotices(context, eq(activity.id, id)))[0];
+  member: User,
+  filter: ViewerFilter,
+): Promise<MemberNotification[]> {
+  const waiting = and(
+    eq(activity.userId, member.id),
+    eq(activity.notifies, true),
+    isNull(activity.readAt),
+    gt(activity.createdAt, shifted(context.clock.now(), -lifeMs)),
+  );
+  return (await findRecorded(context, waiting, maxRows))
+    .map((row) => presentRecorded(context, row, filter))
+    .flatMap((item) => (item?.kind === 'reply' ? noticeOf(item) : []))
+    .slice(0, maxNotices);
 }
 
-export async function replyNotices(context: Context, member: User): Promise<MemberNotification[]> {
-  const recent = gt(activity.createdAt, shifted(context.clock.now(), -replyNoticeLifeMs));
-  const notices = await findNotices(context, and(eq(activity.userId, member.id), recent));
-  return notices.map(({ notification }) => notification);
+/** What to send over `/live` about a new row of Activity, if its recipient is connected and may see it. */
+export async function activityMessage(
+  context: Context,
+  activityId: string,
+  isConnected: (memberId: string) => boolean,
+): Promise<{ memberId: string; message: ServerMessage } | undefined> {
+  const [row] = await findRecorded(context, eq(activity.id, activityId), 1);
+  if (!row || !isConnected(row.userId)) return undefined;
+  const item = presentRecorded(context, row, await viewerFilter(context, { id: row.userId }));
+  if (!item) return undefined;
+  const message: ServerMessage =
+    row.notifies && item.kind === 'reply'
+      ? { type: 'notification', notification: noticeOf(item) }
+      : { type: 'activity' };
+  return { memberId: row.userId, message };
 }

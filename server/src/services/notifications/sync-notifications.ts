@@ -1,6 +1,7 @@
 import type { MemberNotification, User } from '@live-topic-voting/contract';
 import type { Context } from '~/lib/context';
 import { settingsOf } from '../accounts/settings';
+import { viewerFilter } from '../filters/viewer-filter';
 import { closingNotices } from './closing-notices';
 import { pulseNotices } from './pulse-notices';
 import { replyNotices } from './reply-notices';
@@ -11,9 +12,10 @@ export async function syncNotifications(
   member: User,
 ): Promise<MemberNotification[]> {
   const { notifyPulse, notifyReplies, notifyClosing } = await settingsOf(context.db, member.id);
+  const filter = await viewerFilter(context, member);
   return [
     ...(await pulseNotices(context, member, notifyPulse)),
-    ...(notifyReplies ? await replyNotices(context, member) : []),
-    ...(notifyClosing ? await closingNotices(context, member) : []),
+    ...(notifyReplies ? await replyNotices(context, member, filter) : []),
+    ...(notifyClosing ? await closingNotices(context, member, filter) : []),
   ].sort((first, second) => first.dueAt.localeCompare(second.dueAt));
 }

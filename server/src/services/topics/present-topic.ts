@@ -76,6 +76,7 @@ export function presentTally(row: TopicRow, hasVoted: boolean, now: Date): Tally
     status,
     voteCount: hidden ? 0 : sum(row.optionCounts),
     participantCount: hidden ? 0 : row.participantCount,
+    commentCount: hidden ? 0 : row.commentCount,
     options: maySeeResults(status, hasVoted)
       ? row.options.map(({ id }, position) => ({ id, voteCount: row.optionCounts[position] ?? 0 }))
       : [],
