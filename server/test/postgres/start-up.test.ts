@@ -32,3 +32,13 @@ test('a user without rights is one line', () =>
     (url) => url.replace('//postgres@', '//visitor@'),
     'permission denied for schema drizzle',
   ));
+
+test('options in the address apply, and cannot undo the session’s own settings', async () => {
+  const url = new URL((await newStorage()).DATABASE_URL);
+  url.searchParams.set('options', '-c work_mem=7MB -c TimeZone=Asia/Tokyo');
+  const names = ['work_mem', 'TimeZone', 'jit', 'statement_timeout'];
+  const settings = await withQuery({ DATABASE_URL: url.href }, (query) =>
+    query('select current_setting(name) as value from unnest($1::text[]) as name', [names]),
+  );
+  expect(settings.map(({ value }) => value)).toEqual(['7MB', 'UTC', 'off', '8s']);
+});

@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { parse } from 'pg-connection-string';
 import type { Logger } from 'pino';
 import { SECOND } from '../clock';
 import { OperatorError } from '../operator-error';
@@ -16,13 +17,17 @@ const timeLimits: pg.PoolConfig = {
   idle_in_transaction_session_timeout: 30 * SECOND,
 };
 
-export function connectionTo(url: string): pg.ClientConfig {
+/** The URL overrides the defaults, but its `options` come before the session's settings, which win. */
+export function connectionTo(url: string, defaults: pg.ClientConfig = {}): pg.ClientConfig {
+  // What pg itself does with a connection string, except that it would replace our options.
+  const { options = process.env.PGOPTIONS ?? '', ...named } = parse(url);
   return {
-    connectionString: url,
     application_name: 'live-topic-voting',
     connectionTimeoutMillis: 4 * SECOND,
     keepAlive: true,
-    options: sessionSettings.map((setting) => `-c ${setting}`).join(' '),
+    ...defaults,
+    ...(named as pg.ClientConfig),
+    options: [options, ...sessionSettings.map((setting) => `-c ${setting}`)].join(' '),
   };
 }
 
@@ -58,7 +63,7 @@ export async function openPostgres(
   { migrateTo, longQueries = false }: OpenOptions = {},
 ): Promise<Database> {
   await migrateAlone(url, migrateTo);
-  const pool = new pg.Pool({ ...connectionTo(url), max: 10, ...(!longQueries && timeLimits) });
+  const pool = new pg.Pool({ ...connectionTo(url, longQueries ? {} : timeLimits), max: 10 });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   return { db: drizzleOver(pool), embedded: false, close: () => pool.end() };
 }
