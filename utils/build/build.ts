@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { loadEnvFile } from '~/lib/env-file';
 import { compressFiles } from './compress';
 import { bundleServer } from './server-bundle';
 
@@ -14,7 +15,7 @@ interface Part {
   make: (settingChanged: boolean) => unknown;
 }
 
-if (existsSync('.env')) process.loadEnvFile();
+loadEnvFile();
 
 async function exportWebApp(settingChanged: boolean): Promise<void> {
   // Metro's cache would keep the old value.

@@ -1,13 +1,11 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { existsSync } from 'node:fs';
+import { loadEnvFile } from '~/lib/env-file';
 import { OperatorError } from '~/lib/operator-error';
 import { description, name, version } from '../../package.json';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { replayCommand } from './commands/replay';
 import { demoCommand, serveCommand } from './commands/serve';
-
-if (existsSync('.env')) process.loadEnvFile();
 
 const program = new Command(name)
   .description(`${description}\nSettings come from the environment or a .env file.`)
@@ -19,6 +17,7 @@ const program = new Command(name)
   .addCommand(replayCommand);
 
 try {
+  loadEnvFile();
   await program.parseAsync();
 } catch (error) {
   if (!(error instanceof OperatorError)) throw error;

@@ -36,7 +36,7 @@ const configSchema = z.object({
   DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .regex(/^postgres(ql)?:\/\//i, 'must start with postgres://')
     .optional(),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: originMessage })
@@ -51,12 +51,18 @@ const configSchema = z.object({
   MODERATOR_EMAILS: listOf(z.string().pipe(emailSchema)),
   TRUST_PROXY: z
     .string()
+    .toLowerCase()
     .refine(expressAcceptsProxies, 'must list addresses or subnets, or be loopback or uniquelocal')
     .default('loopback'),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
+    .default('info'),
   APP_SCHEME: z
     .string()
-    .regex(/^[a-z][a-z\d+.-]*$/, 'must be a URL scheme, in lower case')
+    .toLowerCase()
+    .regex(/^[a-z][a-z\d+.-]*$/, 'must be a URL scheme')
     .default('livetopicvoting'),
   APP_ID: z
     .string()
@@ -64,7 +70,8 @@ const configSchema = z.object({
     .optional(),
   APPLE_TEAM_ID: z
     .string()
-    .regex(/^[A-Z\d]{10}$/, 'must be 10 capitals or digits')
+    .toUpperCase()
+    .regex(/^[A-Z\d]{10}$/, 'must be 10 letters or digits')
     .optional(),
   ANDROID_CERT_SHA256: listOf(
     z
@@ -77,7 +84,7 @@ const configSchema = z.object({
 
 export type Config = z.output<typeof configSchema>;
 
-/** Reads the operator's settings. A blank one counts as unset. */
+/** Reads the operator's settings. A blank one counts as unset, and a keyword may be in any case. */
 export function readConfig(environment: Record<string, string | undefined>): Config {
   const given = Object.entries(environment).flatMap(([name, value]) =>
     value?.trim() ? [[name, value.trim()]] : [],
