@@ -18,6 +18,7 @@ export * from './routes/passkeys';
 export * from './routes/pulse';
 export * from './routes/request';
 export * from './routes/route';
+export * from './routes/safety';
 export * from './routes/topics';
 export * from './rules/age';
 export * from './rules/debate';

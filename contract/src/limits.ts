@@ -18,6 +18,8 @@ export const limits = {
   mutes: 100,
   blocks: 1000,
   reportsToHide: 5,
+  /** How many of a member's latest reports keep their targets collapsed for that member. */
+  reportsCollapsed: 1000,
   heldWords: 500,
   decisionReason: { min: 0, max: 300 },
   decisionsAtOnce: 100,

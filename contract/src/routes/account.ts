@@ -58,9 +58,9 @@ export const accountRoutes = {
     status: 200,
   },
   'DELETE /me': {
-    summary: 'Ask for my account to be deleted',
+    summary: 'Ask for my account to be deleted, and with `topics=delete` my topics at once',
     access: 'member',
-    input: emptySchema,
+    input: z.object({ topics: z.enum(['keep', 'delete']).default('keep') }),
     status: 202,
   },
 } as const satisfies RouteTable;

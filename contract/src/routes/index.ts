@@ -11,6 +11,7 @@ import { muteRoutes } from './mutes';
 import { notificationRoutes } from './notifications';
 import { passkeyRoutes } from './passkeys';
 import { pulseRoutes } from './pulse';
+import { safetyRoutes } from './safety';
 import { topicRoutes } from './topics';
 
 /** Types the server's controllers and the app's client. Matched in order, so voting is first. */
@@ -20,6 +21,7 @@ export const routes = {
   ...archiveRoutes,
   ...commentRoutes,
   ...muteRoutes,
+  ...safetyRoutes,
   ...moderationRoutes,
   ...communityRoutes,
   ...authRoutes,

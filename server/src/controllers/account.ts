@@ -8,5 +8,5 @@ export const accountControllers: Controllers<typeof accountRoutes> = {
   'GET /settings': ({ context, caller }) => settingsOf(context.db, caller.id),
   'PUT /settings': ({ context, caller, input }) => changeSettings(context.db, caller.id, input),
   'GET /me/export': ({ context, caller }) => exportMember(context, caller),
-  'DELETE /me': ({ context, caller }) => requestDeletion(context, caller),
+  'DELETE /me': ({ context, caller, input }) => requestDeletion(context, caller, input),
 };

@@ -12,6 +12,7 @@ import { muteControllers } from './mutes';
 import { notificationControllers } from './notifications';
 import { passkeyControllers } from './passkeys';
 import { pulseControllers } from './pulse';
+import { safetyControllers } from './safety';
 import { topicControllers } from './topics';
 
 export const controllers: Controllers<Routes> = {
@@ -27,5 +28,6 @@ export const controllers: Controllers<Routes> = {
   ...notificationControllers,
   ...passkeyControllers,
   ...pulseControllers,
+  ...safetyControllers,
   ...topicControllers,
 };

@@ -17,6 +17,7 @@ const topic = ({ owner }) => owner.publish();
 const topicId = async (scene) => ({ id: (await topic(scene)).id });
 const commentId = async (scene) => ({ id: (await scene.owner.comment(await topic(scene))).id });
 const ownerId = async ({ owner }) => ({ userId: owner.user.id });
+const poster = async () => ({ userId: (await (await server.member()).publish()).authorId });
 const saveOf = async (scene) => ({ topicId: (await topic(scene)).id });
 const mute = async () => ({ kind: 'keyword', value: 'pizza' });
 const fixedCode = async (email) => ({ email, code: '000000' });
@@ -103,6 +104,12 @@ const table = {
   'GET /mutes': [members, busy],
   'POST /mutes': [members, mute],
   'DELETE /mutes/:id': [ownerOr(404), async ({ owner }) => owner.ok('POST /mutes', await mute())],
+
+  'GET /blocks': [members, filled(async ({ owner }) => owner.ok('POST /blocks', await poster()))],
+  'POST /blocks': [members, poster],
+  'DELETE /blocks/:userId': [members, poster],
+  'GET /me/reported': [members, nothing],
+  'DELETE /topics/:id': [ownerOr(403), topicId],
 
   'POST /reports': [
     unsuspended,

@@ -19,7 +19,11 @@ async function takePart(member, friend) {
   const comment = await member.comment(topic, `Words of ${member.user.handle}`);
   const reply = await friend.comment(topic, 'A reply', comment);
   await member.ok('POST /comments/:id/like', { id: reply.id });
-  await member.ok('POST /reports', { ...commentRef(reply), reason: 'spam' });
+  await member.ok('POST /reports', {
+    ...commentRef(reply),
+    reason: 'spam',
+    note: `Note of ${member.user.handle}`,
+  });
   await member.ok('POST /mutes', { kind: 'keyword', value: `mute of ${member.user.handle}` });
   await member.ok('PUT /settings', { pushToken: `phone of ${member.user.handle}` });
   await moderator.publishPulse();
@@ -86,7 +90,7 @@ test('after 30 days no table names the member, and no count or rank has changed'
   const stored = await server.everythingStored();
   expect(stored).toContain(friend.user.id);
   expect(stored).not.toContain(member.user.id);
-  // The address, the comment, the mute and the push token all hold the handle.
+  // The address, the comment, the report's note, the mute and the push token all hold the handle.
   expect(stored).not.toContain('leaver');
   expect(await counts()).toEqual(before);
   expect((await friend.read(topic)).authorId).toBeNull();

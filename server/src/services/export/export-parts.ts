@@ -5,6 +5,7 @@ import {
   activity,
   blocks,
   comments,
+  decisions,
   likes,
   mutes,
   notifications,
@@ -13,13 +14,22 @@ import {
   saves,
   sessions,
   topics,
+  users,
   votes,
 } from '~/lib/db/schema';
 import { presentComment } from '../comments/present-comment';
 import { pickedOptions, presentForViewer } from '../topics/present-topic';
-import { loadTopicRow, loadTopicRows } from '../topics/topic-row';
+import { loadTopicRow, loadTopicRows, type TopicRow } from '../topics/topic-row';
 import { isRemoved } from '../topics/visibility';
 import { exportPart, type ExportPart } from './export-part';
+
+/** An author keeps the text of their hidden topic, but not its results. */
+function presentRemovedTopic(topic: TopicRow): object {
+  const { id, createdAt, categoryId, title, description, options } = topic;
+  return topic.deletedAt
+    ? { id, status: 'deleted', createdAt }
+    : { id, status: 'hidden', createdAt, categoryId, title, description, options };
+}
 
 async function presentTopics(
   context: Context,
@@ -27,7 +37,11 @@ async function presentTopics(
   member: User,
 ): Promise<object[]> {
   const ids = rows.map(({ id }) => id);
-  return presentForViewer(context, await loadTopicRows(context, ids), member);
+  const mine = await loadTopicRows(context, ids);
+  const shown = await presentForViewer(context, mine, member);
+  return mine.map((topic, index) =>
+    isRemoved(topic) ? presentRemovedTopic(topic) : { ...shown[index] },
+  );
 }
 
 async function presentVotes(
@@ -58,9 +72,45 @@ async function presentComments(
     .from(likes)
     .where(and(eq(likes.userId, member.id), inArray(likes.commentId, ids)));
   const liked = new Set(ownLikes.map(({ commentId }) => commentId));
-  return rows.map((comment) =>
-    presentComment({ ...comment, author: member, liked: liked.has(comment.id) }, member),
-  );
+  return rows.map((comment) => {
+    const shown = presentComment(
+      { ...comment, author: member, liked: liked.has(comment.id) },
+      member,
+    );
+    // Its author keeps the text of a hidden comment.
+    return { ...shown, body: comment.body ?? shown.body };
+  });
+}
+
+async function presentBlocks(
+  { db }: Context,
+  rows: (typeof blocks.$inferSelect)[],
+): Promise<object[]> {
+  const ids = rows.map(({ blockedId }) => blockedId);
+  const blocked = await db
+    .select({ id: users.id, handle: users.handle })
+    .from(users)
+    .where(inArray(users.id, ids));
+  const handles = new Map(blocked.map(({ id, handle }) => [id, handle]));
+  return rows.map(({ blockedId, createdAt }) => ({
+    userId: blockedId,
+    handle: handles.get(blockedId),
+    createdAt,
+  }));
+}
+
+/** Without the moderator's name. Only a suspension's reason is written for the member to read. */
+function presentDecision(decision: typeof decisions.$inferSelect): object {
+  const { action, targetType, targetId, hours, reason, createdAt, undoneAt } = decision;
+  return {
+    action,
+    targetType,
+    targetId,
+    hours,
+    reason: action === 'suspend' ? reason : null,
+    createdAt,
+    undoneAt,
+  };
 }
 
 /** The export's lists. They go through the usual presenters, so they hold no result that a screen would not. */
@@ -71,9 +121,12 @@ export const exportParts: Record<string, ExportPart> = {
   likes: exportPart(likes, 'userId', ['commentId']),
   saves: exportPart(saves, 'userId', ['topicId']),
   mutes: exportPart(mutes, 'userId', ['createdAt', 'id']),
-  blocks: exportPart(blocks, 'userId', ['blockedId']),
+  blocks: exportPart(blocks, 'userId', ['blockedId'], presentBlocks),
   reports: exportPart(reports, 'reporterId', ['targetId']),
   activity: exportPart(activity, 'userId', ['createdAt', 'id']),
+  decisions: exportPart(decisions, 'memberId', ['sequence'], (_, rows) =>
+    rows.map(presentDecision),
+  ),
   notifications: exportPart(notifications, 'userId', ['dueAt', 'id']),
   passkeys: exportPart(passkeys, 'userId', ['createdAt', 'id']),
   sessions: exportPart(sessions, 'userId', ['createdAt', 'tokenDigest'], (_, rows) =>

@@ -1,5 +1,5 @@
 import type { ListedTopic, Page, Topic, User } from '@live-topic-voting/contract';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, isNull, not } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { topics } from '~/lib/db/schema';
 import { cutPage, keyset, pageProbe } from '~/lib/paging';
@@ -21,7 +21,14 @@ export async function listMyTopics(
   const rows = await context.db
     .select(topicColumns)
     .from(topics)
-    .where(and(eq(topics.authorId, member.id), not(topics.isPulse), newestFirst.after(cursor)))
+    .where(
+      and(
+        eq(topics.authorId, member.id),
+        not(topics.isPulse),
+        isNull(topics.deletedAt),
+        newestFirst.after(cursor),
+      ),
+    )
     .orderBy(...newestFirst.orderBy)
     .limit(pageProbe);
   return presentPage(
