@@ -1,4 +1,5 @@
-import { schedule } from 'node-cron';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { removeDeletedAccounts } from '~/services/accounts/deletion';
 import { purgeActivity } from '~/services/activity/purge-activity';
@@ -29,13 +30,17 @@ export function startJobs(
       );
     }
   };
-  let running = runAll();
-  const task = schedule('* * * * *', () => (running = running.then(runAll)), {
-    noOverlap: true,
-    suppressMissedWarning: true,
-  });
-  return async () => {
-    await task.destroy();
-    await running;
+  const stopping = new AbortController();
+  const repeat = async (): Promise<void> => {
+    while (!stopping.signal.aborted) {
+      await runAll();
+      // A timer, because a schedule by the time of day would pause when the clock steps back.
+      await sleep(MINUTE, undefined, stopping).catch(() => undefined);
+    }
+  };
+  const running = repeat();
+  return () => {
+    stopping.abort();
+    return running;
   };
 }

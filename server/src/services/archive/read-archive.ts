@@ -7,7 +7,7 @@ import {
   type ReplyOf,
   type User,
 } from '@live-topic-voting/contract';
-import { and, count, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { saves, topics, votes } from '~/lib/db/schema';
@@ -15,6 +15,7 @@ import { cutPage, keyset, mapPage, pageProbe } from '~/lib/paging';
 import type { Viewer } from '../accounts/member';
 import { meetsCriteria } from '../search/criteria';
 import { searchList, type Listed } from '../search/search-list';
+import { isClosed } from '../topics/closing';
 import { presentPage } from '../topics/present-topic';
 import { loadTopicRows, openAndUnvoted } from '../topics/topic-row';
 import { visibleToGuests } from '../topics/visibility';
@@ -92,7 +93,7 @@ export async function summariseArchive(
   { db, clock }: Context,
   member: User,
 ): Promise<ReplyOf<'GET /archive/summary'>> {
-  const closed = and(lte(topics.closesAt, clock.now()), visibleToGuests);
+  const closed = and(isClosed(clock.now()), visibleToGuests);
   const pickLeads = sql`exists (
     select from unnest(${votes.picks}) as pick where ${topics.optionCounts}[pick + 1] >= all(${topics.optionCounts}))`;
   return only(

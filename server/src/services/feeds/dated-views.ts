@@ -1,11 +1,12 @@
 import { idSchema } from '@live-topic-voting/contract';
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '~/lib/context';
 import { topics } from '~/lib/db/schema';
 import { cursorTime, decodeCursor } from '~/lib/paging';
 import { needsSearch } from '../search/criteria';
 import { searchList } from '../search/search-list';
+import { isClosed } from '../topics/closing';
 import { newestFirst } from '../topics/read-topic';
 import { loadTopicRows, topicColumns, type TopicRow } from '../topics/topic-row';
 import { visibleToGuests } from '../topics/visibility';
@@ -48,10 +49,11 @@ const formatCursor = z.tuple([cursorTime, z.enum(['open', 'closed']), cursorTime
  */
 export function formatView(format: 'debate' | 'battle'): FeedSource {
   return async (context, { cursor, limit, narrowing }) => {
+    const now = context.clock.now();
     const [asOf, startPart, ...key] = cursor
       ? decodeCursor(formatCursor, cursor)
-      : ([context.clock.now(), 'open'] as const);
-    const parts = { open: openAt(asOf), closed: lte(topics.closesAt, asOf) };
+      : ([now, 'open'] as const);
+    const parts = { open: openAt(now, asOf), closed: isClosed(now, asOf) };
     const read = async (part: keyof typeof parts, count: number): Promise<FeedEntry[]> => {
       const past = cursor && part === startPart ? newestFirst.past(key) : undefined;
       const rows = await newest(

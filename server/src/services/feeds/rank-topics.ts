@@ -1,6 +1,7 @@
 import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import { DAY, MINUTE, shifted } from '~/lib/clock';
 import { topics, votes, type rankings } from '~/lib/db/schema';
+import { isOpen } from '../topics/closing';
 import { visibleToGuests } from '../topics/visibility';
 import { oldestOpenAt } from './open-at';
 
@@ -56,8 +57,8 @@ export function scoreAsOf(view: RankedView, rankedAt: Date): SQL {
 export function inView(view: RankedView, rankedAt: Date, now = rankedAt): SQL {
   const start = windowStart(view, rankedAt);
   // A topic that closed before the window has no ballot in it, so the index leaves out history.
-  const closesAfter = formulas[view].openOnly ? now : start;
-  return sql`(${visibleToGuests} and ${topics.closesAt} > ${closesAfter} and ${topics.lastVoteAt} > ${start})`;
+  const listed = formulas[view].openOnly ? isOpen(now) : sql`${topics.closesAt} > ${start}`;
+  return sql`(${visibleToGuests} and ${listed} and ${topics.lastVoteAt} > ${start})`;
 }
 
 /** No topic of a ranking was created before this. */

@@ -42,7 +42,10 @@ async function rank({ db, clock }: Context, view: RankedView, state: ViewState):
 async function currentRanking(context: Context, view: RankedView): Promise<Ranking> {
   const state = viewStates(context)[view];
   const { ranking, allowedLagMs } = state;
-  const lagMs = ranking ? context.clock.now().getTime() - ranking.rankedAt.getTime() : Infinity;
+  // Either way, so that a ranking from before the clock stepped back is stale too.
+  const lagMs = ranking
+    ? Math.abs(context.clock.now().getTime() - ranking.rankedAt.getTime())
+    : Infinity;
   if (ranking && lagMs < allowedLagMs / 2) return ranking;
 
   state.refreshing ??= rank(context, view, state).finally(() => (state.refreshing = undefined));

@@ -12,6 +12,7 @@ import type { Context } from '~/lib/context';
 import { saves, topics, votes } from '~/lib/db/schema';
 import { votesOf } from '../archive/read-archive';
 import type { ViewerFilter } from '../filters/viewer-filter';
+import { isOpen } from '../topics/closing';
 import { topicColumns } from '../topics/topic-row';
 import { visibleToGuests } from '../topics/visibility';
 
@@ -41,7 +42,7 @@ export async function closingNotices(
     .selectDistinct({ id: topics.id, closesAt: topics.closesAt })
     .from(followed)
     .innerJoin(topics, eq(topics.id, followed.topicId))
-    .where(and(visibleToGuests, gt(topics.closesAt, now), arrivedEarlier))
+    .where(and(visibleToGuests, isOpen(now), arrivedEarlier))
     .orderBy(topics.closesAt, topics.id)
     .limit(maxClosingNotices)
     .as('soonest');

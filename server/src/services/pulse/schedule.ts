@@ -11,15 +11,24 @@ import type { Context } from '~/lib/context';
 import { topics } from '~/lib/db/schema';
 import { cutPage, keyset, pageProbe } from '~/lib/paging';
 import { Refusal } from '~/lib/refusal';
+import { isOpen } from '../topics/closing';
 import { presentAvailablePage, presentOne } from '../topics/present-topic';
 import { publishTopic } from '../topics/publish-topic';
 import { loadTopicRow, topicColumns } from '../topics/topic-row';
 
 const soonestFirst = keyset('asc', [topics.opensAt, topics.id]);
 
-/** The closesAt bound follows from the other, and lets the Pulse index skip past questions. */
+/**
+ * Being open lets the Pulse index skip past questions. One that has ballots was published, though
+ * the clock may have stepped back since.
+ */
 function stillToCome(now: Date): SQL | undefined {
-  return and(sql`${topics.isPulse}`, gt(topics.opensAt, now), gt(topics.closesAt, now));
+  return and(
+    sql`${topics.isPulse}`,
+    gt(topics.opensAt, now),
+    isOpen(now),
+    eq(topics.participantCount, 0),
+  );
 }
 
 /** A time already past means now, so a question is always open for its whole duration. */

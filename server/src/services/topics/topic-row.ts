@@ -5,6 +5,7 @@ import type { Context } from '~/lib/context';
 import { topics } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
 import type { Viewer } from '../accounts/member';
+import { isOpen } from './closing';
 import { shownAuthor, type Author } from './topic-author';
 import { isRemoved, notRemoved, visibilityOf, type Removable } from './visibility';
 
@@ -32,8 +33,12 @@ export async function loadTopicRows(context: Context, ids: string[]): Promise<To
   return rows.filter((row) => row !== undefined);
 }
 
-export function statusOf(row: Removable & Pick<TopicRow, 'closesAt'>, now: Date): TopicStatus {
-  return statusAt({ hidden: isRemoved(row), closesAt: row.closesAt.getTime() }, now.getTime());
+export function statusOf(
+  row: Removable & Pick<TopicRow, 'closesAt' | 'closedEarly'>,
+  now: Date,
+): TopicStatus {
+  const closesAt = row.closedEarly ? -Infinity : row.closesAt.getTime();
+  return statusAt({ hidden: isRemoved(row), closesAt }, now.getTime());
 }
 
 /** The topic, hidden or not, if this viewer may know of it. */
@@ -59,6 +64,6 @@ export async function visibleTopic(
  * probe for each topic, never a read of the member's whole history.
  */
 export function openAndUnvoted(userId: string, now: Date): SQL {
-  return sql`${notRemoved} and ${topics.closesAt} > ${now} and not exists (
+  return sql`${notRemoved} and ${isOpen(now)} and not exists (
     select from votes as mine where mine.topic_id = ${topics}.id and mine.user_id = ${userId} offset 0)`;
 }

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { asQueryError, sqlText } from '~/lib/db/database';
 import { shownAuthor } from '../topics/topic-author';
+import { isOpen } from '../topics/closing';
 import type { TopicRow } from '../topics/topic-row';
 import { visibleToMembers } from '../topics/visibility';
 
@@ -36,10 +37,10 @@ const statement = `
   -- Locked in id order, so processes cannot deadlock. A topic that was hidden or closed after its
   -- ballots were judged drops out here.
   open_topic as materialized (
-    select id, is_pulse, participant_count, greatest(last_vote_at, $4) as voted_at
+    select id, is_pulse, participant_count, greatest(last_vote_at, $3) as voted_at
     from topics
-    where id = any($2::uuid[]) and ${sqlText(visibleToMembers(sql.raw('$4')))} and closes_at > $4
-      and closes_at = ($3::timestamptz[])[array_position($2::uuid[], id)]
+    where id = any($2::uuid[]) and ${sqlText(visibleToMembers(sql.raw('$3')))}
+      and ${sqlText(isOpen(sql.raw('$3')))}
     order by id
     for no key update
   ),
@@ -105,10 +106,10 @@ export async function recordBallots(
   ballots: Ballot[],
 ): Promise<(CountedTopic | undefined)[]> {
   const firstOfVoter = new Map<string, Ballot>();
-  const deadlines = new Map<string, Date>();
+  const topicIds = new Set<string>();
   for (const ballot of ballots) {
     if (!firstOfVoter.has(voterKey(ballot))) firstOfVoter.set(voterKey(ballot), ballot);
-    deadlines.set(ballot.topic.id, ballot.topic.closesAt);
+    topicIds.add(ballot.topic.id);
   }
   const distinct = new Set(firstOfVoter.values());
   const records = [...distinct].map(({ topic, userId, picks }) => ({
@@ -116,12 +117,7 @@ export async function recordBallots(
     user_id: userId,
     picks,
   }));
-  const values = [
-    JSON.stringify(records),
-    [...deadlines.keys()],
-    [...deadlines.values()],
-    clock.now(),
-  ];
+  const values = [JSON.stringify(records), [...topicIds], clock.now()];
 
   const { rows } = await db.$client
     .query<CountedTopic>({ name: 'record_ballots', text: statement, values })
