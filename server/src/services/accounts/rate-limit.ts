@@ -2,11 +2,11 @@ import type { RefusalCode } from '@live-topic-voting/contract';
 import { and, desc, gt, type SQL } from 'drizzle-orm';
 import { shifted } from '~/lib/clock';
 import type { Tx } from '~/lib/db/database';
-import type { comments, reports, topics } from '~/lib/db/schema';
+import type { comments, likes, reports, topics } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
 
 export interface RateLimit {
-  table: typeof topics | typeof comments | typeof reports;
+  table: typeof topics | typeof comments | typeof likes | typeof reports;
   most: number;
   windowMs: number;
   refusal: RefusalCode;
