@@ -41,7 +41,10 @@ export const topicRoutes = {
         .transform((ids) => ids.split(',').filter(Boolean))
         .optional(),
       /** Only the open topics that the caller has not voted on. */
-      unvoted: z.stringbool({ truthy: ['true'], falsy: ['false'] }).optional(),
+      unvoted: z
+        .enum(['true', 'false'])
+        .transform((flag) => flag === 'true')
+        .optional(),
       cursor: cursorSchema,
     }),
     output: pageOf(topicSchema),

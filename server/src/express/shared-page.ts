@@ -1,5 +1,8 @@
 import {
+  cleanLine,
+  cleanText,
   idSchema,
+  isolated,
   percentOf,
   refusals,
   resultsNotice,
@@ -17,7 +20,7 @@ const style = `
   body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.4 system-ui, sans-serif; overflow-wrap: anywhere }
   header { background: var(--chrome); color: #FFF; padding: 14px; text-align: center; font-size: 1.125rem }
   main { max-width: 36rem; margin: 8px auto; padding: 16px; background: var(--card); border: 1px solid var(--line); border-radius: 8px }
-  h1 { font-size: 1.375rem; margin: 0 } p { white-space: pre-line } small { color: var(--muted) }
+  h1 { font-size: 1.375rem; margin: 0 } p { white-space: pre-line } small { color: var(--muted) } h1, p, bdi { overflow: hidden }
   ul { list-style: none; padding: 0 } li { display: flex; justify-content: space-between; gap: 16px; padding: 12px 0; border-top: 1px solid var(--line) }
   b { white-space: nowrap } a { display: block; padding: 12px; text-align: center; font-weight: bold; color: var(--action) }
   a.primary { background: var(--chrome); color: #FFF; border-radius: 4px; text-decoration: none }`;
@@ -34,8 +37,8 @@ function previewTags(topic: Topic, url: string): string {
     'og:type': 'website',
     'og:site_name': 'Live Topic Voting',
     'og:url': url,
-    'og:title': topic.title,
-    'og:description': topic.options.map(({ label }) => label).join(' · '),
+    'og:title': cleanLine(topic.title),
+    'og:description': topic.options.map(({ label }) => isolated(label)).join(' · '),
   };
   return Object.entries(tags)
     .map(([property, content]) => `<meta property="${property}" content="${escape(content)}">`)
@@ -59,15 +62,18 @@ function topicBody(topic: Topic, scheme: string): string {
       voteCount === null || topic.participantCount === 0
         ? ''
         : `<b>${percentOf(voteCount, topic.participantCount)}% (${voteCount})</b>`;
-    return `<li><bdi>${escape(label)}</bdi>${result}</li>`;
+    return `<li><bdi>${escape(cleanLine(label))}</bdi>${result}</li>`;
   });
-  return `${topic.description ? `<p dir="auto">${escape(topic.description)}</p>` : ''}
+  return `${topic.description ? `<p dir="auto">${escape(cleanText(topic.description))}</p>` : ''}
 <p><small>${standing(topic)}</small></p><ul>${options.join('')}</ul>
 <a class="primary" href="${scheme}://topic/${topic.id}">Open in app</a><a href="/app/topic/${topic.id}">Open in the browser</a>
 <p><small>${resultsNotice}</small></p>`;
 }
 
-/** What a shared link shows to someone without the app: the topic as a guest may see it. */
+/**
+ * What a shared link shows to someone without the app: the topic as a guest may see it. Its text is
+ * cleaned again, because release 1.0.0 stored direction overrides and stacked marks.
+ */
 export function sharedPage(context: Context): RequestHandler {
   return async (request, response) => {
     response.set('cache-control', 'no-store').type('html');
@@ -78,7 +84,9 @@ export function sharedPage(context: Context): RequestHandler {
         null,
       );
       const head = previewTags(topic, `${context.publicUrl()}/t/${topic.id}`);
-      response.send(page(topic.title, head, topicBody(topic, context.config.APP_SCHEME)));
+      response.send(
+        page(cleanLine(topic.title), head, topicBody(topic, context.config.APP_SCHEME)),
+      );
     } catch (error) {
       const { status, message } = refusals[asRefusal(error, context.log).code];
       const title = status < 500 ? refusals.topic_hidden.message : message;
