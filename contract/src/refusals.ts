@@ -28,6 +28,7 @@ export const refusals = {
     message: 'This mailbox already has an account. Sign in with the address you first used',
   },
   pulse_published: { status: 409, message: 'This question is already published' },
+  decision_replaced: { status: 409, message: 'A later decision has replaced this one' },
   too_large: { status: 413, message: 'The request is too large' },
   invalid: { status: 422, message: 'Check what you entered' },
   invalid_ballot: { status: 422, message: 'Choose from this topic’s options, up to its limit' },

@@ -4,6 +4,7 @@ import type { Context } from '~/lib/context';
 import { removeDeletedAccounts } from '~/services/accounts/deletion';
 import { purgeActivity } from '~/services/activity/purge-activity';
 import { purgeScoreChanges } from '~/services/comments/top-order';
+import { finishSweeps } from '~/services/moderation/sweep';
 import { purgeExpired } from './purge-expired';
 import { maintainEmbedded } from './maintain-embedded';
 
@@ -11,6 +12,7 @@ type Job = (context: Context) => Promise<void>;
 
 /** Each does whatever is due by the clock, so a missed run or two processes at once do no harm. */
 export const dueWork: Job[] = [
+  finishSweeps,
   removeDeletedAccounts,
   purgeExpired,
   purgeActivity,

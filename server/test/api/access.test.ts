@@ -39,6 +39,7 @@ const filled = (fill) => async (scene) => {
 };
 const busy = filled(busyTopic);
 const target = async (scene) => topicRef(await topic(scene));
+const hides = async (scene) => ({ decisions: [{ action: 'hide', ...(await target(scene)) }] });
 const scheduled = async () => {
   const { id } = await moderator.publishPulse({ pulseAt: server.timeIn(days(9)) });
   return { id, pulseAt: server.timeIn(days(8)) };
@@ -120,7 +121,18 @@ const table = {
     moderators,
     filled(async (scene) => moderator.ok('POST /moderation/hide', await target(scene))),
   ],
+  'GET /moderation/queue/count': [moderators, nothing],
   'GET /moderation/suspended': [moderators, nothing],
+  'GET /moderation/members/:userId': [
+    moderators,
+    (scene) => busy(scene).then(() => ownerId(scene)),
+  ],
+  'GET /moderation/log': [moderators, nothing],
+  'POST /moderation/decisions': [moderators, hides],
+  'POST /moderation/undo': [
+    moderators,
+    async (scene) => moderator.ok('POST /moderation/decisions', await hides(scene)),
+  ],
   'POST /moderation/hide': [moderators, target],
   'POST /moderation/unhide': [moderators, target],
   'POST /moderation/dismiss': [moderators, target],

@@ -1,4 +1,4 @@
-import { refusalSchema, routes } from '@live-topic-voting/contract';
+import { decisionActions, refusalSchema, routes } from '@live-topic-voting/contract';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { z } from 'zod';
@@ -53,6 +53,18 @@ const likelyValues = {
   userId: fc.oneof(fc.constant(reader.user.id), anyId),
   parentId: fc.option(anyId, { freq: 2 }),
   optionIds: fc.subarray(topic.options.map(({ id }) => id)),
+  decisions: fc.array(
+    fc.record({
+      action: fc.constantFrom(...decisionActions),
+      targetType: fc.constant('comment'),
+      targetId: fc.oneof(fc.constant(comment.id), anyId),
+      userId: fc.constant(reader.user.id),
+      hideContent: fc.boolean(),
+    }),
+    { maxLength: 3 },
+  ),
+  decisionIds: fc.array(anyId, { maxLength: 3 }),
+  heldWords: fc.array(fc.string({ unit: 'binary' }), { maxLength: 3 }),
   savedAt: anyTime,
   pulseAt: fc.oneof(fc.constant(server.timeIn(60)), anyTime),
   cursor: fc.option(cursor, { nil: undefined }),
@@ -91,7 +103,7 @@ function expectOrderly({ status, body, text }) {
 
 // Those that take something away go last, so that the rest have something to act on.
 const lateness = (name) =>
-  [/^DELETE|close/, /reports|\/hide|\/suspend$/].findIndex((kind) => kind.test(name));
+  [/^DELETE|close/, /reports|decisions|\/hide|\/suspend$/].findIndex((kind) => kind.test(name));
 const endsSignIn = (name) => /^DELETE \/me$|signout/.test(name);
 const names = Object.keys(routes).sort((a, b) => lateness(a) - lateness(b));
 

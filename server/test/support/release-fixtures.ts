@@ -38,6 +38,14 @@ export async function expectDataWhole(release, storage) {
     for (const { route, input, reply } of replies)
       expect(await member.ok(route, input), route).toMatchObject(withoutUnnamedAuthors(reply, me));
 
+    // Its open report keeps the text, though the comment is deleted after the upgrade.
+    const moderator = await signIn(url, 'moderator');
+    const [{ target }] = await moderator.all('GET /moderation/queue');
+    await (await signIn(url, target.author.handle)).ok('DELETE /comments/:id', { id: target.id });
+    expect(await moderator.all('GET /moderation/queue')).toMatchObject([
+      { target: { status: 'deleted', body: target.body } },
+    ]);
+
     const topic = await member.read({ id: topicId });
     const voted = await (await signIn(url)).vote(topic, 0);
     expect(voted.participantCount).toBe(topic.participantCount + 1);

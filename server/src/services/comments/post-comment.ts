@@ -18,6 +18,8 @@ import { recordComment } from '../activity/record-comment';
 import { refuseIfBlocked } from '../filters/blocks';
 import { pickedOptions } from '../topics/present-topic';
 import type { TopicRow } from '../topics/topic-row';
+import { announceHeld, recordHeld, screenPost } from '../moderation/held-words';
+import { commentPost } from '../moderation/posts';
 import { ballotOn } from '../topics/viewer-state';
 import { addToCommentCounts } from './change-comments';
 import { commentStatus, discussedTopic, findComment, type CommentRow } from './comment-row';
@@ -69,7 +71,11 @@ export async function postComment(
   const namedAsker = topic.showsAuthor ? topic.authorId : null;
   await refuseIfBlocked(context.db, author, [namedAsker, writerOf(parent), writerOf(thread)]);
 
-  const { comment, activityIds = [] } = await withMemberLock(context, author, async (tx) => {
+  const {
+    comment,
+    activityIds = [],
+    heldIds = [],
+  } = await withMemberLock(context, author, async (tx) => {
     const mine = eq(comments.authorId, author.id);
     if (idempotencyKey) {
       const [earlier] = await tx
@@ -89,17 +95,20 @@ export async function postComment(
       body,
       stanceOptionId,
       createdAt,
+      ...(await screenPost(tx, author, [body], createdAt)),
     };
     const comment = only(await tx.insert(comments).values(values).returning());
     const activityIds = await recordComment(tx, comment, {
       repliedTo: writerOf(parent),
       asker: topic.authorId,
     });
+    const heldIds = await recordHeld(tx, commentPost(comment));
     if (commentStatus(comment) === 'visible') await addToCommentCounts(tx, new Map([[topicId, 1]]));
-    return { comment, activityIds };
+    return { comment, activityIds, heldIds };
   });
 
   context.bus.publish('topic', topicId);
   announceActivity(context, activityIds);
+  announceHeld(context, heldIds);
   return presentComment({ ...comment, author, liked: false }, author);
 }

@@ -8,6 +8,7 @@ import { getTableColumns } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { only, type Db, type Tx } from '~/lib/db/database';
 import { community } from '~/lib/db/schema';
+import { announceToModerators } from '../moderation/step';
 
 const { id, ...settingColumns } = getTableColumns(community);
 
@@ -25,19 +26,20 @@ export async function readCommunity({ db }: Context): Promise<Community> {
 }
 
 function withoutRepeats(words: string[]): string[] {
-  return [...new Map(words.map((word) => [foldKeyword(word), word])).values()];
+  const folded = words.map(foldKeyword);
+  return words.filter((word, index) => folded.indexOf(foldKeyword(word)) === index);
 }
 
 export async function changeCommunitySettings(
-  { db, bus }: Context,
+  context: Context,
   { heldWords, ...others }: InputOf<'PUT /moderation/community'>,
 ): Promise<CommunitySettings> {
   const changes = { ...others, id: true, heldWords: heldWords && withoutRepeats(heldWords) };
-  const saved = await db
+  const saved = await context.db
     .insert(community)
     .values(changes)
     .onConflictDoUpdate({ target: id, set: changes })
     .returning(settingColumns);
-  bus.publish('moderation', '');
+  announceToModerators(context);
   return only(saved);
 }

@@ -15,7 +15,9 @@ import { withMemberLock } from '../accounts/member';
 import { enforceRate, type RateLimit } from '../accounts/rate-limit';
 import { reachableComment } from '../comments/comment-row';
 import { visibleTopic } from '../topics/topic-row';
-import { announceTarget, lockTarget, openReportsOn, setHiddenBy } from './target';
+import { changeHiding, lockPost } from './posts';
+import { hasEnoughReportsToHide, keepReportedText, presentReport } from './reports';
+import { runStepIn, type Step } from './step';
 
 const dailyReports: RateLimit = {
   table: reports,
@@ -23,14 +25,6 @@ const dailyReports: RateLimit = {
   windowMs: DAY,
   refusal: 'too_many_reports',
 };
-
-export function presentReport({
-  reporterId,
-  createdAt,
-  ...report
-}: typeof reports.$inferSelect): Report {
-  return { ...report, createdAt: createdAt.toISOString() };
-}
 
 async function authorOf(
   context: Context,
@@ -51,14 +45,14 @@ export async function fileReport(
 ): Promise<Report> {
   if ((await authorOf(context, target, reporter)) === reporter.id) throw new Refusal('own_content');
 
-  const report = await withMemberLock(context, reporter, async (tx) => {
+  const file = async (step: Step): Promise<Report> => {
+    const { tx, now } = step;
     const mine = eq(reports.reporterId, reporter.id);
     if (await tx.$count(reports, and(mine, eq(reports.targetId, target.targetId))))
       throw new Refusal('already_reported');
-    const now = context.clock.now();
-    await enforceRate(tx, dailyReports, mine, now);
+    if (reporter.role !== 'moderator') await enforceRate(tx, dailyReports, mine, now);
 
-    const hiddenBy = await lockTarget(tx, target);
+    const post = await lockPost(tx, target);
     const values = {
       ...target,
       reporterId: reporter.id,
@@ -67,14 +61,10 @@ export async function fileReport(
       createdAt: now,
     };
     const filed = only(await tx.insert(reports).values(values).returning());
-    if (
-      !hiddenBy &&
-      (await tx.$count(reports, openReportsOn(target.targetId))) >= limits.reportsToHide
-    ) {
-      await setHiddenBy(tx, target, 'reports', now);
-    }
-    return filed;
-  });
-  announceTarget(context, target);
-  return presentReport(report);
+    await keepReportedText(tx, [post]);
+    if (!post.hiddenBy && (await hasEnoughReportsToHide(tx, post)))
+      await changeHiding(step, post, 'reports');
+    return presentReport(filed);
+  };
+  return runStepIn(context, (work) => withMemberLock(context, reporter, work), file);
 }

@@ -1,90 +1,108 @@
-import {
-  deletedCommentBody,
-  type Page,
-  type QueueItem,
-  type TargetRef,
-} from '@live-topic-voting/contract';
-import { eq, min, sql, type SQL } from 'drizzle-orm';
+import type { HideCause, Page, QueueItem, TargetRef } from '@live-topic-voting/contract';
+import { getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
-import { reports, topics, users } from '~/lib/db/schema';
+import { comments, reportedTexts, reports, topics } from '~/lib/db/schema';
 import { cutPage, keyset, pageProbe } from '~/lib/paging';
-import { found } from '~/lib/refusal';
-import { presentUser, userColumns } from '../accounts/member';
-import { commentStatus, findComment } from '../comments/comment-row';
-import { loadTopicRow, statusOf } from '../topics/topic-row';
-import { presentReport } from './file-report';
-import { isOpenReport, openReportsOn, targetTables } from './target';
+import { readCommunitySettings } from '../community/settings';
+import { describePosts } from './describe';
+import { wordsHeldIn } from './held-words';
+import { findPosts } from './posts';
+import { isOpenReport, presentReport } from './reports';
+import { readThreads } from './threads';
 
 /** Enough to judge by. A pile-on would otherwise make the queue slow to open. */
 const maxReportsShown = 100;
 
-async function describeTarget(
-  context: Context,
-  { targetType, targetId }: TargetRef,
-): Promise<QueueItem['target']> {
-  const comment = targetType === 'comment' ? await findComment(context, targetId) : undefined;
-  const topic = found(await loadTopicRow(context, comment?.topicId ?? targetId));
-  const { authorId, hiddenBy } = comment ?? topic;
-  const [author] = authorId
-    ? await context.db.select(userColumns).from(users).where(eq(users.id, authorId))
-    : [];
-  return {
-    id: targetId,
-    topicId: topic.id,
-    title: topic.title,
-    body: comment ? (comment.body ?? deletedCommentBody) : topic.description,
-    optionLabels: comment ? [] : topic.options.map(({ label }) => label),
-    status: comment ? commentStatus(comment) : statusOf(topic, context.clock.now()),
-    hiddenBy,
-    authorId,
-    author: author ? presentUser(context, author) : null,
-  };
-}
+/** Rows of `target_type`, `target_id` and `since`. What its author has deleted is left out. */
+const postsHiddenBy = (cause: HideCause): SQL => sql`
+  select 'topic' as target_type, id as target_id, hidden_at as since from ${topics}
+  where hidden_at is not null and hidden_by = ${cause} and deleted_at is null
+  union all
+  select 'comment', id, hidden_at from ${comments}
+  where hidden_at is not null and hidden_by = ${cause} and body is not null`;
 
-async function describePage(
-  context: Context,
-  rows: (TargetRef & { since: Date | null })[],
-): Promise<Page<QueueItem>> {
-  const { items, nextCursor } = cutPage(rows, ({ since, targetId }) => [since, targetId]);
-  const describe = async ({ targetType, targetId }: TargetRef): Promise<QueueItem> => {
-    const open = await context.db
-      .select()
-      .from(reports)
-      .where(openReportsOn(targetId))
-      .orderBy(reports.createdAt)
-      .limit(maxReportsShown);
-    const target = await describeTarget(context, { targetType, targetId });
-    return { targetType, targetId, target, reports: open.map(presentReport) };
-  };
-  return { items: await Promise.all(items.map(describe)), nextCursor };
-}
+/** The queue is not stored: it is whatever is held or has open reports. */
+const waiting = sql`
+  select target_type, target_id, min(since) as since from (
+    ${postsHiddenBy('held')}
+    union all
+    select target_type, target_id, created_at from ${reports} where ${isOpenReport}
+  ) as cause group by target_type, target_id`;
 
-export async function readQueue(context: Context, cursor?: string): Promise<Page<QueueItem>> {
-  const { targetType, targetId } = reports;
-  const since = min(reports.createdAt);
-  const longestWaiting = keyset('asc', [since, targetId]);
-  const rows = await context.db
-    .select({ targetType, targetId, since })
+function readOpenReports(
+  { db }: Context,
+  targetIds: string[],
+): Promise<(typeof reports.$inferSelect & { total: number })[]> {
+  const ofTarget = sql`partition by ${reports.targetId}`;
+  const open = db
+    .select({
+      ...getTableColumns(reports),
+      place: sql`row_number() over (${ofTarget} order by ${reports.createdAt})`.as('place'),
+      total: sql<number>`(count(*) over (${ofTarget}))::int`.as('total'),
+    })
     .from(reports)
-    .where(isOpenReport)
-    .groupBy(targetType, targetId)
-    .having(longestWaiting.after(cursor))
-    .orderBy(...longestWaiting.orderBy)
-    .limit(pageProbe);
-  return describePage(context, rows);
+    .where(sql`${isOpenReport} and ${inArray(reports.targetId, targetIds)}`)
+    .as('open');
+  return db
+    .select()
+    .from(open)
+    .where(sql`${open.place} <= ${maxReportsShown}`)
+    .orderBy(open.createdAt);
 }
 
-export async function listHidden(context: Context, cursor?: string): Promise<Page<QueueItem>> {
-  const hiddenOf = (targetType: TargetRef['targetType']): SQL => sql`
-    select ${targetType}::text as target_type, id, hidden_at from ${targetTables[targetType]}
-    where hidden_at is not null and hidden_by = 'moderator'`;
-  const [since, targetId] = [sql`hidden_at`.mapWith(topics.hiddenAt), sql<string>`id`];
-  const latestFirst = keyset('desc', [since, targetId]);
+async function describeItems(context: Context, refs: TargetRef[]): Promise<QueueItem[]> {
+  const { db } = context;
+  const ids = refs.map(({ targetId }) => targetId);
+  const kept = await db.select().from(reportedTexts).where(inArray(reportedTexts.targetId, ids));
+  const posts = await findPosts(db, refs);
+  posts.sort((one, other) => ids.indexOf(one.targetId) - ids.indexOf(other.targetId));
+  const targets = await describePosts(context, posts, new Map(kept.map((t) => [t.targetId, t])));
+  const openReports = await readOpenReports(context, ids);
+  const threadAround = await readThreads(context, ids);
+  const { heldWords } = await readCommunitySettings(db);
+
+  return targets.map((target) => {
+    const { targetType, targetId, title, body, optionLabels } = target;
+    const own = openReports.filter((report) => report.targetId === targetId);
+    const parts = targetType === 'topic' ? [title, body, ...optionLabels] : [body];
+    return {
+      targetType,
+      targetId,
+      target,
+      reports: own.map(presentReport),
+      reportCount: own[0]?.total ?? 0,
+      heldWords: target.hiddenBy === 'held' ? wordsHeldIn(heldWords, parts) : [],
+      thread: threadAround(targetId),
+    };
+  });
+}
+
+async function readItems(
+  context: Context,
+  source: SQL,
+  direction: 'asc' | 'desc',
+  cursor?: string,
+): Promise<Page<QueueItem>> {
+  const [since, targetId] = [sql`since`.mapWith(reports.createdAt), sql<string>`target_id`];
+  const order = keyset(direction, [since, targetId]);
   const rows = await context.db
     .select({ targetType: sql<TargetRef['targetType']>`target_type`, targetId, since })
-    .from(sql`(${hiddenOf('topic')} union all ${hiddenOf('comment')}) as hidden`)
-    .where(latestFirst.after(cursor))
-    .orderBy(...latestFirst.orderBy)
+    .from(sql`(${source}) as listed`)
+    .where(order.after(cursor))
+    .orderBy(...order.orderBy)
     .limit(pageProbe);
-  return describePage(context, rows);
+  const { items, nextCursor } = cutPage(rows, (row) => [row.since, row.targetId]);
+  return { items: await describeItems(context, items), nextCursor };
+}
+
+export function readQueue(context: Context, cursor?: string): Promise<Page<QueueItem>> {
+  return readItems(context, waiting, 'asc', cursor);
+}
+
+export function countQueue({ db }: Context): Promise<number> {
+  return db.$count(sql`(${waiting}) as waiting`);
+}
+
+export function listHidden(context: Context, cursor?: string): Promise<Page<QueueItem>> {
+  return readItems(context, postsHiddenBy('moderator'), 'desc', cursor);
 }
