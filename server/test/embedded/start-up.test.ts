@@ -7,7 +7,7 @@ import { requireEncryptedTransport, readConfig } from '~/lib/config';
 import { freePort } from '../../../utils/postgres/throwaway-postgres';
 import { caller } from '../support/api-client';
 import { runCommand } from '../support/spawn-server';
-import { newDataFolder, runToEnd, scratchFolder, serve } from '../support/storage';
+import { newDataFolder, newStorage, runToEnd, scratchFolder, serve } from '../support/storage';
 
 async function expectOneLine(env, pattern) {
   const { code, output } = await runToEnd([], { ...newDataFolder(), ...env });
@@ -37,7 +37,8 @@ test('a busy port is one line', async () => {
   const occupant = createServer().listen(0, '127.0.0.1');
   onTestFinished(() => void occupant.close());
   await once(occupant, 'listening');
-  await expectOneLine({ PORT: String(occupant.address().port) }, /^Port \d+ is in use/);
+  const PORT = String(occupant.address().port);
+  await expectOneLine({ ...(await newStorage()), PORT }, /^Port \d+ is in use/);
 });
 
 test('a PostgreSQL that is not there is one line, without its password', async () => {

@@ -8,6 +8,9 @@ import { startServer } from '~/server';
 import { standInParts } from '~/stand-ins/demo-server';
 import { openEmptyDatabase } from './empty-database';
 
+// express-zod-api adds a listener to the process for each server.
+process.setMaxListeners(0);
+
 const host = createServer({ allowHalfOpen: true }, async (socket) => {
   const ended = new Promise((resolve) => socket.on('end', resolve).on('error', resolve));
   const [settings] = await once(socket, 'data');

@@ -1,26 +1,21 @@
 import { PGlite } from '@electric-sql/pglite';
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Database } from '~/lib/db/database';
 import { startEngine, type Engine } from '~/lib/db/embedded/engine';
 import { openEngine } from '~/lib/db/embedded/open';
 import { migrate } from '~/lib/db/migrations';
 import { sessionSettings } from '~/lib/db/session-settings';
-
-// Under node_modules, so that a fresh install, which may bring another PGlite, removes it.
-const archive = join(import.meta.dirname, '../../../node_modules/.cache/new-pglite-cluster.tar');
+import { cachedFolder } from './cached';
 
 /** A cluster as initdb leaves it. Loading one takes a quarter of the work of making one. */
 async function newCluster(): Promise<Blob> {
-  if (!existsSync(archive)) {
+  const folder = await cachedFolder('archive', async (draft) => {
     const pglite = await PGlite.create();
-    const draft = `${archive}.${crypto.randomUUID()}`;
-    mkdirSync(dirname(archive), { recursive: true });
-    writeFileSync(draft, Buffer.from(await (await pglite.dumpDataDir('none')).arrayBuffer()));
-    renameSync(draft, archive);
+    await writeFile(join(draft, 'cluster.tar'), (await pglite.dumpDataDir('none')).stream());
     await pglite.close();
-  }
-  return new Blob([readFileSync(archive)]);
+  });
+  return new Blob([await readFile(join(folder, 'cluster.tar'))]);
 }
 
 /** It names no table, so it stays right as migrations add them. */

@@ -1,11 +1,14 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { inject, onTestFinished } from 'vitest';
+import { openEmbedded } from '~/lib/db/embedded/open';
+import { createLogger } from '~/lib/logger';
 import { createDatabase } from '../../../utils/postgres/throwaway-postgres';
 import { seedCommunity } from '../../../utils/soak/community';
 import { Election } from '../../../utils/soak/election';
 import { openStorage, serveStorage } from '../../../utils/soak/storage';
+import { cachedFolder } from './cached';
 import { runCommand } from './spawn-server';
 
 /** A folder that goes when the test ends. */
@@ -15,12 +18,19 @@ export function scratchFolder() {
   return folder;
 }
 
+/** A data folder that does not exist yet, for tests of a first start. */
 export const newDataFolder = () => ({ DATA_DIR: join(scratchFolder(), 'data') });
 
 /** The setting for an empty stored database, of the kind that the running project tests. */
 export async function newStorage() {
   const postgresUrl = inject('postgresUrl');
-  return postgresUrl ? { DATABASE_URL: await createDatabase(postgresUrl) } : newDataFolder();
+  if (postgresUrl) return { DATABASE_URL: await createDatabase(postgresUrl) };
+  const initialised = await cachedFolder('data', async (draft) => {
+    await (await openEmbedded(draft, createLogger('error'), { migrateTo: 0 })).close();
+  });
+  const storage = newDataFolder();
+  cpSync(initialised, storage.DATA_DIR, { recursive: true });
+  return storage;
 }
 
 /** The built server on stored data, until the test ends. */

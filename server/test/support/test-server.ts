@@ -9,6 +9,9 @@ import { createDatabase } from '../../../utils/postgres/throwaway-postgres';
 import { advanceClock, caller, signIn } from './api-client';
 import { openEmptyDatabase } from './empty-database';
 
+// express-zod-api adds a listener to the process for each server.
+process.setMaxListeners(0);
+
 /**
  * The real server in this process, with the stand-ins, on an empty database of the kind that the
  * running project tests. `parts` replaces any of what it is built from.
