@@ -10,7 +10,7 @@ export default defineConfig({
   reporter: 'list',
   // Long enough for two busy cores.
   timeout: 180_000,
-  expect: { timeout: 20_000 },
+  expect: { timeout: 20_000, toPass: { intervals: [100] } },
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

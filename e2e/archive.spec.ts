@@ -225,7 +225,11 @@ test('scrolling 1,000 rows keeps a bounded number mounted, and the stored cache 
 }) => {
   test.slow();
   const ada = await member();
-  for (const topic of await publishMany(server.url, 1000)) await ada.vote(topic, 0);
+  // The newest 200, which are as many as a list stores, come to more than 2 MB.
+  const weighty = (number) => (number > 800 ? { description: '👩‍👩‍👧‍👦'.repeat(400) } : {});
+  const topics = await publishMany(server.url, 1000, weighty);
+  expect(Buffer.byteLength(JSON.stringify(topics.slice(-200)))).toBeGreaterThan(2_000_000);
+  for (const topic of topics) await ada.vote(topic, 0);
   const page = await device({ as: ada, path: 'archive' });
   await expect(topicCard(page, 'Question number 1000?')).toBeVisible();
 

@@ -57,7 +57,7 @@ test('scrolling loads page after page, and a page that fails can be retried', as
     expect(async () => {
       await page.mouse.wheel(0, 800);
       await expect(target).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [100] });
+    }).toPass();
   const retry = button(page, 'Could not load more. Retry');
   await scrollTo(retry);
   await retry.click();

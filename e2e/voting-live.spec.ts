@@ -48,13 +48,18 @@ test('the heartbeat catches a socket that has stalled without closing', async ({
   server,
 }) => {
   const link = liveLink();
-  const { topic, page } = await openResults({ member, device }, { before: link.attach });
+  const { topic, page } = await openResults(
+    { member, device },
+    { before: (fresh) => Promise.all([link.attach(fresh), fresh.clock.install()]) },
+  );
   await expect(liveDot(page)).toBeVisible();
   await page.route('**/topics/*', (route) => route.abort());
 
   link.stall();
   await castBallots(server.url, topic, [[1]]);
-  await expect(shown(page, 'Live updates paused')).toBeVisible({ timeout: 60_000 });
+  await page.clock.fastForward(10_000);
+  await page.clock.fastForward(5_000);
+  await expect(shown(page, 'Live updates paused')).toBeVisible();
 
   link.restore();
   await expect(result(page, 'Coffee, 1 vote, 50 percent')).toBeVisible({ timeout: 60_000 });

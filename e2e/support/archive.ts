@@ -33,13 +33,14 @@ export async function expectCards(page: Page, titles: string[]): Promise<void> {
 }
 
 /** Numbered topics, by as many authors as the limit of five a day calls for. */
-export async function publishMany(url: string, count: number) {
+export async function publishMany(url: string, count: number, moreFor = (_number: number) => ({})) {
   const topics = [];
   while (topics.length < count) {
     const author = await signIn(url);
-    const own = Array.from({ length: Math.min(5, count - topics.length) }, (_, n) =>
-      author.publish({ title: `Question number ${topics.length + n + 1}?` }),
-    );
+    const own = Array.from({ length: Math.min(5, count - topics.length) }, (_, n) => {
+      const number = topics.length + n + 1;
+      return author.publish({ title: `Question number ${number}?`, ...moreFor(number) });
+    });
     topics.push(...(await Promise.all(own)));
   }
   return topics;

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Settings } from '@live-topic-voting/contract';
 import {
   test as base,
@@ -7,6 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import { signIn } from '../../server/test/support/api-client';
 import { startEmptyDemo, type EmptyDemo } from '../../server/test/support/empty-demo';
 
@@ -96,8 +96,13 @@ export const test = base.extend<Fixtures>({
   },
 });
 
+const axeScript = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+
 export async function expectAccessible(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeScript);
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
   const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect(found).toEqual([]);
 }
