@@ -5,6 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { appWiring, missingSyntax } from './utils/lint/app-wiring.js';
 
 const tests = ['**/test/**', 'e2e/**'];
 
@@ -81,10 +82,7 @@ export default defineConfig(
     files: ['{app,contract}/src/**'],
     rules: {
       'no-restricted-properties': ['error', ...missingInHermes],
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the v flag.' },
-      ],
+      'no-restricted-syntax': ['error', ...missingSyntax],
     },
   },
   layer(['server/src/services'], serverEdges),
@@ -100,9 +98,7 @@ export default defineConfig(
       ],
     },
   },
-  layer(['app/src/views/components'], ['views/scenes']),
-  layer(['app/src/hooks'], ['views']),
-  layer(['app/src/store', 'app/src/lib'], ['views', 'hooks']),
+  ...appWiring,
   {
     files: tests,
     languageOptions: { globals: globals.jest },

@@ -1,4 +1,5 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
@@ -6,69 +7,62 @@ import { I18nextProvider } from 'react-i18next';
 import { Appearance, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useNotifications } from '~/hooks/notifications';
-import { runAccountSync } from '~/lib/account/sync';
-import { watchConnectivity } from '~/lib/connectivity';
+import { useShallow } from 'zustand/react/shallow';
+import { startApp, useCurrentSession } from '~/hooks/app/start-app';
+import type { Session } from '~/hooks/session';
 import { i18n } from '~/lib/i18n';
-import { runLive } from '~/lib/live';
+import { SecondTapGuard } from '~/lib/second-tap';
 import { ThemeProvider } from '~/lib/theme';
-import { useOnboarding } from '~/store/onboarding';
-import { useStoresReady } from '~/store/persisted';
 import { useSettings } from '~/store/settings';
 import { ConfirmHost } from '~/views/components/confirm';
 import { CrashBoundary } from '~/views/components/crash-boundary';
-import { StoredCacheProvider } from '~/views/components/stored-cache-provider';
 import { ToastHost } from '~/views/components/toast-host';
 import { Router } from '~/views/router';
 
-/** Waits for Onboarding, since a refused token opens Sign-in and a notification opens a topic. */
-function MemberServices(): ReactNode {
-  useEffect(() => runAccountSync(), []);
-  useNotifications();
-  return null;
-}
-
-/** Alerts, pickers and share sheets are the system's, and must be told the chosen theme. */
-function useThemedSystemUi(): void {
-  const theme = useSettings((settings) => settings.theme);
+function Themed({ children }: { children: ReactNode }): ReactNode {
+  const look = useSettings(
+    useShallow(({ theme, largeText, reduceMotion }) => ({ theme, largeText, reduceMotion })),
+  );
+  // Alerts, pickers and share sheets are the system's, and must be told the chosen theme.
   useEffect(() => {
     if (Platform.OS !== 'web')
-      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
-  }, [theme]);
+      Appearance.setColorScheme(look.theme === 'system' ? 'unspecified' : look.theme);
+  }, [look.theme]);
+  return <ThemeProvider settings={look}>{children}</ThemeProvider>;
 }
 
-function App(): ReactNode {
-  const onboarded = useOnboarding(({ done }) => done);
-  useThemedSystemUi();
+function Screens({ session: { queryClient } }: { session: Session }): ReactNode {
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <>
-      <StatusBar style="light" />
+    <QueryClientProvider client={queryClient}>
       <ActionSheetProvider>
-        <CrashBoundary>{(recovered) => <Router atHome={recovered} />}</CrashBoundary>
+        {/* The cause of a crash may be something cached, which would only crash the app again. */}
+        <CrashBoundary onRecover={() => queryClient.clear()}>
+          {(recovered) => <Router atHome={recovered} />}
+        </CrashBoundary>
       </ActionSheetProvider>
-      {onboarded && <MemberServices />}
-      <ConfirmHost />
-      <ToastHost />
-    </>
+    </QueryClientProvider>
   );
 }
 
 export function Root(): ReactNode {
-  const ready = useStoresReady();
-  useEffect(() => watchConnectivity(), []);
-  useEffect(() => runLive(), []);
-  if (!ready) return null;
+  const { session, generation } = useCurrentSession();
+  useEffect(startApp, []);
+  if (!session) return null;
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
-          <StoredCacheProvider>
-            <ThemeProvider>
-              <App />
-            </ThemeProvider>
-          </StoredCacheProvider>
+          <Themed>
+            <SecondTapGuard>
+              <StatusBar style="light" />
+              {/* Keyed, so that no screen keeps what one member typed or saw for the next. */}
+              <Screens key={generation} session={session} />
+              <ConfirmHost />
+              <ToastHost />
+            </SecondTapGuard>
+          </Themed>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { wholeSegment } from '~/lib/archive/keys';
-import { withTopic } from '~/lib/archive/listing';
-import { rowsByDay } from '~/lib/archive/rows';
+import { wholeSegment } from '~/hooks/archive/view';
+import { withTopic } from '~/hooks/archive/listing';
+import { rowsByDay } from '~/hooks/archive/rows';
 import { validTopic } from './support/stored-topics';
 
 const view = wholeSegment('saved');

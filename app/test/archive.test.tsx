@@ -2,13 +2,11 @@ import './support/swipeable';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launch, press, withServer } from './support/app';
+import { expectGone, launch, press, withServer } from './support/app';
 
 const server = withServer();
 const drink = 'What do you drink in the morning?';
 const dessert = 'Crème brûlée or something else?';
-
-const expectGone = (text: string) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
 test('the archive shows outcomes, searches, unsaves with Undo, and filters offline', async () => {
   const [ada, ben] = [await server.member(), await server.member()];
@@ -44,7 +42,7 @@ test('only our own server’s answer to the probe means online', async () => {
   await launch();
   const [{ reachabilityUrl, reachabilityTest }] = NetInfo.configure.mock.lastCall;
   const [report] = NetInfo.addEventListener.mock.lastCall;
-  expect(reachabilityUrl).toBe(`${server.url()}/health`);
+  expect(reachabilityUrl).toBe(`${server.link().url}/health`);
 
   act(() => report({ isInternetReachable: false }));
   // What Android says of any working network.

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
-import { queryClient } from '~/lib/query-client';
-import { absorbTopics, cachedTopic } from '~/lib/topics/cache';
-import { hasResults, mergeTally, mergeTopic } from '~/lib/topics/merge';
-import { applyTally } from '~/lib/topics/tallies';
-import { endSession, startSession } from '~/store/session';
+import { feedList } from '~/hooks/feed/queries';
+import { myTopicsList } from '~/hooks/my-topics/queries';
+import { answeredList, queueQuery } from '~/hooks/pulse/queries';
+import { hasResults, mergeTally, mergeTopic } from '~/hooks/topics/merge';
+import { topicQuery } from '~/hooks/topics/queries';
+import { applyTally } from '~/hooks/topics/tallies';
+import { listOf, offlineSession } from './support/session';
 import { tallyOf, topicAfter, totalsOnly } from './support/topics';
 
 const seeded = { seed: 20270106, numRuns: 500 };
@@ -83,72 +85,71 @@ describe('merging replies and tallies that arrive in any order', () => {
 describe('the cache', () => {
   const two = topicAfter([[0], [1]]);
   const three = topicAfter([[0], [1], [1]]);
-  const forever = { gcTime: Infinity };
+  const hidden = { id: 'topic', status: 'hidden' };
+  const [mine, queue, answered] = [myTopicsList, queueQuery, answeredList].map(({ key }) =>
+    key({}),
+  );
+  const feed = feedList.key({ view: 'new' });
+  let session, queryClient, topics;
 
-  beforeEach(() => {
-    queryClient.setDefaultOptions({ queries: forever });
-    startSession({
-      token: 'token',
-      user: { id: 'me', handle: 'me', role: 'member', status: 'active' },
-    });
-  });
-  afterEach(() => {
-    endSession();
-    queryClient.clear();
-  });
+  beforeEach(() => ({ queryClient, topics } = session = offlineSession()));
 
   test('a tally reaches the topic in every query, and touches nothing else', () => {
     const neighbour = topicAfter([], { id: 'another' });
-    queryClient.setQueryData(['list'], { pages: [{ items: [neighbour, two] }] }, { updatedAt: 1 });
-    queryClient.setQueryData(['next'], { topic: two, following: [] });
+    queryClient.setQueryData(mine, listOf([neighbour, two]), { updatedAt: 1 });
+    queryClient.setQueryData(queue, { topic: two, following: [] });
 
-    applyTally(tallyOf(three));
+    applyTally(session, tallyOf(three));
 
-    const { data, dataUpdatedAt } = queryClient.getQueryState(['list']);
+    const { data, dataUpdatedAt } = queryClient.getQueryState(mine);
     expect(data.pages[0].items[1]).toEqual(three);
     expect(data.pages[0].items[0]).toBe(neighbour);
     expect(dataUpdatedAt).toBe(1);
-    expect(queryClient.getQueryData(['next'])).toEqual({ topic: three, following: [] });
+    expect(queryClient.getQueryData(queue)).toEqual({ topic: three, following: [] });
   });
 
   test('a list that was overtaken while it loaded ends with the later counts', async () => {
     await queryClient.fetchQuery({
-      queryKey: ['list'],
+      queryKey: mine,
       queryFn: async () => {
-        const firstPage = absorbTopics([two]);
-        applyTally(tallyOf(three));
-        return firstPage;
+        const firstPage = [topics.absorbOne(two)];
+        applyTally(session, tallyOf(three));
+        return listOf(firstPage);
       },
     });
-    expect(cachedTopic('topic')).toEqual(three);
+    expect(topics.find('topic')).toEqual(three);
   });
 
   test.each([
-    ['its own read', { id: 'topic', status: 'hidden' }],
-    ['one of my lists', { pages: [{ items: [{ id: 'topic', status: 'hidden' }] }] }],
-  ])('a topic that %s finds hidden is reloaded wherever else it shows', async (_, reply) => {
-    queryClient.setQueryData(['holding'], [two]);
-    queryClient.setQueryData(['other'], [topicAfter([], { id: 'another' })]);
-    queryClient.setQueryData(['finder'], [two]);
+    ['its own read', topicQuery.key({ id: 'topic' }), two, hidden],
+    ['one of my lists', mine, listOf([two]), listOf([hidden])],
+  ])(
+    'a topic that %s finds hidden leaves Home, and is reloaded elsewhere',
+    async (_, key, held, reply) => {
+      queryClient.setQueryData(queue, { topic: two, following: [] });
+      queryClient.setQueryData(feed, listOf([two]));
+      queryClient.setQueryData(answered, listOf([topicAfter([], { id: 'another' })]));
+      queryClient.setQueryData(key, held);
 
-    await queryClient.fetchQuery({ queryKey: ['finder'], queryFn: () => reply });
+      await queryClient.fetchQuery({ queryKey: key, queryFn: () => reply, staleTime: 0 });
 
-    const due = queryClient.getQueryCache().findAll({ predicate: (q) => q.state.isInvalidated });
-    expect(due.map(({ queryKey }) => queryKey)).toEqual([['holding']]);
-  });
+      const due = queryClient.getQueryCache().findAll({ predicate: (q) => q.state.isInvalidated });
+      expect(due.map(({ queryKey }) => queryKey)).toEqual([queue]);
+      expect(queryClient.getQueryData(feed)).toEqual(listOf([]));
+    },
+  );
 
   test('a fresh load replaces a higher copy from an earlier launch, but not from this one', () => {
-    queryClient.setQueryData(['restored'], [three]);
-    absorbTopics(two);
-    expect(cachedTopic('topic')).toEqual(two);
+    queryClient.setQueryData(mine, listOf([three]));
+    topics.absorbOne(two);
+    expect(topics.find('topic')).toEqual(two);
 
-    absorbTopics(three);
-    expect(absorbTopics(two)).toEqual(three);
+    topics.absorbOne(three);
+    expect(topics.absorbOne(two)).toEqual(three);
   });
 
   test('one member’s ballot and results are not merged into the next one’s', () => {
-    absorbTopics({ ...two, myOptionIds: ['Tea'] });
-    endSession();
-    expect(absorbTopics(totalsOnly(two))).toEqual(totalsOnly(two));
+    topics.absorbOne({ ...two, myOptionIds: ['Tea'] });
+    expect(offlineSession().topics.absorbOne(totalsOnly(two))).toEqual(totalsOnly(two));
   });
 });

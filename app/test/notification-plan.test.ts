@@ -1,5 +1,5 @@
 import type { MemberNotification } from '@live-topic-voting/contract';
-import { planSchedule } from '~/lib/push/plan';
+import { planSchedule } from '~/hooks/notifications/plan';
 
 const hour = 3_600_000;
 const now = Date.UTC(2027, 0, 10);

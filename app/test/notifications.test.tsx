@@ -4,9 +4,8 @@ import { Linking, Platform } from 'react-native';
 import { serverNow } from '~/lib/clock';
 import { api } from '~/lib/http/api';
 import { navigationRef } from '~/lib/nav/navigation-ref';
-import { syncSchedule } from '~/lib/push/schedule';
-import { useInstallation, useLedger } from '~/store/notifications';
-import { endSession } from '~/store/session';
+import { syncSchedule } from '~/hooks/notifications/schedule';
+import { signOut } from '~/store/change-account';
 import { changeSettings } from '~/store/settings';
 import { advanceClock, topicInput } from '../../server/test/support/api-client';
 import { launch, press, withServer } from './support/app';
@@ -46,13 +45,7 @@ async function launchAllowed(path?: string) {
   return me;
 }
 
-beforeEach(async () => {
-  // Long enough for the questions of earlier tests to close.
-  await pass(7 * 24 * hour);
-  centre.reset();
-  useLedger.setState(useLedger.getInitialState());
-  useInstallation.setState(useInstallation.getInitialState());
-});
+beforeEach(() => centre.reset());
 
 test('three questions in a day make one notification, and none comes before the first', async () => {
   for (const inHours of [2, 5, 9]) await askPulse(inHours, { durationMinutes: 48 * hour });
@@ -134,7 +127,7 @@ test('a closing notice comes once, an hour before, and an early close cancels it
   await press('button', 'Vote');
   await waitFor(() => expect(hoursToWaiting()).toEqual([2, 23]));
 
-  await api('POST /topics/:id/close', closed);
+  await me.close(closed);
   await waitFor(() => expect(hoursToWaiting()).toEqual([2]));
 
   await pass(2 * hour + 1);
@@ -179,6 +172,6 @@ test('a toggle cancels its kind even offline, a new language rewords, and sign-o
   await waitFor(() => expect(titles()).toEqual(['Es hora de Pulse']));
 
   act(() => changeSettings({ language: 'en' }));
-  act(() => endSession());
+  act(() => signOut());
   await waitFor(() => expect(titles()).toEqual([]));
 });

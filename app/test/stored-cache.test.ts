@@ -1,38 +1,30 @@
-import '~/lib/runtime';
-import type { Topic } from '@live-topic-voting/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dehydrate, focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import fc from 'fast-check';
-import { archiveKeys, wholeSegment } from '~/lib/archive/keys';
-import { commentKeys } from '~/lib/comments/cache';
-import { muteKeys } from '~/lib/mutes/keys';
-import { queryClient } from '~/lib/query-client';
-import { keepCacheStored, restoreCache } from '~/lib/stored-cache';
-import { deserialize, serialize } from '~/lib/stored-cache/format';
-import { updateTopic } from '~/lib/topics/cache';
-import { topicKeys } from '~/lib/topics/keys';
-import { endSession, startSession } from '~/store/session';
+import { archiveList } from '~/hooks/archive/queries';
+import { wholeSegment } from '~/hooks/archive/view';
+import { kindOf } from '~/hooks/cache/cached-kind';
+import { keepCacheStored, restoreCache } from '~/hooks/cache/stored-cache';
+import { deserialize, serialize } from '~/hooks/cache/stored-format';
+import { commentList } from '~/hooks/comments/queries';
+import { feedList } from '~/hooks/feed/queries';
+import { mutesQuery } from '~/hooks/mutes/queries';
+import { topicQuery } from '~/hooks/topics/queries';
+import { signIn, signOut } from '~/store/change-account';
+import { listOf, offlineSession } from './support/session';
 import { idOf, validTopic } from './support/stored-topics';
 
 const day = 24 * 60 * 60 * 1000;
-const feed = topicKeys.feed('new');
-const joined = archiveKeys.list(wholeSegment('joined'));
-
-function listOf(...pages: Topic[][]) {
-  return {
-    pages: pages.map((items, page) => ({
-      items,
-      nextCursor: page + 1 < pages.length ? `page ${page + 1}` : null,
-    })),
-    pageParams: pages.map((_, page) => (page === 0 ? undefined : `page ${page}`)),
-  };
-}
+const feed = feedList.key({ view: 'new' });
+const joined = archiveList.key(wholeSegment('joined'));
 
 test('whatever is cached, what is stored is under 2 MB and holds the start of every list', () => {
   const lists = [
     joined,
-    archiveKeys.list(wholeSegment('saved')),
-    ...(['new', 'live', 'trend', 'popular', 'debate', 'battle'] as const).map(topicKeys.feed),
+    archiveList.key(wholeSegment('saved')),
+    ...(['new', 'live', 'trend', 'popular', 'debate', 'battle'] as const).map((view) =>
+      feedList.key({ view }),
+    ),
   ];
   const pageCounts = fc.array(fc.integer({ min: 1, max: 30 }), { minLength: 8, maxLength: 8 });
   // One, three and four bytes in UTF-8, and one that JSON writes as six.
@@ -42,20 +34,25 @@ test('whatever is cached, what is stored is under 2 MB and holds the start of ev
     fc.property(pageCounts, fc.nat(400), letter, fc.nat(1000), (counts, opened, unit, length) => {
       const topic = (n: number) => validTopic(n, { description: unit.repeat(length) });
       const page = (first: number) => Array.from({ length: 20 }, (_, n) => topic(first + n));
-      const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-      lists.forEach((key, list) => {
-        const pages = Array.from({ length: counts[list] }, (_, n) => page(n * 20));
-        client.setQueryData(key, listOf(...pages));
-      });
-      for (let n = 0; n < opened; n++) client.setQueryData(topicKeys.one(idOf(n)), topic(n));
+      const { queryClient } = offlineSession();
+      const kinds = (key) => kindOf(queryClient, key);
+      const entries = [
+        ...lists.map((key, list) => ({
+          key,
+          data: listOf(...Array.from({ length: counts[list] }, (_, n) => page(n * 20))),
+        })),
+        ...Array.from({ length: opened }, (_, n) => ({
+          key: topicQuery.key({ id: idOf(n) }),
+          data: topic(n),
+        })),
+      ].map((entry) => ({ ...entry, updatedAt: Date.now() }));
 
-      const text = serialize({ buster: 'me', timestamp: 1, clientState: dehydrate(client) });
+      const text = serialize(entries, 'me', kinds);
       expect(Buffer.byteLength(text)).toBeLessThan(2_000_000);
 
-      const { queries } = deserialize(text).clientState;
-      for (const key of lists) {
-        const whole = client.getQueryData(key);
-        const kept = queries.find(({ queryKey }) => String(queryKey) === String(key)).state.data;
+      const restored = deserialize(text, 'me', kinds);
+      for (const { key, data: whole } of entries.slice(0, lists.length)) {
+        const kept = restored.find((entry) => String(entry.key) === String(key)).data;
         const outline = ({ pages, pageParams }) =>
           pages.map(({ items, nextCursor }, n) => [pageParams[n], items.length, nextCursor]);
         expect(outline(kept)).toEqual(outline(whole).slice(0, kept.pages.length));
@@ -73,22 +70,27 @@ describe('on the device', () => {
   const stored = async () => (await AsyncStorage.getItem('query-cache')) ?? '';
   const writes = () => AsyncStorage.setItem.mock.calls.filter(([key]) => key === 'query-cache');
   const cachedKeys = () => queryClient.getQueriesData({}).map(([key]) => key);
-  let stop: () => void;
+  let session, queryClient, stop;
+
+  function start(): void {
+    ({ queryClient } = session = offlineSession());
+  }
 
   async function restart(whileClosed = () => {}): Promise<void> {
     stop();
-    queryClient.clear();
     whileClosed();
-    await restoreCache();
-    stop = keepCacheStored();
+    start();
+    await restoreCache(queryClient);
+    stop = keepCacheStored(session);
   }
 
   beforeAll(() => jest.useFakeTimers());
 
   beforeEach(async () => {
     process.env.EXPO_PUBLIC_SERVER_URL = 'https://one.example';
-    startSession(member(1));
-    stop = keepCacheStored();
+    signIn(member(1));
+    start();
+    stop = keepCacheStored(session);
     queryClient.setQueryData(feed, listOf([validTopic(1)]));
     await jest.advanceTimersByTimeAsync(1_000);
     jest.clearAllMocks();
@@ -100,10 +102,10 @@ describe('on the device', () => {
     await AsyncStorage.clear();
   });
 
-  test('only the allow-list is stored, and it comes back due for a reload', async () => {
+  test('only what is defined as stored is, and it comes back due for a reload', async () => {
     queryClient.setQueryData(['moderation', 'queue'], listOf([validTopic(2)]));
     queryClient.setQueryData(
-      archiveKeys.list({ ...wholeSegment('joined'), q: 'private' }),
+      archiveList.key({ ...wholeSegment('joined'), q: 'private' }),
       listOf([validTopic(2)]),
     );
     queryClient.setQueryData(joined, listOf([validTopic(3)]));
@@ -119,18 +121,22 @@ describe('on the device', () => {
   });
 
   test('mutes are stored, and comments are not', async () => {
-    const mutes = [{ id: idOf(4), kind: 'keyword', value: 'pizza' }];
-    queryClient.setQueryData(muteKeys.mine, mutes);
-    queryClient.setQueryData(commentKeys.sorted(idOf(1), 'newest'), listOf([validTopic(2)]));
+    const mutes = { items: [{ id: idOf(4), kind: 'keyword', value: 'pizza' }], nextCursor: null };
+    queryClient.setQueryData(mutesQuery.key({}), mutes);
+    queryClient.setQueryData(
+      commentList.key({ id: idOf(1), sort: 'newest' }),
+      listOf([validTopic(2)]),
+    );
     await jest.advanceTimersByTimeAsync(1_000);
     expect(await stored()).not.toContain(idOf(2));
 
     await restart();
-    expect(queryClient.getQueryData(muteKeys.mine)).toEqual(mutes);
+    expect(queryClient.getQueryData(mutesQuery.key({}))).toEqual(mutes);
   });
 
   test('a minute of tallies, ten a second, is two writes, and leaving the app stores the last', async () => {
-    const tally = (voteCount: number) => updateTopic(idOf(1), (topic) => ({ ...topic, voteCount }));
+    const tally = (voteCount: number) =>
+      session.topics.update(idOf(1), (topic) => ({ ...topic, voteCount }));
     for (let votes = 1; votes <= 600; votes++) {
       tally(votes);
       await jest.advanceTimersByTimeAsync(100);
@@ -146,15 +152,15 @@ describe('on the device', () => {
 
   test('signing out wipes it, with a write waiting too', async () => {
     queryClient.setQueryData(joined, listOf([validTopic(3)]));
-    endSession();
+    session.events.emit('memberLeft');
+    stop();
     await jest.advanceTimersByTimeAsync(60_000);
-    expect(JSON.parse(await stored()).entries).toEqual([]);
-    expect(cachedKeys()).toEqual([]);
+    expect(await stored()).toBe('');
   });
 
   test.each([
-    ['another account', () => startSession(member(2))],
-    ['a guest', endSession],
+    ['another account', () => signIn(member(2))],
+    ['a guest', signOut],
     ['another server', () => void (process.env.EXPO_PUBLIC_SERVER_URL = 'https://two.example')],
   ])('it is discarded when the app opens for %s', async (_, change) => {
     await restart(change);
@@ -172,11 +178,13 @@ describe('on the device', () => {
     expect(cachedKeys()).toEqual([joined]);
   });
 
-  test('an entry of the wrong shape is left out, and the rest is kept', async () => {
-    queryClient.setQueryData(joined, listOf([validTopic(3, { options: null })]));
+  test('an entry or an item of the wrong shape is left out, and the rest is kept', async () => {
+    queryClient.setQueryData(joined, { pages: [] });
+    queryClient.setQueryData(feed, listOf([validTopic(3, { options: null }), validTopic(1)]));
     await jest.advanceTimersByTimeAsync(1_000);
     await restart();
     expect(cachedKeys()).toEqual([feed]);
+    expect(queryClient.getQueryData(feed)).toMatchObject(listOf([validTopic(1)]));
   });
 
   test.each(['{"buster":"cut sho', 'null', '[]'])('the text %s is discarded', async (text) => {

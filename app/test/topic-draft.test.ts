@@ -1,7 +1,8 @@
 import { fieldMessages, limits } from '@live-topic-voting/contract';
 import fc from 'fast-check';
-import { checkDraft, emptyDraft, writeOption, type Draft } from '~/lib/topics/draft';
-import { optionsInList } from '~/lib/topics/pasted-options';
+import { checkDraft, writeOption } from '~/hooks/publishing/draft';
+import { optionsInList } from '~/hooks/publishing/pasted-options';
+import { emptyDraft, type Draft } from '~/store/topic-draft';
 
 const seeded = { seed: 20270106, numRuns: 500 };
 

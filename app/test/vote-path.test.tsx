@@ -3,12 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { getItemAsync } from 'expo-secure-store';
 import { AccessibilityInfo } from 'react-native';
-import { launch, press, withServer } from './support/app';
+import { launch, press, type, withServer } from './support/app';
 
 const server = withServer();
-
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a guest signs up, publishes, votes, and sees another member’s vote arrive', async () => {
   await launch();

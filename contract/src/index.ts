@@ -16,6 +16,7 @@ export * from './routes/mutes';
 export * from './routes/notifications';
 export * from './routes/passkeys';
 export * from './routes/pulse';
+export * from './routes/reply';
 export * from './routes/request';
 export * from './routes/route';
 export * from './routes/safety';

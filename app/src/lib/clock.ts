@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { createListeners } from './listeners';
 
 const tickMs = 1000;
 
@@ -6,6 +7,10 @@ let offset = 0;
 let lastTick = 0;
 let ticker: ReturnType<typeof setInterval> | undefined;
 const watchers = new Set<() => void>();
+const corrections = createListeners<number>();
+
+/** Hears how far the server's clock is ahead of the device's, whenever a reply changes that. */
+export const onClockCorrected = corrections.add;
 
 function tick(): void {
   lastTick = serverNow();
@@ -24,7 +29,12 @@ export function serverNow(): number {
 export function noteServerTime(serverTime: number, askedAt: number): void {
   const corrected = Math.min(Math.max(offset, serverTime - Date.now()), serverTime - askedAt);
   if (corrected === offset) return;
-  offset = corrected;
+  setClockOffset(corrected);
+  corrections.emit(corrected);
+}
+
+export function setClockOffset(ms: number): void {
+  offset = ms;
   tick();
 }
 

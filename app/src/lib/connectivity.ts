@@ -1,7 +1,9 @@
 import { serverTimeHeader } from '@live-topic-voting/contract';
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { onForeground } from './app-state';
+import { stopAll, type Stop } from './listeners';
 import { serverUrl } from './server-url';
 
 /** A captive portal answers too, but without our header. */
@@ -11,8 +13,8 @@ function judgeProbe(response: Response): Promise<boolean> {
   return Promise.resolve(isOurs);
 }
 
-/** Online means that our own server answers. Returns the call that stops watching. */
-export function watchConnectivity(): () => void {
+/** Online means that our own server answers. */
+export function watchConnectivity(): Stop {
   NetInfo.configure({
     useNativeReachability: false,
     reachabilityUrl: `${serverUrl()}/health`,
@@ -21,18 +23,19 @@ export function watchConnectivity(): () => void {
     reachabilityShortTimeout: 3_000,
     reachabilityLongTimeout: 60_000,
   });
-  const stops = [
+  return stopAll([
     // Only the probe can say "online". Android reports the internet as reachable by its own test,
     // whatever the setting above, and that says nothing of our server.
     NetInfo.addEventListener(({ isInternetReachable }) => {
       if (isInternetReachable === false) onlineManager.setOnline(false);
     }),
     // A suspended app misses changes of network.
-    focusManager.subscribe((focused) => {
-      if (focused) recheckConnectivity();
-    }),
-  ];
-  return () => stops.forEach((stop) => stop());
+    onForeground(recheckConnectivity),
+  ]);
+}
+
+export function onReconnect(listener: () => void): Stop {
+  return onlineManager.subscribe((online) => online && listener());
 }
 
 /** Probes the server now. One failed call is only a hint, so the probe decides. */

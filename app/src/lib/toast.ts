@@ -16,3 +16,7 @@ export function showToast(message: string, action?: ToastAction): void {
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

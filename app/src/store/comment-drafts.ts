@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { persistedStore } from './persisted';
-import { whenMemberLeaves } from './session';
+import { persistedStore } from '~/lib/persisted-store';
 
 const draftsKept = 20;
 
@@ -15,25 +14,25 @@ type CommentDraft = z.infer<typeof draftSchema>;
 const blank: CommentDraft = { body: '', replyTo: null, idempotencyKey: null };
 
 /** Comments that are not yet sent, by topic id, oldest first. */
-const useDrafts = persistedStore(
+export const useCommentDrafts = persistedStore(
   'comment-drafts',
   z.object({ byTopic: z.record(z.string(), draftSchema) }),
   { byTopic: {} },
 );
 
-whenMemberLeaves(() => useDrafts.setState({ byTopic: {} }));
-
 export function useCommentDraft(topicId: string): CommentDraft {
-  return useDrafts(({ byTopic }) => byTopic[topicId] ?? blank);
+  return useCommentDrafts(({ byTopic }) => byTopic[topicId] ?? blank);
 }
 
 export function commentDraft(topicId: string): CommentDraft {
-  return useDrafts.getState().byTopic[topicId] ?? blank;
+  return useCommentDrafts.getState().byTopic[topicId] ?? blank;
 }
 
 export function editCommentDraft(topicId: string, changes: Partial<CommentDraft>): void {
   const draft = { ...commentDraft(topicId), idempotencyKey: null, ...changes };
-  const drafts = Object.entries(useDrafts.getState().byTopic).filter(([id]) => id !== topicId);
+  const drafts = Object.entries(useCommentDrafts.getState().byTopic).filter(
+    ([id]) => id !== topicId,
+  );
   if (draft.body || draft.replyTo) drafts.push([topicId, draft]);
-  useDrafts.setState({ byTopic: Object.fromEntries(drafts.slice(-draftsKept)) });
+  useCommentDrafts.setState({ byTopic: Object.fromEntries(drafts.slice(-draftsKept)) });
 }

@@ -1,6 +1,6 @@
 import { notificationSchema } from '@live-topic-voting/contract';
 import { z } from 'zod';
-import { persistedStore } from './persisted';
+import { persistedStore } from '~/lib/persisted-store';
 
 const ledgerEntrySchema = notificationSchema.pick({ id: true, kind: true }).extend({
   /** When it was or will be shown, in epoch ms on the server's clock. */
@@ -15,16 +15,4 @@ export const useLedger = persistedStore(
   'notification-ledger',
   z.object({ entries: z.array(ledgerEntrySchema) }),
   { entries: [] },
-);
-
-export const useInstallation = persistedStore(
-  'push-installation',
-  z.object({
-    /** Whether the system's prompt for permission has been shown. */
-    asked: z.boolean(),
-    token: z.string().nullable(),
-    /** The member whose settings hold this device's token. */
-    tokenSavedFor: z.string().nullable(),
-  }),
-  { asked: false, token: null, tokenSavedFor: null },
 );

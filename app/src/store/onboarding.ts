@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { persistedStore } from './persisted';
+import { persistedStore } from '~/lib/persisted-store';
 
 export const useOnboarding = persistedStore('onboarding', z.object({ done: z.boolean() }), {
   done: false,

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { persistedStore } from './persisted';
-import { whenMemberLeaves } from './session';
+import { persistedStore } from '~/lib/persisted-store';
 import { draftStore } from './topic-draft';
 
 export const usePulseDraft = draftStore('pulse-draft');
@@ -17,5 +16,3 @@ export function setDraftTime(pulseAt: number | null): void {
   // With another time, Publish is no longer a retry of the last one.
   usePulseDraft.setState({ idempotencyKey: null });
 }
-
-whenMemberLeaves(() => setDraftTime(null));

@@ -1,15 +1,13 @@
 // Which closed topics the member has looked at on this device, so that the others can be marked.
 import type { Topic } from '@live-topic-voting/contract';
 import { z } from 'zod';
-import { persistedStore } from './persisted';
-import { whenMemberLeaves } from './session';
+import { persistedStore } from '~/lib/persisted-store';
 
 type Outcome = Pick<Topic, 'id' | 'closesAt'>;
 
 const outcomesKept = 500;
-const nothing = { since: null, seen: {} };
 
-const useSeenOutcomes = persistedStore(
+export const useSeenOutcomes = persistedStore(
   'seen-outcomes',
   z.object({
     /** Whatever closed up to this time counts as seen. In epoch ms. */
@@ -17,10 +15,8 @@ const useSeenOutcomes = persistedStore(
     /** Closing times by topic id. */
     seen: z.record(z.string(), z.number()),
   }),
-  nothing,
+  { since: null, seen: {} },
 );
-
-whenMemberLeaves(() => useSeenOutcomes.setState(nothing));
 
 /** On a new device, a long history is not all news. */
 export function startWatchingOutcomes(now: number): void {

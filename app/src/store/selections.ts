@@ -1,18 +1,15 @@
 import { z } from 'zod';
-import { persistedStore } from './persisted';
-import { whenMemberLeaves } from './session';
+import { persistedStore } from '~/lib/persisted-store';
 
 const topicsKept = 50;
 const nothing: string[] = [];
 
 /** Options that are ticked and not yet sent, by topic id, oldest first. */
-const useSelections = persistedStore(
+export const useSelections = persistedStore(
   'selections',
   z.object({ byTopic: z.record(z.string(), z.array(z.string())) }),
   { byTopic: {} },
 );
-
-whenMemberLeaves(() => useSelections.setState({ byTopic: {} }));
 
 export function useSelection(topicId: string): string[] {
   return useSelections(({ byTopic }) => byTopic[topicId] ?? nothing);

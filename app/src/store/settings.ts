@@ -6,8 +6,8 @@ import {
   type Settings,
 } from '@live-topic-voting/contract';
 import { getLocales } from 'expo-localization';
-import { persistedStore } from './persisted';
-import { useSession, whenMemberLeaves } from './session';
+import { persistedStore } from '~/lib/persisted-store';
+import { useCredentials } from './credentials';
 
 function deviceLanguage(): Language {
   const spoken = getLocales().flatMap(({ languageCode }) =>
@@ -31,7 +31,7 @@ export const useUnsentSettings = persistedStore<Partial<Settings>>(
 /** Takes effect at once. A member's change goes on to their account, and a guest's stays here. */
 export function changeSettings(changes: Partial<Settings>): void {
   useSettings.setState(changes);
-  if (useSession.getState().ownerId) useUnsentSettings.setState(changes);
+  if (useCredentials.getState().user) useUnsentSettings.setState(changes);
 }
 
 /** Takes the account's settings, as they stood after `sent`. What has changed here since then wins. */
@@ -45,9 +45,8 @@ export function adoptSettings(account: Settings, sent: Partial<Settings>): void 
   useSettings.setState({ ...account, ...changedSince });
 }
 
-// Whoever holds the phone must still be able to read it, so its look and language stay.
-whenMemberLeaves(() => {
+/** For when a member leaves. Whoever holds the phone must still be able to read it. */
+export function keepOnlyLookAndLanguage(): void {
   const { theme, language, largeText, reduceMotion } = useSettings.getState();
   useSettings.setState({ ...defaultSettings, theme, language, largeText, reduceMotion });
-  useUnsentSettings.setState({}, true);
-});
+}

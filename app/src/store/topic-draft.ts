@@ -1,15 +1,46 @@
-import type { StoreApi, UseBoundStore } from 'zustand';
-import { draftSchema, emptyDraft, type Draft } from '~/lib/topics/draft';
-import { persistedStore } from './persisted';
-import { whenMemberLeaves } from './session';
+import { categoryIdSchema, topicFormats, topicTypes } from '@live-topic-voting/contract';
+import { z } from 'zod';
+import { persistedStore, type PersistedStore } from '~/lib/persisted-store';
 
-export type DraftStore = UseBoundStore<StoreApi<Draft>>;
+/** The Create form as typed. It keeps what the chosen type or format does not use. */
+const draftSchema = z.object({
+  title: z.string(),
+  description: z.string(),
+  /** Null until the author picks one. */
+  categoryId: categoryIdSchema.nullable(),
+  type: z.enum(topicTypes),
+  format: z.enum(topicFormats),
+  /** `key` follows a row as it moves. */
+  options: z.array(z.object({ key: z.int(), label: z.string() })),
+  /** Null allows every option. */
+  maxChoices: z.int().nullable(),
+  durationMinutes: z.int(),
+  /** Set by Publish and dropped by any edit, so that only a true retry repeats it. */
+  idempotencyKey: z.string().nullable(),
+});
+export type Draft = z.infer<typeof draftSchema>;
+export type DraftOption = Draft['options'][number];
+
+export const emptyDraft: Draft = {
+  title: '',
+  description: '',
+  categoryId: null,
+  type: 'single',
+  format: 'standard',
+  options: [
+    { key: 0, label: '' },
+    { key: 1, label: '' },
+  ],
+  maxChoices: null,
+  durationMinutes: 24 * 60,
+  idempotencyKey: null,
+};
+
+export type DraftStore = PersistedStore<Draft>;
 
 /** A draft that survives a restart. Each form has its own. */
 export function draftStore(name: string): DraftStore {
-  const store = persistedStore(name, draftSchema, emptyDraft);
-  whenMemberLeaves(() => store.setState(emptyDraft));
-  return store;
+  return persistedStore(name, draftSchema, emptyDraft);
 }
 
 export const useTopicDraft = draftStore('topic-draft');

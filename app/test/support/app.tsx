@@ -1,63 +1,60 @@
 import '~/lib/runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { queryClient } from '~/lib/query-client';
+import { useCurrentSession } from '~/hooks/app/start-app';
 import { Root } from '~/root';
+import { signIn as signInOnDevice } from '~/store/change-account';
 import { useOnboarding } from '~/store/onboarding';
-import { endSession, startSession } from '~/store/session';
 import { signIn } from '../../../server/test/support/api-client';
-import { spawnServer } from '../../../server/test/support/spawn-server';
+import { startEmptyDemo } from '../../../server/test/support/empty-demo';
+import { emptyMemory, resetDevice } from './device';
+import { startLink } from './link';
 
 configure({ asyncUtilTimeout: 30_000 });
 
 type Member = Awaited<ReturnType<typeof signIn>>;
 
-/** Gives the calling file an empty demo server, and each of its tests a fresh device. */
+/** Gives each test of the calling file an empty server, a fresh device, and the link between them. */
 export function withServer() {
-  let server: Awaited<ReturnType<typeof spawnServer>>;
+  let server: Awaited<ReturnType<typeof startEmptyDemo>>;
+  let link: Awaited<ReturnType<typeof startLink>>;
 
-  beforeAll(async () => {
-    server = await spawnServer();
-    process.env.EXPO_PUBLIC_SERVER_URL = server.url;
-    // A timer to collect each unused query would keep Jest from ending.
-    const { queries, mutations } = queryClient.getDefaultOptions();
-    queryClient.setDefaultOptions({
-      queries: { ...queries, gcTime: Infinity },
-      mutations: { ...mutations, gcTime: Infinity },
-    });
+  beforeEach(async () => {
+    server = await startEmptyDemo();
+    link = await startLink(server.url);
+    process.env.EXPO_PUBLIC_SERVER_URL = link.url;
   });
 
   afterEach(async () => {
-    endSession();
-    queryClient.clear();
+    if (screen.isDetached !== true) await screen.unmountAsync().catch(() => undefined);
     onlineManager.setOnline(true);
-    await AsyncStorage.clear();
+    await resetDevice();
     jest.clearAllMocks();
+    await link.stop();
+    await server.stop();
   });
 
-  afterAll(() => server.stop('SIGKILL'));
-
   return {
+    /** The server's own address. The app's is `link().url`. */
     url: () => server.url,
+    /** Records the app's calls, and can hold, lose or refuse one. */
+    link: () => link,
     /** Signs a member up over HTTP. The handle `moderator` is the moderator's. */
     member: (handle?: string) => signIn(server.url, handle),
   };
 }
 
 interface LaunchOptions {
-  /** Left out, the device is a guest's. */
+  /** Left out, the device is a guest's, or whoever's it was. */
   as?: Member;
   /** Opens the app by the link `livetopicvoting://<path>`. */
   path?: string;
   onboarded?: boolean;
 }
 
-/** Renders the whole app, and resolves once its first screen is up. */
-export async function launch({ as, path, onboarded = true }: LaunchOptions = {}): Promise<void> {
-  useOnboarding.setState({ done: onboarded });
-  if (as) startSession(as);
+async function open(path?: string): Promise<void> {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `livetopicvoting://${path}` : null);
   render(<Root />);
   // A real server answers when it likes, so updates cannot all be wrapped in act().
@@ -65,7 +62,48 @@ export async function launch({ as, path, onboarded = true }: LaunchOptions = {})
   await screen.findAllByRole('button');
 }
 
+/** Renders the whole app, and resolves once its first screen is up. */
+export async function launch({ as, path, onboarded = true }: LaunchOptions = {}): Promise<void> {
+  useOnboarding.setState({ done: onboarded });
+  if (as) signInOnDevice(as);
+  await open(path);
+}
+
+/** Ends the app, and opens it again on nothing but what it stored. */
+export async function restart(path?: string): Promise<void> {
+  screen.unmount();
+  await emptyMemory();
+  await open(path);
+}
+
+/** The running app's query client, events and topics. */
+export const session = () => useCurrentSession.getState().session;
+
+/** Resolves once the stored cache holds this text. */
+export const storedOnDevice = (text: string) =>
+  waitFor(async () => expect(await AsyncStorage.getItem('query-cache')).toContain(text));
+
 /** Waits for a control, and taps it. */
 export async function press(role: string, name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Waits for a field, and replaces its text. */
+export async function type(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export const expectShown = async (text: string | RegExp) =>
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+
+export const expectGone = (text: string | RegExp) =>
+  waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+
+/** Fills in the open Sign-in screen for a member who has an account, and waits for it to close. */
+export async function signInOnScreen({ email }: Member): Promise<void> {
+  await type('Email', email);
+  await press('button', 'Send code');
+  await type('Code', '000000');
+  await press('button', 'Continue');
+  await expectGone('Check your email');
 }

@@ -18,8 +18,8 @@ export const topicSchema = z.object({
   /** Null wherever the handle is, except to the author and to moderators. */
   authorId: idSchema.nullable(),
   /** Null for a Pulse question, a topic published by release 1.0.0, and a deleted account. */
-  authorHandle: z.string().nullable().default(null),
-  authorIsModerator: z.boolean().default(false),
+  authorHandle: z.string().nullable(),
+  authorIsModerator: z.boolean(),
   categoryId: z.string(),
   title: z.string(),
   description: z.string().nullable(),

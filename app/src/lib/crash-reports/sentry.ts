@@ -1,6 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 import type { FailedCall } from '~/lib/http/api';
-import { useSession } from '~/store/session';
+import { currentBearer } from '~/lib/http/bearer';
 import { scrubEvent } from './scrub';
 
 export interface Reporter {
@@ -26,7 +26,7 @@ export function startSentry(dsn: string): Reporter {
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
     sendClientReports: false,
-    beforeSend: (event) => scrubEvent(event, useSession.getState().token),
+    beforeSend: (event) => scrubEvent(event, currentBearer()?.token ?? null),
   });
   return { crash: (error) => void Sentry.captureException(error), failedCall };
 }

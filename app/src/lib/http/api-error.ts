@@ -5,7 +5,7 @@ import { i18n } from '~/lib/i18n';
 const mishaps = {
   offline: 'Cannot reach the server. Check your connection',
   timeout: 'The server is taking too long',
-  bad_reply: 'The server sent a reply that this app cannot read',
+  bad_reply: 'Update the app to see this',
 } as const;
 
 type Mishap = keyof typeof mishaps;
@@ -13,6 +13,7 @@ type Mishap = keyof typeof mishaps;
 interface Details {
   status?: number;
   fields?: Record<string, string>;
+  retryAfterMs?: number;
 }
 
 export class ApiError extends Error {
@@ -20,15 +21,17 @@ export class ApiError extends Error {
   readonly status: number | undefined;
   /** Untranslated messages by dotted path, from a 422. */
   readonly fields: Record<string, string>;
+  readonly retryAfterMs: number | undefined;
 
   constructor(
     readonly code: string,
     message: string,
-    { status, fields = {} }: Details = {},
+    { status, fields = {}, retryAfterMs }: Details = {},
   ) {
     super(message);
     this.status = status;
     this.fields = fields;
+    this.retryAfterMs = retryAfterMs;
   }
 
   static from(mishap: Mishap): ApiError {

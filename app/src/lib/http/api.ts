@@ -1,4 +1,5 @@
 import {
+  readReply,
   refusalSchema,
   routes,
   toHttpRequest,
@@ -9,10 +10,8 @@ import {
 } from '@live-topic-voting/contract';
 import type { AxiosResponse } from 'axios';
 import { createListeners } from '~/lib/listeners';
-import { openSignIn } from '~/lib/nav/sign-in-gate';
-import { absorbTopics } from '~/lib/topics/cache';
-import { expireSession, useSession } from '~/store/session';
 import { ApiError, hasCode } from './api-error';
+import { currentBearer } from './bearer';
 import { exchange, type CallOptions } from './transport';
 
 /** Names the route's pattern and nothing that was sent, since a request can hold a vote. */
@@ -25,45 +24,38 @@ export interface FailedCall {
 const failures = createListeners<FailedCall>();
 export const onFailedCall = failures.add;
 
-const successes = createListeners<RouteName>();
-/** Hears the route of each call that the server accepted. */
-export const onAcceptedCall = successes.add;
-
-function readReply({ output }: Route, { status, data }: AxiosResponse<unknown>): unknown {
+function replyIn({ output }: Route, { status, headers, data }: AxiosResponse<unknown>): unknown {
   if (status >= 300) {
     const refusal = refusalSchema.safeParse(data).data?.error;
     if (!refusal) throw ApiError.from('bad_reply');
-    throw new ApiError(refusal.code, refusal.message, { status, fields: refusal.fields });
+    const retryAfterMs = Number(headers['retry-after']) * 1000 || undefined;
+    const { code, message, fields } = refusal;
+    throw new ApiError(code, message, { status, fields, retryAfterMs });
   }
-  const reply = output?.safeParse(data);
-  if (reply?.success === false) throw ApiError.from('bad_reply');
-  return reply?.data;
+  if (!output) return undefined;
+  const reply = readReply(output, data);
+  if (reply === undefined) throw ApiError.from('bad_reply');
+  return reply;
 }
 
 /**
- * Calls a route of the contract. Rejects with an ApiError.
- * Topics in the reply are merged with what the app knows, and shown wherever they are cached.
+ * Calls a route of the contract, as whoever is signed in. Rejects with an ApiError.
+ * With `options.token`, a refusal of that token is the caller's to handle.
  */
 export async function api<Name extends RouteName>(
   name: Name,
   input: RequestOf<Name>,
   options: CallOptions = {},
 ): Promise<ReplyOf<Name>> {
-  const { token } = useSession.getState();
-  const isSameCaller = (): boolean => useSession.getState().token === token;
+  const bearer = options.token ? undefined : currentBearer();
   try {
-    const reply = readReply(routes[name], await exchange(toHttpRequest(name, input), options));
-    successes.emit(name);
-    return (isSameCaller() ? absorbTopics(reply) : reply) as ReplyOf<Name>;
+    const request = toHttpRequest(name, input);
+    const response = await exchange(request, { token: bearer?.token, ...options });
+    return replyIn(routes[name], response) as ReplyOf<Name>;
   } catch (error) {
     if (error instanceof ApiError)
       failures.emit({ route: name, code: error.code, status: error.status });
-    // Neither signing out, nor a read that it left running without a token, should ask to sign in.
-    const isSigningOut = token ? name === 'POST /auth/signout' : name.startsWith('GET ');
-    if (hasCode(error, 'sign_in_required') && isSameCaller() && !isSigningOut) {
-      expireSession();
-      openSignIn();
-    }
+    if (hasCode(error, 'sign_in_required')) bearer?.onRefused();
     throw error;
   }
 }

@@ -4,12 +4,6 @@ import type { InfiniteData } from '@tanstack/react-query';
 /** The loaded pages of any list of the API. */
 export type Pages<Item> = InfiniteData<Page<Item>, unknown>;
 
-/** Spread into `useInfiniteQuery` for any list of the API. `pageParam` is the cursor. */
-export const cursorPaging = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: ({ nextCursor }: Page<unknown>): string | null => nextCursor,
-};
-
 export function itemsOf<Item>(list: Pages<Item> | undefined): Item[] {
   return list?.pages.flatMap(({ items }) => items) ?? [];
 }

@@ -3,13 +3,13 @@ import axios, { AxiosError, type AxiosResponse } from 'axios';
 import { noteServerTime } from '~/lib/clock';
 import { recheckConnectivity } from '~/lib/connectivity';
 import { serverUrl } from '~/lib/server-url';
-import { useSession } from '~/store/session';
 import { ApiError } from './api-error';
 
 export interface CallOptions {
   /** The same key on a retried write creates nothing twice. */
   idempotencyKey?: string;
   signal?: AbortSignal;
+  token?: string;
 }
 
 const client = axios.create({
@@ -18,20 +18,10 @@ const client = axios.create({
   validateStatus: null,
 });
 
-client.interceptors.request.use(
-  (request) => {
-    const { token } = useSession.getState();
-    if (token) request.headers.setAuthorization(`Bearer ${token}`);
-    return request;
-  },
-  null,
-  { synchronous: true },
-);
-
 /** Resolves to our server's reply, whatever its status. */
 export async function exchange(
   { method, path, body }: HttpRequest,
-  { idempotencyKey, signal }: CallOptions,
+  { idempotencyKey, signal, token }: CallOptions,
 ): Promise<AxiosResponse<unknown>> {
   const askedAt = Date.now();
   const response = await client
@@ -39,7 +29,7 @@ export async function exchange(
       method,
       url: serverUrl() + path,
       data: body,
-      headers: idempotencyKey ? { 'Idempotency-Key': idempotencyKey } : {},
+      headers: { 'Idempotency-Key': idempotencyKey, Authorization: token && `Bearer ${token}` },
       signal,
     })
     .catch((error: unknown) => {

@@ -4,12 +4,9 @@ import moment from 'moment';
 import 'moment/locale/es';
 import 'moment/locale/ja';
 import { initReactI18next } from 'react-i18next';
-import { useSettings } from '~/store/settings';
 import { translations } from './translations';
 
-export const i18n = createInstance();
-
-void i18n.use(initReactI18next).init({
+export const i18n = createInstance({
   resources: Object.fromEntries(
     languages.map((language) => [language, { translation: translations[language] }]),
   ),
@@ -18,15 +15,11 @@ void i18n.use(initReactI18next).init({
   keySeparator: false,
   nsSeparator: false,
   interpolation: { escapeValue: false },
-});
+}).use(initReactI18next);
 
-function speak(language: Language): void {
+/** Sets the language of sentences, dates and the web page. Nothing is translated before the first call. */
+export function speak(language: Language): void {
   moment.locale(language);
-  void i18n.changeLanguage(language);
+  void (i18n.isInitialized ? i18n.changeLanguage(language) : i18n.init({ lng: language }));
   if (typeof document !== 'undefined') document.documentElement.lang = language;
 }
-
-speak(useSettings.getState().language);
-useSettings.subscribe(({ language }, before) => {
-  if (language !== before.language) speak(language);
-});

@@ -37,7 +37,7 @@ function readMessage(data: unknown): ServerMessage | undefined {
 }
 
 /** A socket that reconnects by itself, also when the link dies without closing. */
-export function connect(token: string | null, handlers: Handlers): Connection {
+export function connect(token: string | undefined, handlers: Handlers): Connection {
   // Each device draws its own delays, so that a restarted server is not rushed by all at once.
   const jitter = 1 + Math.random();
   const socket = new ReconnectingWebSocket(

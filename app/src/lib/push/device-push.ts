@@ -3,12 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { serverNow } from '~/lib/clock';
-import { i18n } from '~/lib/i18n';
-import { useInstallation } from '~/store/notifications';
-import { isOnScreen } from './destination';
-import { kindLabels } from './kinds';
+import { useInstallation } from './installation';
 import {
   pushMessageSchema,
+  type PushConfig,
   type PushMessage,
   type PushPermission,
   type PushService,
@@ -16,6 +14,8 @@ import {
 
 /** iOS refuses a time that has passed when it gets to it, so one this near is shown at once. */
 const leastDelayMs = 1000;
+
+let config: PushConfig | undefined;
 
 function messageIn({ request }: Notifications.Notification): PushMessage | undefined {
   return pushMessageSchema.safeParse(request.content.data).data;
@@ -34,24 +34,27 @@ function permissionIn({
 async function nameChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
   const importance = Notifications.AndroidImportance.DEFAULT;
-  for (const [kind, name] of Object.entries(kindLabels(i18n.t)))
+  for (const [kind, name] of Object.entries(config?.channelNames() ?? {}))
     await Notifications.setNotificationChannelAsync(kind, { name, importance });
 }
 
-Notifications.setNotificationHandler({
-  handleNotification: (notification) => {
-    const message = messageIn(notification);
-    const shown = !message || !isOnScreen(message);
-    return Promise.resolve({
-      shouldShowBanner: shown,
-      shouldShowList: shown,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
+export const devicePush: PushService = {
+  configure(given) {
+    config = given;
+    Notifications.setNotificationHandler({
+      handleNotification: (notification) => {
+        const message = messageIn(notification);
+        const shown = !message || !given.isOnScreen(message);
+        return Promise.resolve({
+          shouldShowBanner: shown,
+          shouldShowList: shown,
+          shouldPlaySound: false,
+          shouldSetBadge: false,
+        });
+      },
     });
   },
-});
 
-export const devicePush: PushService = {
   async getPermission() {
     await nameChannels();
     return permissionIn(await Notifications.getPermissionsAsync());

@@ -4,11 +4,11 @@ import { serverNow } from '~/lib/clock';
 import { i18n } from '~/lib/i18n';
 import { createListeners } from '~/lib/listeners';
 import { showToast } from '~/lib/toast';
-import { persistedStore } from '~/store/persisted';
-import { isOnScreen } from './destination';
+import { persistedStore } from '~/lib/persisted-store';
 import {
   pushMessageSchema,
   pushPermissions,
+  type PushConfig,
   type PushMessage,
   type PushService,
 } from './push-service';
@@ -16,7 +16,7 @@ import {
 const fakePushToken = 'local-push-token';
 
 /** What a phone's system would hold for the app. Like that, it outlives a restart. */
-const useLocalPush = persistedStore(
+export const useLocalPush = persistedStore(
   'local-push',
   z.object({
     permission: z.enum(pushPermissions),
@@ -25,13 +25,14 @@ const useLocalPush = persistedStore(
   { permission: 'unasked', waiting: [] },
 );
 
+let config: PushConfig | undefined;
 const arrivals = createListeners<PushMessage>();
 const taps = createListeners<PushMessage>();
 
 /** Delivers a message now. */
 export function firePush(message: PushMessage): void {
   arrivals.emit(message);
-  if (isOnScreen(message)) return;
+  if (config?.isOnScreen(message)) return;
   showToast(`${message.title}\n${message.body}`, {
     label: i18n.t('View'),
     onPress: () => taps.emit(message),
@@ -55,6 +56,10 @@ function fireDue(): void {
 const done = Promise.resolve();
 
 export const localPush: PushService = {
+  configure(given) {
+    config = given;
+  },
+
   getPermission: () => Promise.resolve(useLocalPush.getState().permission),
 
   requestPermission() {

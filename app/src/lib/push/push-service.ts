@@ -12,8 +12,17 @@ export type PushKind = PushMessage['kind'];
 export const pushPermissions = ['unasked', 'granted', 'denied'] as const;
 export type PushPermission = (typeof pushPermissions)[number];
 
+export interface PushConfig {
+  /** A message about what the member is already looking at is not shown. */
+  isOnScreen: (message: PushMessage) => boolean;
+  /** What the system's settings call each kind. */
+  channelNames: () => Record<PushKind, string>;
+}
+
 /** How notifications reach the member. Each `on…` returns the call that removes its listener. */
 export interface PushService {
+  /** Comes before any other call. */
+  configure: (config: PushConfig) => void;
   getPermission: () => Promise<PushPermission>;
   requestPermission: () => Promise<PushPermission>;
   getToken: () => Promise<string>;

@@ -1,7 +1,7 @@
+import type { Settings } from '@live-topic-voting/contract';
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSettings } from '~/store/settings';
 import { palettes, type Colors } from './palette';
 
 export interface Theme {
@@ -28,13 +28,18 @@ function useSystemReduceMotion(): boolean {
   return reduced;
 }
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+interface Props {
+  settings: Pick<Settings, 'theme' | 'largeText' | 'reduceMotion'>;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ settings, children }: Props): ReactNode {
   const systemScheme = useColorScheme();
   const systemReduceMotion = useSystemReduceMotion();
   const { fontScale } = useWindowDimensions();
-  const dark = useSettings(({ theme }) => (theme === 'system' ? systemScheme : theme) === 'dark');
-  const textScale = useSettings(({ largeText }) => (largeText ? largeTextScale : 1));
-  const reduceMotion = useSettings((settings) => settings.reduceMotion) || systemReduceMotion;
+  const dark = (settings.theme === 'system' ? systemScheme : settings.theme) === 'dark';
+  const textScale = settings.largeText ? largeTextScale : 1;
+  const reduceMotion = settings.reduceMotion || systemReduceMotion;
   const stacked = textScale * fontScale >= largeTextScale;
 
   const theme = useMemo(

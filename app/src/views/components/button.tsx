@@ -7,9 +7,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { requireConnection } from '~/hooks/session/sign-in-gate';
 import { useOnline } from '~/lib/connectivity';
 import { radius, space, touchTarget, useTheme, type ColorName } from '~/lib/theme';
-import { showToast } from '~/lib/toast';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -69,7 +69,7 @@ export function Button({
       aria-label={cutOff ? undefined : spokenLabel}
       aria-busy={busy}
       disabled={!cutOff && (disabled || busy)}
-      onPress={() => (cutOff ? showToast(t('Connect to vote')) : onPress())}
+      onPress={() => (cutOff ? requireConnection(onPress) : onPress())}
       style={({ pressed }) => [
         styles.button,
         small && styles.small,

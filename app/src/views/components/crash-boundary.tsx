@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { reportCrash } from '~/lib/crash-reports';
-import { queryClient } from '~/lib/query-client';
 import { space, themedStyles } from '~/lib/theme';
 import { EmptyState } from './empty-state';
 import { Text } from './text';
@@ -40,6 +39,7 @@ function CrashScreen({ onLeave }: { onLeave: () => void }): ReactNode {
 interface Props {
   /** `recovered` is true after a crash, when the app must not reopen the screen that caused it. */
   children: (recovered: boolean) => ReactNode;
+  onRecover: () => void;
 }
 
 interface State {
@@ -59,8 +59,7 @@ export class CrashBoundary extends Component<Props, State> {
   }
 
   private readonly recover = (): void => {
-    // The cause may be something cached, which would only crash the app again.
-    queryClient.clear();
+    this.props.onRecover();
     this.setState({ phase: 'recovered' });
   };
 

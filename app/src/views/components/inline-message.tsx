@@ -1,5 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { noteOnScreen } from '~/lib/messages-on-screen';
 import { space } from '~/lib/theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -13,9 +15,14 @@ interface Props {
 
 /** An error or a note beside what it is about. Screen readers hear it as it appears. */
 export function InlineMessage({ message, tone = 'error', id }: Props): ReactNode {
+  const navigation = use(NavigationContext);
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+  useEffect(
+    () => (message ? noteOnScreen(message, () => navigation?.isFocused() ?? true) : undefined),
+    [message, navigation],
+  );
   if (!message) return null;
 
   const color = tone === 'error' ? 'danger' : 'info';

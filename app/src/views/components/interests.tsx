@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '~/lib/theme';
-import { categoryLabel } from '~/lib/topics/labels';
+import { categoryLabel } from '~/hooks/topics/labels';
 import { changeSettings, useSettings } from '~/store/settings';
 import { Chip } from './chip';
 import { Field } from './field';

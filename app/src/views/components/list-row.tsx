@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { isSecondTap } from '~/lib/second-tap';
 import { space, themedStyles, useTheme } from '~/lib/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -92,7 +93,9 @@ export function SwitchRow({ value, onChange, disabled, ...label }: SwitchRowProp
       <Switch
         aria-label={label.label}
         value={value}
-        onValueChange={onChange}
+        onValueChange={(on) => {
+          if (!isSecondTap()) onChange(on);
+        }}
         disabled={disabled}
         trackColor={{ false: colors.outline, true: colors.primary }}
         thumbColor={colors.onChrome}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '~/store/session';
+import { useUser } from '~/store/credentials';
 import { EmptyState } from './empty-state';
 import { ScrollScreen } from './screen';
 import { SignInInvitation } from './sign-in-invitation';

@@ -1,23 +1,16 @@
-import { notifyManager } from '@tanstack/react-query';
 import moment from 'moment';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLastUpdatedAt } from '~/hooks/cache/last-updated';
 import { useOnline } from '~/lib/connectivity';
-import { queryClient } from '~/lib/query-client';
-import { lastUpdatedAt } from '~/lib/stored-cache';
 import { space, themedStyles } from '~/lib/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 
-function watchCache(onChange: () => void): () => void {
-  // Deferred, because the cache also changes while other components render.
-  return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
-}
-
 function LastUpdate(): ReactNode {
   const { t } = useTranslation();
-  const updatedAt = useSyncExternalStore(watchCache, lastUpdatedAt);
+  const updatedAt = useLastUpdatedAt();
   if (updatedAt === undefined) return null;
   const time = moment(updatedAt);
   return (

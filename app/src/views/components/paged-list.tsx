@@ -1,9 +1,11 @@
+import { unreadableIn } from '@live-topic-voting/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useLoadMore, type PagedQuery } from '~/hooks/load-more';
+import { useLoadMore } from '~/hooks/cache/load-more';
+import type { PagedQuery } from '~/hooks/cache/use-list';
 import { recheckConnectivity, useOnline } from '~/lib/connectivity';
 import { errorMessage } from '~/lib/http/api-error';
 import { itemsOf } from '~/lib/http/paging';
@@ -11,9 +13,12 @@ import { space, useTheme } from '~/lib/theme';
 import { showToast } from '~/lib/toast';
 import { Button } from './button';
 import { Column } from './column';
+import { InlineMessage } from './inline-message';
 import { LoadState } from './load-state';
 import { useBottomInset } from './screen';
+import { Text } from './text';
 import { useRowOrder } from './use-row-order';
+import { useStickyAfterHeader } from './use-sticky-after-header';
 
 type ListOptions<Row> = Pick<
   FlashListProps<Row>,
@@ -39,6 +44,13 @@ interface Props<Item, Row> extends ListOptions<Row> {
 function ListEnd({ query }: { query: PagedQuery<unknown> }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const online = useOnline();
+  if (!online && query.hasNextPage)
+    return (
+      <Text center size="secondary" color="textMuted" style={styles.end}>
+        {t('There is more. Connect to load it.')}
+      </Text>
+    );
   if (query.isFetchingNextPage)
     return (
       <ActivityIndicator aria-label={t('Loading')} color={colors.primary} style={styles.end} />
@@ -50,6 +62,16 @@ function ListEnd({ query }: { query: PagedQuery<unknown> }): ReactNode {
       label={t('Could not load more. Retry')}
       onPress={() => void query.fetchNextPage()}
     />
+  );
+}
+
+/** Stands for the items that are of a kind newer than the app. */
+function UnreadableNote(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.end}>
+      <InlineMessage tone="note" message={t('Update the app to see everything in this list')} />
+    </View>
   );
 }
 
@@ -75,6 +97,8 @@ export function PagedList<Item, Row = Item>({
   const data = useMemo(() => rows ?? (itemsOf(query.data) as unknown as Row[]), [rows, query.data]);
   const { canLoadMore, onEndReached } = useLoadMore(query, data.length);
   const cell = !flush && styles.cell;
+  const hasUnreadable = query.data?.pages.some((page) => unreadableIn(page) > 0);
+  const sticky = useStickyAfterHeader(!!options.stickyHeaderIndices);
 
   const refresh = async (): Promise<void> => {
     if (!online) return recheckConnectivity();
@@ -87,15 +111,23 @@ export function PagedList<Item, Row = Item>({
   return (
     <FlashList
       {...options}
+      onScroll={sticky.onScroll}
       ref={list}
       data={data}
       keyExtractor={keyOf}
-      renderItem={({ item, target }) => (
-        <Column ref={target === 'Cell' ? rowRef : undefined} style={cell}>
-          {renderRow(item)}
-        </Column>
-      )}
-      ListHeaderComponent={header ? <Column style={cell}>{header}</Column> : null}
+      renderItem={({ item, target }) =>
+        target === 'StickyHeader' && !sticky.shows ? null : (
+          <Column ref={target === 'Cell' ? rowRef : undefined} style={cell}>
+            {renderRow(item)}
+          </Column>
+        )
+      }
+      ListHeaderComponent={
+        <View onLayout={sticky.onHeaderLayout}>
+          {!!header && <Column style={cell}>{header}</Column>}
+          {hasUnreadable && <UnreadableNote />}
+        </View>
+      }
       ListEmptyComponent={
         <Column style={cell}>
           {query.data && !canLoadMore ? empty : <LoadState query={query} skeleton={skeleton} />}

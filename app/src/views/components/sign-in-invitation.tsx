@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openSignIn } from '~/lib/nav/sign-in-gate';
+import { openSignIn } from '~/hooks/session/sign-in-gate';
 import { EmptyState } from './empty-state';
 import type { IconName } from './icon';
 

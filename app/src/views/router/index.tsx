@@ -1,7 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSignInWatch } from '~/hooks/session/sign-in-gate';
 import { linkingOptions } from '~/lib/nav/linking';
 import { navigationRef } from '~/lib/nav/navigation-ref';
 import type { StackRoutes } from '~/lib/nav/routes';
@@ -30,6 +31,11 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const home = { routes: [{ name: 'Tabs' }] };
 
+function placeOfLastRouter(): InitialState | undefined {
+  const state = navigationRef.isReady() ? navigationRef.getRootState() : undefined;
+  return state && { routes: state.routes.filter(({ name }) => name !== 'SignIn') };
+}
+
 interface Props {
   /** Starts at Home, whatever link the app was opened by. */
   atHome: boolean;
@@ -41,6 +47,9 @@ export function Router({ atHome }: Props): ReactNode {
   const headerOptions = useHeaderOptions();
   const onboarded = useOnboarding(({ done }) => done);
   const [linking] = useState(linkingOptions);
+  // After a change of account, the last session's router is still mounted, and its place is kept.
+  const [initialState] = useState(() => (atHome ? home : placeOfLastRouter()));
+  const checkSignIn = useSignInWatch();
   useFocusReturn();
 
   const containerTheme = useMemo(() => navigationTheme(theme), [theme]);
@@ -49,7 +58,9 @@ export function Router({ atHome }: Props): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
-      initialState={atHome ? home : undefined}
+      initialState={initialState}
+      onReady={checkSignIn}
+      onStateChange={checkSignIn}
       theme={containerTheme}
     >
       <Stack.Navigator

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { TopicOutline } from '~/hooks/topic';
+import type { TopicOutline } from '~/hooks/topics';
+import { questionTypes } from '~/hooks/topics/question-types';
 import { radius, space, themedStyles, useTheme } from '~/lib/theme';
 import { Checkable } from '../checkable';
 import { Icon } from '../icon';
+import { InlineMessage } from '../inline-message';
 import { Text } from '../text';
 import { BattleSides, sideColor } from './battle-sides';
 import { PickBar } from './split-bar';
@@ -12,6 +15,8 @@ interface Props {
   topic: Pick<TopicOutline, 'title' | 'type' | 'format' | 'maxChoices' | 'options'>;
   chosen: readonly string[];
   onChoose: (optionId: string) => void;
+  /** The option whose tick was just refused. The reason shows under it, where the tap was. */
+  blockedId?: string;
   disabled?: boolean;
   large?: boolean;
 }
@@ -22,12 +27,24 @@ const marks = {
 } as const;
 
 /** The radio buttons or checkboxes of a ballot. */
-export function BallotOptions({ topic, chosen, onChoose, disabled, large }: Props): ReactNode {
+export function BallotOptions({
+  topic,
+  chosen,
+  onChoose,
+  blockedId,
+  disabled,
+  large,
+}: Props): ReactNode {
+  const { t } = useTranslation();
   const { colors, stacked } = useTheme();
   const styles = useStyles();
-  const role = topic.type === 'single' ? 'radio' : 'checkbox';
+  const { role, takesSeveral } = questionTypes[topic.type];
   const battle = topic.format === 'battle';
-  const full = role === 'checkbox' && chosen.length >= topic.maxChoices;
+  const full = takesSeveral && chosen.length >= topic.maxChoices;
+
+  const overLimit = t('You can choose up to {{max}}. Untick one to pick another', {
+    max: topic.maxChoices,
+  });
 
   const options = topic.options.map(({ id, label }, position) => {
     const checked = chosen.includes(id);
@@ -57,15 +74,17 @@ export function BallotOptions({ topic, chosen, onChoose, disabled, large }: Prop
           size={24}
           color={checked ? 'primary' : 'outline'}
         />
-        <Text
-          size={large || battle ? 'title' : 'body'}
-          bold={battle}
-          center={battle}
-          color={blocked ? 'textMuted' : 'text'}
-          style={battle ? styles.sideLabel : styles.label}
-        >
-          {label}
-        </Text>
+        <View style={battle ? styles.sideLabel : styles.label}>
+          <Text
+            size={large || battle ? 'title' : 'body'}
+            bold={battle}
+            center={battle}
+            color={blocked ? 'textMuted' : 'text'}
+          >
+            {label}
+          </Text>
+          <InlineMessage tone="note" message={id === blockedId ? overLimit : null} />
+        </View>
       </Checkable>
     );
   });
@@ -94,7 +113,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     borderColor: colors.outline,
   },
-  label: { flex: 1 },
+  label: { flex: 1, gap: space.xs },
   large: { minHeight: 64, paddingHorizontal: space.lg },
   side: { flexDirection: 'column', gap: space.sm, paddingVertical: space.xl, overflow: 'hidden' },
   half: { flex: 1, minHeight: 132, paddingHorizontal: space.lg },

@@ -2,12 +2,12 @@ import { refusals } from '@live-topic-voting/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TopicOutline } from '~/hooks/topic';
-import type { Voting } from '~/hooks/vote';
-import { openSignIn } from '~/lib/nav/sign-in-gate';
+import type { TopicOutline } from '~/hooks/topics';
+import { questionTypes } from '~/hooks/topics/question-types';
+import type { Voting } from '~/hooks/voting';
 import { space } from '~/lib/theme';
 import { setSelection, useSelection } from '~/store/selections';
-import { useUser } from '~/store/session';
+import { useUser } from '~/store/credentials';
 import { Button } from '../button';
 import { InlineMessage } from '../inline-message';
 import { Text } from '../text';
@@ -25,34 +25,21 @@ export function Ballot({ topic, voting: { cast, stage, problem }, large }: Props
   const { t } = useTranslation();
   const user = useUser();
   const chosen = useSelection(topic.id);
-  const [slip, setSlip] = useState<'over-limit' | 'nothing-chosen'>();
-  const { id, type, maxChoices } = topic;
+  const [blockedId, setBlockedId] = useState<string>();
+  const [triedEmpty, setTriedEmpty] = useState(false);
+  const { id, maxChoices: max } = topic;
+  const { prompt, afterTap } = questionTypes[topic.type];
   const busy = stage === 'sending' || stage === 'checking';
 
   const choose = (optionId: string): void => {
-    setSlip(undefined);
-    if (type === 'single') setSelection(id, [optionId]);
-    else if (chosen.includes(optionId))
-      setSelection(
-        id,
-        chosen.filter((other) => other !== optionId),
-      );
-    else if (chosen.length < maxChoices) setSelection(id, [...chosen, optionId]);
-    else setSlip('over-limit');
+    const next = afterTap(chosen, optionId);
+    setTriedEmpty(false);
+    setBlockedId(next.length > max ? optionId : undefined);
+    if (next.length <= max) setSelection(id, next);
   };
 
-  const vote = (): void => {
-    if (!user) openSignIn();
-    else if (chosen.length === 0) setSlip('nothing-chosen');
-    else cast(chosen);
-  };
+  const vote = (): void => (chosen.length > 0 ? cast(chosen) : setTriedEmpty(true));
 
-  const slips = {
-    'over-limit': t('You can choose up to {{max}}. Untick one to pick another', {
-      max: maxChoices,
-    }),
-    'nothing-chosen': t('Choose an option first'),
-  };
   const labels: Partial<Record<Voting['stage'], string>> = {
     checking: t('Checking your vote…'),
     unsent: t('Retry vote'),
@@ -63,24 +50,28 @@ export function Ballot({ topic, voting: { cast, stage, problem }, large }: Props
     <View style={styles.ballot}>
       <View style={styles.top}>
         <Text bold size="secondary" tabular aria-live="polite">
-          {type === 'single'
-            ? t('Choose one')
-            : t('{{chosen}} of {{max}} chosen', { chosen: chosen.length, max: maxChoices })}
+          {prompt(t, { chosen: chosen.length, max })}
         </Text>
-        <LiveStatus />
+        <LiveStatus topicId={id} />
       </View>
       <BallotOptions
         topic={topic}
         chosen={chosen}
         onChoose={choose}
+        blockedId={blockedId}
         disabled={busy}
         large={large}
       />
-      <InlineMessage tone="note" message={slip && slips[slip]} />
+      <InlineMessage tone="note" message={triedEmpty ? t('Choose an option first') : null} />
       <Text size="secondary" color="textMuted" center>
         {t('Votes are final. Results show once you vote.')}
       </Text>
-      <Button writes label={labels[stage] ?? t('Vote')} busy={busy} onPress={vote} />
+      <Button
+        writes
+        label={labels[stage] ?? (user ? t('Vote') : t('Sign in and vote'))}
+        busy={busy}
+        onPress={vote}
+      />
       <InlineMessage
         message={problem ?? (user?.status === 'suspended' ? t(refusals.suspended.message) : null)}
       />

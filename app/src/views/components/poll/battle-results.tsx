@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { oneStop } from '~/lib/accessibility';
 import { radius, space, themedStyles, useTheme } from '~/lib/theme';
-import { spokenResult, type OptionResult } from '~/lib/topics/standing';
+import { spokenResult, type OptionResult } from '~/hooks/topics/standing';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { BattleSides, sideColor } from './battle-sides';
@@ -15,7 +15,7 @@ const Side = memo(function Side(result: OptionResult): ReactNode {
   const { t } = useTranslation();
   const { colors, stacked } = useTheme();
   const styles = useStyles();
-  const { position, label, count, percent, mine, leading } = result;
+  const { position, label, count, percent, mine, leading, final } = result;
   return (
     <View
       {...oneStop(spokenResult(t, result))}
@@ -32,7 +32,7 @@ const Side = memo(function Side(result: OptionResult): ReactNode {
       </Text>
       <View style={[styles.tags, !stacked && styles.level]}>
         {mine && !leading && <Icon name="checkmark-circle" size={16} color="primaryText" />}
-        <ResultTags mine={mine} leading={leading} />
+        <ResultTags mine={mine} leading={leading} final={final} />
       </View>
     </View>
   );

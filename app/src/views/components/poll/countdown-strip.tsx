@@ -1,26 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
-import { pollEveryMs } from '~/hooks/live-topic';
-import { topicQuery } from '~/hooks/topic';
+import { pollEveryMs, useLastPolledAt } from '~/hooks/topics/live';
 import { useOnline } from '~/lib/connectivity';
-import { useLiveStatus } from '~/lib/live';
+import { useTopicLiveStatus } from '~/lib/live';
 import { themedStyles, useTheme } from '~/lib/theme';
 
 const fill = css.keyframes({ from: { width: '0%' }, to: { width: '100%' } });
 
 function Strip({ topicId }: { topicId: string }): ReactNode {
   const styles = useStyles();
-  const { data, dataUpdatedAt, errorUpdatedAt } = useQuery({
-    ...topicQuery(topicId),
-    enabled: false,
-  });
-  if (data?.status !== 'open') return null;
+  const polledAt = useLastPolledAt(topicId);
+  if (polledAt === undefined) return null;
   return (
     <View testID="countdown-strip" style={styles.track}>
       <Animated.View
-        key={Math.max(dataUpdatedAt, errorUpdatedAt)}
+        key={polledAt}
         style={[
           styles.fill,
           {
@@ -38,7 +33,7 @@ function Strip({ topicId }: { topicId: string }): ReactNode {
 export function CountdownStrip({ topicId }: { topicId: string }): ReactNode {
   const { reduceMotion } = useTheme();
   const online = useOnline();
-  const paused = useLiveStatus((status) => status === 'paused');
+  const paused = useTopicLiveStatus(topicId) === 'paused';
   return paused && online && !reduceMotion && <Strip topicId={topicId} />;
 }
 

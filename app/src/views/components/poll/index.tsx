@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLiveTopic } from '~/hooks/live-topic';
-import { useIsClosed, type TopicOutline } from '~/hooks/topic';
-import { useVote } from '~/hooks/vote';
+import { usePhase } from '~/hooks/topics/live';
+import type { TopicOutline } from '~/hooks/topics';
+import { useVote } from '~/hooks/voting';
 import { useOnline } from '~/lib/connectivity';
 import { space } from '~/lib/theme';
 import { InlineMessage } from '../inline-message';
@@ -35,18 +35,21 @@ function AwaitedResults({ topic }: { topic: TopicOutline }): ReactNode {
   );
 }
 
-/** A topic's ballot, and in its place the live results once they may be seen. Key it by topic. */
+/**
+ * A topic's ballot, and in its place the live results once they may be seen. Key it by topic.
+ * Its screen calls `useLiveTopic`, which must go on while the topic is hidden.
+ */
 export function Poll({ topic, large, afterResults }: Props): ReactNode {
-  const closed = useIsClosed(topic);
+  const phase = usePhase(topic);
   const voting = useVote(topic);
-  useLiveTopic(topic.id, closed);
 
-  if (!topic.hasResults && !closed) return <Ballot topic={topic} voting={voting} large={large} />;
+  if (!topic.hasResults && phase === 'open')
+    return <Ballot topic={topic} voting={voting} large={large} />;
   return (
     <>
       {voting.stage === 'refused' && <InlineMessage tone="note" message={voting.problem} />}
       {topic.hasResults ? (
-        <Results topic={topic} closed={closed} takesFocus={voting.stage !== 'idle'}>
+        <Results topic={topic} phase={phase} takesFocus={voting.stage !== 'idle'}>
           {afterResults}
         </Results>
       ) : (

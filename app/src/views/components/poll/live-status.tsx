@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLiveStatus } from '~/lib/live';
+import { useTopicLiveStatus } from '~/lib/live';
 import { space, themedStyles } from '~/lib/theme';
 import { Badge } from '../badge';
 import { Fading } from '../fading';
 import { Text } from '../text';
 
 /** Whether an open topic's numbers are arriving by themselves. */
-export function LiveStatus(): ReactNode {
+export function LiveStatus({ topicId }: { topicId: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const status = useLiveStatus();
+  const status = useTopicLiveStatus(topicId);
   if (status === 'connecting') return null;
   if (status === 'paused')
     return <Badge tone="warning" icon="pause" label={t('Live updates paused')} />;

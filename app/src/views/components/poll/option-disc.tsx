@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '~/lib/theme';
-import { optionLetter } from '~/lib/topics/labels';
+import { optionLetter } from '~/hooks/topics/labels';
 import { Icon } from '../icon';
 import { Text } from '../text';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { oneStop } from '~/lib/accessibility';
 import { space, themedStyles } from '~/lib/theme';
-import { spokenResult, type OptionResult } from '~/lib/topics/standing';
+import { spokenResult, type OptionResult } from '~/hooks/topics/standing';
 import { Text } from '../text';
 import { useCramped } from '../use-cramped';
 import { Bar, barColor } from './bar';
@@ -15,7 +15,7 @@ export const ResultRow = memo(function ResultRow(result: OptionResult): ReactNod
   const { t } = useTranslation();
   const styles = useStyles();
   const cramped = useCramped();
-  const { position, label, count, percent, mine, leading } = result;
+  const { position, label, count, percent, mine, leading, final } = result;
   return (
     <View {...oneStop(spokenResult(t, result))} style={[styles.row, mine && styles.mine]}>
       {!mine && <ChangeFlash value={count} />}
@@ -23,7 +23,7 @@ export const ResultRow = memo(function ResultRow(result: OptionResult): ReactNod
         {!cramped && <OptionDisc position={position} mine={mine} />}
         <View style={!cramped && styles.label}>
           <Text bold={leading}>{label}</Text>
-          <ResultTags mine={mine} leading={leading} />
+          <ResultTags mine={mine} leading={leading} final={final} />
         </View>
         <View style={cramped ? styles.numbersBelow : styles.numbers}>
           <Text size="title" tabular>{`${percent}%`}</Text>

@@ -1,16 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { placeLabel, type OptionResult } from '~/hooks/topics/standing';
 import { space } from '~/lib/theme';
 import { Text } from '../text';
 
-interface Props {
-  mine: boolean;
-  leading: boolean;
-}
+type Props = Pick<OptionResult, 'mine' | 'leading' | 'final'>;
 
 /** The words that keep colour from being the only cue. */
-export const ResultTags = memo(function ResultTags({ mine, leading }: Props): ReactNode {
+export const ResultTags = memo(function ResultTags({ mine, leading, final }: Props): ReactNode {
   const { t } = useTranslation();
   if (!mine && !leading) return null;
   return (
@@ -22,7 +20,7 @@ export const ResultTags = memo(function ResultTags({ mine, leading }: Props): Re
       )}
       {leading && (
         <Text size="meta" bold color="info">
-          {t('Leading')}
+          {placeLabel(t, { final })}
         </Text>
       )}
     </View>

@@ -2,10 +2,12 @@ import { resultsNotice } from '@live-topic-voting/contract';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCountedTopic, type TopicOutline } from '~/hooks/topic';
+import { useCountedTopic, type TopicOutline } from '~/hooks/topics';
+import type { Phase } from '~/hooks/topics/deadline';
+import { questionTypes } from '~/hooks/topics/question-types';
 import { moveFocusTo } from '~/lib/accessibility';
 import { space, themedStyles } from '~/lib/theme';
-import { leadLabel, myShareLabel, resultsOf } from '~/lib/topics/standing';
+import { leadLabel, myShareLabel, resultsOf } from '~/hooks/topics/standing';
 import { Text } from '../text';
 import { BattleResults } from './battle-results';
 import { LiveStatus } from './live-status';
@@ -13,20 +15,22 @@ import { ResultRow } from './result-row';
 import { Totals } from './totals';
 
 /** All that a tally draws again. */
-function Counts({ topicId }: { topicId: string }): ReactNode {
+function Counts({ topicId, closed }: { topicId: string; closed: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const topic = useCountedTopic(topicId);
   if (!topic) return null;
 
-  const results = resultsOf(topic);
-  const myShare = myShareLabel(t, results);
+  // From this copy, which a transition can hold a moment behind the outline.
+  const phase = topic.status === 'closed' ? 'final' : closed ? 'awaiting' : 'open';
+  const results = resultsOf(topic, phase);
+  const myShare = phase !== 'awaiting' && myShareLabel(t, results);
   return (
     <>
       <View style={styles.summary}>
         <View style={styles.standing}>
           <Text size="title" tabular style={styles.sentence}>
-            {leadLabel(t, results)}
+            {leadLabel(t, results, phase)}
           </Text>
           {!!myShare && (
             <Text bold tabular size="secondary" color="primaryText">
@@ -51,13 +55,13 @@ function Counts({ topicId }: { topicId: string }): ReactNode {
 
 interface Props {
   topic: TopicOutline;
-  closed: boolean;
+  phase: Phase;
   /** The results have just replaced the Vote button, so a screen reader should move to them. */
   takesFocus: boolean;
   children?: ReactNode;
 }
 
-export function Results({ topic, closed, takesFocus, children }: Props): ReactNode {
+export function Results({ topic, phase, takesFocus, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const heading = useRef<View>(null);
@@ -70,13 +74,13 @@ export function Results({ topic, closed, takesFocus, children }: Props): ReactNo
       <View style={styles.top}>
         <View ref={heading} accessible role="heading" {...{ 'aria-level': 2 }}>
           <Text bold size="secondary" color="textMuted">
-            {closed ? t('Final results') : t('Results')}
+            {phase === 'final' ? t('Final results') : t('Results')}
           </Text>
         </View>
-        {!closed && <LiveStatus />}
+        {phase === 'open' && <LiveStatus topicId={topic.id} />}
       </View>
-      <Counts topicId={topic.id} />
-      {topic.type === 'multi' && (
+      <Counts topicId={topic.id} closed={phase !== 'open'} />
+      {questionTypes[topic.type].takesSeveral && (
         <Text size="secondary" color="textMuted">
           {t('Shares are in percent of participants.')}
         </Text>

@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClock } from '~/lib/clock';
-import {
-  dayLabel,
-  daysFrom,
-  movedToDay,
-  slotsOf,
-  startOfDay,
-  timeLabel,
-} from '~/lib/pulse/calendar';
+import { dayLabel, daysFrom, movedToDay, slotsOf, startOfDay, timeLabel } from '~/lib/calendar';
 import { InlineMessage } from '../inline-message';
 import type { Choice } from '../segments';
 import { Select } from '../select';

@@ -1,18 +1,14 @@
 import { limits, type NewTopic, type Topic } from '@live-topic-voting/contract';
-import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView, TextInput } from 'react-native';
 import { useCategoryIds } from '~/hooks/categories';
-import { errorMessage, hasCode } from '~/lib/http/api-error';
-import { openSignIn } from '~/lib/nav/sign-in-gate';
+import { usePublishDraft, type Publish } from '~/hooks/publishing';
 import { useTheme } from '~/lib/theme';
-import { checkDraft, emptyDraft, hasWriting, type Draft } from '~/lib/topics/draft';
-import { categoryLabel } from '~/lib/topics/labels';
-import { useUser } from '~/store/session';
+import { checkDraft, hasWriting } from '~/hooks/publishing/draft';
+import { categoryLabel } from '~/hooks/topics/labels';
 import { useSettings } from '~/store/settings';
-import type { DraftStore } from '~/store/topic-draft';
+import { emptyDraft, type Draft, type DraftStore } from '~/store/topic-draft';
 import { Button } from '../button';
 import { Card } from '../card';
 import { confirm } from '../confirm';
@@ -26,7 +22,7 @@ import { OptionsField, type OptionsHandle } from './options-field';
 
 interface Props {
   useDraft: DraftStore;
-  publish: (topic: NewTopic, idempotencyKey: string) => Promise<Topic>;
+  publish: Publish;
   /** Runs once the draft has been cleared. */
   onPublished: (topic: Topic) => void;
   /** In place of "Publish". */
@@ -45,7 +41,6 @@ export function TopicForm({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { reduceMotion } = useTheme();
-  const user = useUser();
   const draft = useDraft();
   const categories = useCategoryIds();
   const defaultCategory = useSettings(({ interests }) => interests[0] ?? 'life');
@@ -57,14 +52,7 @@ export function TopicForm({
   const [tried, setTried] = useState(false);
   const { topic, errors } = checkDraft(draft, defaultCategory);
 
-  const { mutate, reset, isPending, error } = useMutation({
-    mutationFn: (valid: NewTopic) => {
-      const idempotencyKey = draft.idempotencyKey ?? randomUUID();
-      useDraft.setState({ idempotencyKey });
-      return publish(valid, idempotencyKey);
-    },
-    onSuccess: () => startOver(),
-  });
+  const publishing = usePublishDraft(useDraft, publish, { onDone: onPublished });
 
   const edit = (changes: Partial<Draft>): void =>
     useDraft.setState({ ...changes, idempotencyKey: null });
@@ -85,8 +73,7 @@ export function TopicForm({
   const submit = (): void => {
     setTried(true);
     if (!topic) goToFirstError();
-    else if (!user) openSignIn();
-    else mutate(topic, { onSuccess: (published) => onPublished(published) });
+    else publishing.run(topic);
   };
 
   const discard = async (): Promise<void> => {
@@ -97,7 +84,7 @@ export function TopicForm({
     };
     if (!(await confirm(question))) return;
     startOver();
-    reset();
+    publishing.clear();
   };
 
   /** Nothing is called wrong before the first try at publishing. */
@@ -156,11 +143,9 @@ export function TopicForm({
         />
       </Card>
       {children?.(topic)}
-      <InlineMessage
-        message={error && !hasCode(error, 'sign_in_required') ? errorMessage(error) : null}
-      />
-      <Button writes label={submitLabel ?? t('Publish')} busy={isPending} onPress={submit} />
-      {hasWriting(draft) && !isPending && (
+      <InlineMessage message={publishing.problem} />
+      <Button writes label={submitLabel ?? t('Publish')} busy={publishing.busy} onPress={submit} />
+      {hasWriting(draft) && !publishing.busy && (
         <Button kind="plain" label={t('Discard draft')} onPress={() => void discard()} />
       )}
     </ScrollScreen>

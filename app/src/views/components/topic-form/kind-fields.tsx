@@ -1,8 +1,10 @@
 import { limits, topicFormats, topicTypes } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { effectiveType, type Draft } from '~/lib/topics/draft';
-import { formatLabel, typeLabel } from '~/lib/topics/labels';
+import { effectiveType } from '~/hooks/publishing/draft';
+import { formatLabel } from '~/hooks/topics/labels';
+import { questionTypes } from '~/hooks/topics/question-types';
+import type { Draft } from '~/store/topic-draft';
 import { Field } from '../field';
 import { Segments } from '../segments';
 
@@ -43,14 +45,14 @@ export function KindFields({ draft, onChange }: Props): ReactNode {
           label={t('Type')}
           choices={topicTypes.map((value) => ({
             value,
-            label: typeLabel(t, value),
+            label: questionTypes[value].label(t),
             disabled: effectiveType({ ...draft, type: value }) !== value,
           }))}
           value={type}
           onChange={(chosen) => onChange({ type: chosen })}
         />
       </Field>
-      {type === 'multi' && (
+      {questionTypes[type].takesSeveral && (
         <Field label={t('Most choices per voter')}>
           <Segments
             role="radio"

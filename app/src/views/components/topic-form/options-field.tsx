@@ -4,14 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { space } from '~/lib/theme';
 import { showToast } from '~/lib/toast';
-import {
-  moveOption,
-  nextOptionKey,
-  writeOption,
-  type Draft,
-  type DraftOption,
-} from '~/lib/topics/draft';
-import { optionLetter } from '~/lib/topics/labels';
+import { moveOption, nextOptionKey, writeOption } from '~/hooks/publishing/draft';
+import { optionLetter } from '~/hooks/topics/labels';
+import type { Draft, DraftOption } from '~/store/topic-draft';
 import { Button } from '../button';
 import { Field } from '../field';
 import { IconButton } from '../icon-button';

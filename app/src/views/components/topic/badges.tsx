@@ -2,7 +2,8 @@ import type { Topic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { categoryLabel, formatLabel, typeLabel } from '~/lib/topics/labels';
+import { categoryLabel, formatLabel } from '~/hooks/topics/labels';
+import { questionTypes } from '~/hooks/topics/question-types';
 import { space } from '~/lib/theme';
 import { Badge } from '../badge';
 import { Text } from '../text';
@@ -19,7 +20,7 @@ export function TopicBadges({
       <Text size="secondary" color="info" style={styles.category}>
         {categoryLabel(t, topic.categoryId)}
       </Text>
-      <Badge label={typeLabel(t, topic.type)} />
+      <Badge label={questionTypes[topic.type].label(t)} />
       {topic.format !== 'standard' && <Badge tone="info" label={formatLabel(t, topic.format)} />}
     </View>
   );

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { toggleSaved } from '~/lib/archive/saving';
+import { useToggleSaved } from '~/hooks/archive/saving';
+import { useLiveCard, usePhase } from '~/hooks/topics/live';
 import { space, themedStyles, touchTarget } from '~/lib/theme';
 import { Badge } from '../badge';
 import { Card } from '../card';
@@ -33,6 +34,9 @@ export const TopicCard = memo(function TopicCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const toggleSaved = useToggleSaved();
+  useLiveCard(topic);
+  usePhase(topic);
   const corner =
     action ??
     (!topic.isPulse && <Bookmark saved={topic.saved} onPress={() => toggleSaved(topic)} />);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '~/lib/connectivity';
 import { showToast } from '~/lib/toast';
-import { useUser } from '~/store/session';
+import { useUser } from '~/store/credentials';
 import { useReport } from '../report/use-report';
 import { ActionButton } from './action-button';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toggleSaved, type Savable } from '~/lib/archive/saving';
+import { useToggleSaved, type Savable } from '~/hooks/archive/saving';
 import { useOnline } from '~/lib/connectivity';
 import { IconButton } from '../icon-button';
 import { ActionButton } from './action-button';
@@ -9,6 +9,7 @@ import { ActionButton } from './action-button';
 export function SaveButton({ topic }: { topic: Savable }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
+  const toggleSaved = useToggleSaved();
   const label = topic.saved ? t('Saved') : t('Save');
   return (
     <ActionButton

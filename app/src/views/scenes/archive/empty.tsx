@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ArchiveView } from '~/lib/archive/keys';
+import type { ArchiveView } from '~/hooks/archive/view';
 import { isolate } from '~/lib/i18n/isolate';
 import { EmptyState } from '~/views/components/empty-state';
 import type { Filters } from './filter-bar';

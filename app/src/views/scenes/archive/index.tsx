@@ -1,11 +1,10 @@
 import { cleanLine } from '@live-topic-voting/contract';
-import { hashKey } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
-import { archiveKeys, type ArchiveView } from '~/lib/archive/keys';
+import type { ArchiveView } from '~/hooks/archive/view';
 import { useTheme } from '~/lib/theme';
-import { useUser } from '~/store/session';
+import { useUser } from '~/store/credentials';
 import { Screen, ScrollScreen } from '~/views/components/screen';
 import { SignInInvitation } from '~/views/components/sign-in-invitation';
 import { FilterBar, type Filters } from './filter-bar';
@@ -43,7 +42,7 @@ function MemberArchive(): ReactNode {
         <ArchiveList
           // Another view is another list, and starts at its top. Filters that scroll with the
           // list are used at its top already, and would lose focus if it were replaced.
-          key={stacked ? q : hashKey(archiveKeys.list(view))}
+          key={stacked ? q : JSON.stringify(view)}
           top={stacked && filterBar}
           view={view}
           onChangeFilters={change}
@@ -57,7 +56,7 @@ function MemberArchive(): ReactNode {
 export function ArchiveScene(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
-  if (user) return <MemberArchive key={user.id} />;
+  if (user) return <MemberArchive />;
   return (
     <ScrollScreen>
       <SignInInvitation

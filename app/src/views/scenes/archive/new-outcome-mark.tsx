@@ -1,9 +1,9 @@
 import type { Topic } from '@live-topic-voting/contract';
 import { useFocusEffect, useNavigationState } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { onBackground } from '~/lib/app-state';
 import { markOutcomesSeen, useOutcomeIsNew } from '~/store/seen-outcomes';
 import { Badge } from '~/views/components/badge';
 
@@ -20,9 +20,7 @@ export function useMarksClearOnLeaving(): void {
   const onTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Archive');
   useEffect(() => {
     if (!onTab) return;
-    const stop = focusManager.subscribe((focused) => {
-      if (!focused) clearDrawnMarks();
-    });
+    const stop = onBackground(clearDrawnMarks);
     return () => {
       stop();
       clearDrawnMarks();
@@ -30,7 +28,7 @@ export function useMarksClearOnLeaving(): void {
   }, [onTab]);
 }
 
-/** For a topic that has closed. */
+/** For a topic whose final results are on its card. */
 export function NewOutcomeMark({ topic }: { topic: Topic }): ReactNode {
   const { t } = useTranslation();
   const isNew = useOutcomeIsNew(topic);

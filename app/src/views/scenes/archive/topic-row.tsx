@@ -3,15 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toggleSaved, unsaveHidden } from '~/lib/archive/saving';
+import { useToggleSaved, useUnsaveHidden } from '~/hooks/archive/saving';
 import { space, touchTarget } from '~/lib/theme';
-import { hasResults } from '~/lib/topics/merge';
+import { hasResults } from '~/hooks/topics/merge';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { Text } from '~/views/components/text';
 import { TopicCard } from '~/views/components/topic/card';
 import { Bookmark } from '~/views/components/topic/save-button';
-import { Outcome } from './outcome';
+import { Outcome } from '~/views/components/topic/outcome';
+import { NewOutcomeMark } from './new-outcome-mark';
 import { SwipeToUnsave } from './swipe-to-unsave';
 
 function UnavailableCard({ onUnsave }: { onUnsave?: () => void }): ReactNode {
@@ -41,9 +42,10 @@ export const TopicRow = memo(function TopicRow({ topic, segment }: Props): React
     if (!swiping.current) navigation.navigate('Topic', { id: topic.id });
   };
 
+  const toggleSaved = useToggleSaved();
+  const unsaveHidden = useUnsaveHidden(topic.id);
   const inSaved = segment === 'saved';
-  const unsave = (): void =>
-    topic.status === 'hidden' ? unsaveHidden(topic.id) : toggleSaved(topic);
+  const unsave = (): void => (topic.status === 'hidden' ? unsaveHidden.run() : toggleSaved(topic));
   const card =
     topic.status === 'hidden' ? (
       <UnavailableCard onUnsave={inSaved ? unsave : undefined} />
@@ -51,7 +53,12 @@ export const TopicRow = memo(function TopicRow({ topic, segment }: Props): React
       <TopicCard
         topic={topic}
         onPress={open}
-        footer={topic.myOptionIds && hasResults(topic) && <Outcome topic={topic} />}
+        footer={
+          topic.myOptionIds &&
+          hasResults(topic) && (
+            <Outcome topic={topic} finalMark={<NewOutcomeMark topic={topic} />} />
+          )
+        }
       />
     );
 

@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useDeleteComment, useSetLiked } from '~/hooks/comments';
-import { useWhenOnline } from '~/hooks/when-online';
-import { withLike } from '~/lib/comments/threads';
-import { errorMessage } from '~/lib/http/api-error';
-import { openSignIn } from '~/lib/nav/sign-in-gate';
+import { withLike } from '~/hooks/comments/threads';
+import { requireConnection } from '~/hooks/session/sign-in-gate';
 import { radius, space, themedStyles, touchTarget } from '~/lib/theme';
-import { useUser } from '~/store/session';
+import { useUser } from '~/store/credentials';
 import { confirm } from '~/views/components/confirm';
 import { Icon, type IconName } from '~/views/components/icon';
 import { InlineMessage } from '~/views/components/inline-message';
@@ -51,12 +49,11 @@ export function CommentActions({ comment, onReply }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const user = useUser();
-  const whenOnline = useWhenOnline();
   const like = useSetLiked(comment);
   const deletion = useDeleteComment(comment);
   const report = useReport({ targetType: 'comment', targetId: comment.id });
-  const { liked, likeCount: count } = like.isPending ? withLike(comment, like.variables) : comment;
-  const error = deletion.error ?? like.error;
+  const { liked, likeCount: count } =
+    like.sending === undefined ? comment : withLike(comment, like.sending);
 
   const askToDelete = async (): Promise<void> => {
     const question = {
@@ -64,26 +61,26 @@ export function CommentActions({ comment, onReply }: Props): ReactNode {
       message: t('Its replies will stay. This cannot be undone.'),
       action: t('Delete'),
     };
-    if (await confirm(question)) deletion.mutate();
+    if (await confirm(question)) deletion.run();
   };
 
   return (
     <View>
-      <InlineMessage message={error && errorMessage(error)} />
+      <InlineMessage message={deletion.problem ?? like.problem} />
       <View style={styles.actions}>
         <Action
           icon={liked ? 'heart' : 'heart-outline'}
           label={count.toLocaleString(i18n.language)}
           spoken={`${liked ? t('Unlike') : t('Like')}, ${t('{{count, number}} likes', { count })}`}
           active={liked}
-          onPress={() => whenOnline(() => (user ? like.mutate(!liked) : openSignIn()))}
+          onPress={() => like.run(!liked)}
         />
         <Action icon="chatbubble-outline" label={t('Reply')} onPress={onReply} />
         {user?.id === comment.authorId ? (
           <Action
             icon="trash-outline"
             label={t('Delete')}
-            onPress={() => whenOnline(() => void askToDelete())}
+            onPress={() => requireConnection(() => void askToDelete())}
           />
         ) : (
           <Action icon="flag-outline" label={t('Report')} onPress={report} />

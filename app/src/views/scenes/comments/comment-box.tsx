@@ -4,12 +4,11 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { usePostComment } from '~/hooks/comments';
-import type { TopicOutline } from '~/hooks/topic';
-import { errorMessage, hasCode } from '~/lib/http/api-error';
+import type { TopicOutline } from '~/hooks/topics';
 import { isolate } from '~/lib/i18n/isolate';
 import { space, themedStyles } from '~/lib/theme';
 import { editCommentDraft, useCommentDraft } from '~/store/comment-drafts';
-import { useUser } from '~/store/session';
+import { useUser } from '~/store/credentials';
 import { Button } from '~/views/components/button';
 import { Column } from '~/views/components/column';
 import { IconButton } from '~/views/components/icon-button';
@@ -58,7 +57,11 @@ export function CommentBox({
   const paddingBottom = useBottomInset() + space.sm;
   const input = useRef<TextInput>(null);
   const { body, replyTo } = useCommentDraft(topic.id);
-  const { mutate, isPending, error } = usePostComment(topic.id);
+  const { run, busy, problem } = usePostComment(topic.id, {
+    onDone: ({ id, parentId }) => {
+      if (!parentId) onNewThread(id);
+    },
+  });
   const [tried, setTried] = useState(false);
   const invalid = commentBodySchema.safeParse(body).error?.issues[0]?.message;
 
@@ -71,15 +74,9 @@ export function CommentBox({
   const send = (): void => {
     if (!user) return onGuest();
     setTried(invalid !== undefined);
-    if (invalid) return;
-    mutate(undefined, {
-      onSuccess: ({ id, parentId }) => {
-        if (!parentId) onNewThread(id);
-      },
-    });
+    if (!invalid) run();
   };
 
-  const failure = error && !hasCode(error, 'sign_in_required') ? errorMessage(error) : null;
   const suspension = user?.status === 'suspended' ? t('Your account is suspended') : null;
   // Where the warning would crowd out the thread, it waits for the first letter.
   const warns = topic.format === 'debate' && (!cramped || body !== '');
@@ -101,7 +98,7 @@ export function CommentBox({
           </View>
         )}
         {warns && <DebateWarning topic={topic} />}
-        <InlineMessage message={failure ?? suspension} />
+        <InlineMessage message={problem ?? suspension} />
         <View style={styles.form}>
           <View style={styles.field}>
             <Input
@@ -117,7 +114,7 @@ export function CommentBox({
               multiline
             />
           </View>
-          <Button writes label={t('Comment')} busy={isPending} onPress={send} />
+          <Button writes label={t('Comment')} busy={busy} onPress={send} />
         </View>
       </Column>
     </ScrollView>

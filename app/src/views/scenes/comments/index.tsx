@@ -1,8 +1,8 @@
 import type { Comment } from '@live-topic-voting/contract';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTopic } from '~/hooks/topic';
+import { useTopic } from '~/hooks/topics';
 import type { SceneProps } from '~/lib/nav/routes';
-import { asMember } from '~/lib/nav/sign-in-gate';
+import { requireSignIn } from '~/hooks/session/sign-in-gate';
 import { editCommentDraft } from '~/store/comment-drafts';
 import { FullRowsSkeleton } from '~/views/components/full-row';
 import { LoadState } from '~/views/components/load-state';
@@ -27,7 +27,7 @@ export function CommentsScene({ route }: SceneProps<'Comments'>): ReactNode {
     );
   }
 
-  const goToBox = (): void => asMember(() => setBoxWanted(true));
+  const goToBox = (): void => requireSignIn(() => setBoxWanted(true));
   const replyTo = ({ id, authorHandle }: Comment): void => {
     editCommentDraft(topicId, { replyTo: { id, handle: authorHandle ?? '' } });
     goToBox();

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useMoreReplies } from '~/hooks/comments';
-import { errorMessage } from '~/lib/http/api-error';
 import { isolate } from '~/lib/i18n/isolate';
 import { space, themedStyles, touchTarget } from '~/lib/theme';
 import { Badge } from '~/views/components/badge';
@@ -106,7 +105,7 @@ interface MoreProps {
 
 export function MoreRepliesRow({ topicId, threadId, cursor }: MoreProps): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useMoreReplies(topicId, threadId);
+  const { run, busy, problem } = useMoreReplies(topicId, threadId);
   return (
     <Indented isReply>
       <FullRow>
@@ -114,10 +113,10 @@ export function MoreRepliesRow({ topicId, threadId, cursor }: MoreProps): ReactN
           small
           kind="plain"
           label={t('More replies')}
-          busy={isPending}
-          onPress={() => mutate(cursor)}
+          busy={busy}
+          onPress={() => run(cursor)}
         />
-        <InlineMessage message={error && errorMessage(error)} />
+        <InlineMessage message={problem} />
       </FullRow>
     </Indented>
   );

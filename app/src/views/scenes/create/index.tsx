@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { publishTopic } from '~/hooks/publish';
+import { publishTopic } from '~/hooks/publishing';
 import type { SceneProps } from '~/lib/nav/routes';
 import { showToast } from '~/lib/toast';
 import { useTopicDraft } from '~/store/topic-draft';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TabSceneProps } from '~/lib/nav/routes';
-import { asMember } from '~/lib/nav/sign-in-gate';
+import { requireSignIn } from '~/hooks/session/sign-in-gate';
 import { space, themedStyles } from '~/lib/theme';
 import { Column } from '~/views/components/column';
 import { Screen } from '~/views/components/screen';
@@ -16,7 +16,7 @@ export function HomeScene({ navigation, route }: TabSceneProps<'Home'>): ReactNo
   const styles = useStyles();
   // The parameter can come from a link, so it may name no view.
   const view = feedViews.find((known) => known === route.params?.view) ?? 'new';
-  const create = (): void => asMember(() => navigation.navigate('Create'));
+  const create = (): void => requireSignIn(() => navigation.navigate('Create'));
   const labels = {
     new: t('New'),
     live: t('Live'),

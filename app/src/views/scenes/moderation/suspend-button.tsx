@@ -2,7 +2,6 @@ import type { User } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetSuspended } from '~/hooks/moderation';
-import { errorMessage } from '~/lib/http/api-error';
 import { Button } from '~/views/components/button';
 import { InlineMessage } from '~/views/components/inline-message';
 
@@ -14,7 +13,7 @@ interface Props {
 
 export function SuspendButton({ user, suspended = user.status === 'suspended' }: Props): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useSetSuspended(user.id);
+  const { run, busy, problem } = useSetSuspended(user.id);
   return (
     <>
       <Button
@@ -22,10 +21,10 @@ export function SuspendButton({ user, suspended = user.status === 'suspended' }:
         small
         kind={suspended ? 'secondary' : 'destructive'}
         label={suspended ? t('Lift suspension') : t('Suspend user')}
-        busy={isPending}
-        onPress={() => mutate(!suspended)}
+        busy={busy}
+        onPress={() => run(!suspended)}
       />
-      <InlineMessage message={error && errorMessage(error)} />
+      <InlineMessage message={problem} />
     </>
   );
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDecide, type Decision } from '~/hooks/moderation';
-import { errorMessage } from '~/lib/http/api-error';
 import { isolate } from '~/lib/i18n/isolate';
 import { space } from '~/lib/theme';
 import { Badge } from '~/views/components/badge';
@@ -39,7 +38,7 @@ function TargetText({ item: { targetType, target } }: { item: QueueItem }): Reac
 
 export function TargetRow({ item }: { item: QueueItem }): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, variables, error } = useDecide(item);
+  const { run, busy, sending, problem } = useDecide(item);
   const { author, hiddenBy } = item.target;
   const handle = isolate(author?.handle ?? t('[deleted]'));
   const labels = { hide: t('Hide'), unhide: t('Unhide'), dismiss: t('Dismiss') };
@@ -73,14 +72,14 @@ export function TargetRow({ item }: { item: QueueItem }): ReactNode {
             small
             kind={decision === 'hide' ? 'primary' : 'secondary'}
             label={labels[decision]}
-            busy={isPending && variables === decision}
-            disabled={isPending && variables !== decision}
-            onPress={() => mutate(decision)}
+            busy={sending === decision}
+            disabled={busy && sending !== decision}
+            onPress={() => run(decision)}
           />
         ))}
         {author?.role === 'member' && <SuspendButton user={author} />}
       </View>
-      <InlineMessage message={error && errorMessage(error)} />
+      <InlineMessage message={problem} />
     </FullRow>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMutes } from '~/hooks/mutes';
 import { space } from '~/lib/theme';
-import { useUser } from '~/store/session';
+import { useUser } from '~/store/credentials';
 import { LoadState } from '~/views/components/load-state';
 import { ScrollScreen } from '~/views/components/screen';
 import { SignInInvitation } from '~/views/components/sign-in-invitation';

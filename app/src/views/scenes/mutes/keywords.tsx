@@ -1,35 +1,27 @@
-import { limits, newMuteSchema, type Mute } from '@live-topic-voting/contract';
+import { limits, type Mute } from '@live-topic-voting/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAddMute, useRemoveMute } from '~/hooks/mutes';
-import { useWhenOnline } from '~/hooks/when-online';
-import { errorMessage } from '~/lib/http/api-error';
+import { useAddMute, useToggleMute } from '~/hooks/mutes';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { RemovableChip } from '~/views/components/chip';
-import { InlineMessage } from '~/views/components/inline-message';
 import { Input } from '~/views/components/input';
 import { Text } from '~/views/components/text';
 import { ChipRow } from './chip-row';
 
+function KeywordChip({ mute }: { mute: Mute }): ReactNode {
+  const { run } = useToggleMute(mute, mute);
+  return <RemovableChip label={mute.value} onRemove={() => run()} />;
+}
+
 export function MutedKeywords({ mutes }: { mutes: Mute[] }): ReactNode {
   const { t } = useTranslation();
-  const whenOnline = useWhenOnline();
-  const add = useAddMute();
-  const remove = useRemoveMute();
   const [keyword, setKeyword] = useState('');
-  const [problem, setProblem] = useState<string>();
-
-  const mute = (): void => {
-    const { data, error } = newMuteSchema.safeParse({ kind: 'keyword', value: keyword });
-    const invalid = error?.issues[0]?.message;
-    setProblem(invalid && t(invalid));
-    if (!data) return;
-    add.mutate(data, {
-      onSuccess: () => setKeyword((typed) => (typed === keyword ? '' : typed)),
-      onError: (failure) => setProblem(errorMessage(failure)),
-    });
-  };
+  const add = useAddMute({
+    entered: [keyword, mutes.length],
+    onDone: (_, { value }) => setKeyword((typed) => (typed === value ? '' : typed)),
+  });
+  const mute = (): void => add.run({ kind: 'keyword', value: keyword });
 
   return (
     <Card>
@@ -43,22 +35,17 @@ export function MutedKeywords({ mutes }: { mutes: Mute[] }): ReactNode {
         label={t('Keyword')}
         value={keyword}
         onChangeText={setKeyword}
-        onSubmitEditing={() => whenOnline(mute)}
+        onSubmitEditing={mute}
         limit={limits.keyword.max}
-        error={problem}
+        error={add.errorOf('value') ?? add.problem}
         autoCapitalize="none"
         returnKeyType="done"
       />
-      <Button writes label={t('Mute keyword')} busy={add.isPending} onPress={mute} />
-      <InlineMessage message={remove.error && errorMessage(remove.error)} />
+      <Button writes label={t('Mute keyword')} busy={add.busy} onPress={mute} />
       {mutes.length > 0 && (
         <ChipRow label={t('Muted keywords')}>
-          {mutes.map(({ id, value }) => (
-            <RemovableChip
-              key={id}
-              label={value}
-              onRemove={() => whenOnline(() => remove.mutate(id))}
-            />
+          {mutes.map((muted) => (
+            <KeywordChip key={muted.id} mute={muted} />
           ))}
         </ChipRow>
       )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMyTopics } from '~/hooks/my-topics';
 import type { SceneProps } from '~/lib/nav/routes';
-import { useUser } from '~/store/session';
+import { useUser } from '~/store/credentials';
 import { Card } from '~/views/components/card';
 import { EmptyState } from '~/views/components/empty-state';
 import { PagedList } from '~/views/components/paged-list';

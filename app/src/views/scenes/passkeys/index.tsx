@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddPasskey, usePasskeys } from '~/hooks/passkeys';
-import { passkeyErrorMessage, passkeysSupported } from '~/lib/account/passkeys';
-import { useUser } from '~/store/session';
+import { passkeysSupported } from '~/hooks/passkeys/authenticator';
+import { useUser } from '~/store/credentials';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { EmptyState } from '~/views/components/empty-state';
@@ -16,16 +16,16 @@ import { PasskeyCard } from './passkey-card';
 
 function AddPasskey(): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useAddPasskey();
+  const { run, busy, problem } = useAddPasskey();
   return (
     <Card>
       <Text>{t('Sign in with your fingerprint, face or screen lock instead of a code.')}</Text>
       {passkeysSupported() ? (
-        <Button writes label={t('Add a passkey')} busy={isPending} onPress={() => mutate()} />
+        <Button writes label={t('Add a passkey')} busy={busy} onPress={() => run()} />
       ) : (
         <InlineMessage tone="note" message={t('This device cannot make passkeys')} />
       )}
-      <InlineMessage message={error && passkeyErrorMessage(error)} />
+      <InlineMessage message={problem} />
     </Card>
   );
 }

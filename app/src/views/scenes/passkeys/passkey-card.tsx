@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRemovePasskey } from '~/hooks/passkeys';
-import { errorMessage } from '~/lib/http/api-error';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
 import { confirm } from '~/views/components/confirm';
@@ -15,7 +14,7 @@ import { Text } from '~/views/components/text';
 
 export function PasskeyCard({ passkey }: { passkey: Passkey }): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useRemovePasskey(passkey.id);
+  const { run, busy, problem } = useRemovePasskey(passkey.id);
   const date = moment(passkey.createdAt).format('lll');
 
   const remove = async (): Promise<void> => {
@@ -24,7 +23,7 @@ export function PasskeyCard({ passkey }: { passkey: Passkey }): ReactNode {
       message: t('It will no longer sign you in. A code by email still works.'),
       action: t('Remove passkey'),
     });
-    if (sure) mutate();
+    if (sure) run();
   };
 
   return (
@@ -36,11 +35,11 @@ export function PasskeyCard({ passkey }: { passkey: Passkey }): ReactNode {
           icon="trash-outline"
           color="danger"
           label={t('Remove the passkey added {{date}}', { date })}
-          disabled={isPending}
+          disabled={busy}
           onPress={() => void remove()}
         />
       </View>
-      <InlineMessage message={error && errorMessage(error)} />
+      <InlineMessage message={problem} />
     </Card>
   );
 }

@@ -1,39 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { exportMyData } from '~/lib/account/export';
-import { deleteAccount, signOut } from '~/lib/account/leave';
-import { errorMessage } from '~/lib/http/api-error';
-import { showToast } from '~/lib/toast';
+import { useDeleteAccount, useExport } from '~/hooks/account';
+import { requireConnection } from '~/hooks/session/sign-in-gate';
+import { signOut } from '~/store/change-account';
 import { confirm } from '~/views/components/confirm';
 import { ListRow, SectionLabel } from '~/views/components/list-row';
 
-const onError = (error: Error): void => showToast(errorMessage(error));
-
 function ExportRow(): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending } = useMutation({ mutationFn: exportMyData, onError });
+  const { run, busy } = useExport();
   return (
     <ListRow
       navigates={false}
       icon="download-outline"
       label={t('Export my data')}
-      detail={
-        isPending ? t('Preparing your file…') : t('Everything held about you, as a JSON file')
-      }
-      onPress={() => isPending || mutate()}
+      detail={busy ? t('Preparing your file…') : t('Everything held about you, as a JSON file')}
+      onPress={() => run()}
     />
   );
 }
 
 function DeleteRow(): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending } = useMutation({
-    mutationFn: deleteAccount,
-    onSuccess: () => showToast(t('Your account will be removed within 30 days')),
-    onError,
-  });
+  const { run, busy } = useDeleteAccount();
   const ask = async (): Promise<void> => {
     const sure = await confirm({
       title: t('Delete your account?'),
@@ -42,7 +32,7 @@ function DeleteRow(): ReactNode {
       ),
       action: t('Delete my account'),
     });
-    if (sure) mutate();
+    if (sure) run({});
   };
   return (
     <ListRow
@@ -50,8 +40,8 @@ function DeleteRow(): ReactNode {
       navigates={false}
       icon="trash-outline"
       label={t('Delete account')}
-      detail={isPending ? t('Sending your request…') : undefined}
-      onPress={() => isPending || void ask()}
+      detail={busy ? t('Sending your request…') : undefined}
+      onPress={() => busy || requireConnection(() => void ask())}
     />
   );
 }

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { syncAccount } from '~/lib/account/sync';
-import { useUser } from '~/store/session';
+import { useAccountSyncOnFocus } from '~/hooks/account';
+import { useUser } from '~/store/credentials';
 import { ScrollScreen } from '~/views/components/screen';
 import { AccountActions } from './account-actions';
 import { DisplaySettings } from './display-settings';
@@ -11,7 +10,7 @@ import { NotificationSettings } from './notification-settings';
 
 export function ProfileScene(): ReactNode {
   const user = useUser();
-  useFocusEffect(syncAccount);
+  useAccountSyncOnFocus();
   return (
     <ScrollScreen flush>
       <Identity user={user} />

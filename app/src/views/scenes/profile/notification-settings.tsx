@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { kindLabels, toggleOf } from '~/lib/push/kinds';
-import { askPermissionOnce, openSystemSettings, usePushPermission } from '~/lib/push/permission';
+import { kindLabels, toggleOf } from '~/hooks/notifications/kinds';
+import {
+  askPermissionOnce,
+  openSystemSettings,
+  usePushPermission,
+} from '~/hooks/notifications/permission';
 import { space, themedStyles } from '~/lib/theme';
 import { changeSettings, useSettings } from '~/store/settings';
 import { Button } from '~/views/components/button';

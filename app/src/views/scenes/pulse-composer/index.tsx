@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { publishPulse } from '~/hooks/pulse-schedule';
 import { serverNow, useClock } from '~/lib/clock';
 import type { SceneProps } from '~/lib/nav/routes';
-import { dayAndTimeLabel, daysFrom, morningOf } from '~/lib/pulse/calendar';
+import { dayAndTimeLabel, daysFrom, morningOf } from '~/lib/calendar';
 import { showToast } from '~/lib/toast';
 import { setDraftTime, usePulseDraft, usePulseDraftTime } from '~/store/pulse-draft';
 import { Card } from '~/views/components/card';

@@ -5,7 +5,7 @@ import { useSchedule } from '~/hooks/pulse-schedule';
 import { useClock } from '~/lib/clock';
 import { itemsOf } from '~/lib/http/paging';
 import type { SceneProps } from '~/lib/nav/routes';
-import { daysFrom, morningOf, startOfDay } from '~/lib/pulse/calendar';
+import { daysFrom, morningOf, startOfDay } from '~/lib/calendar';
 import { space } from '~/lib/theme';
 import { setDraftTime } from '~/store/pulse-draft';
 import { Button } from '~/views/components/button';

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMovePulse, useWithdrawPulse } from '~/hooks/pulse-schedule';
 import { serverNow, useClock } from '~/lib/clock';
-import { errorMessage } from '~/lib/http/api-error';
 import { isolate } from '~/lib/i18n/isolate';
-import { dayAndTimeLabel } from '~/lib/pulse/calendar';
+import { dayAndTimeLabel } from '~/lib/calendar';
 import { space } from '~/lib/theme';
 import { showToast } from '~/lib/toast';
 import { Button } from '~/views/components/button';
@@ -16,17 +15,15 @@ import { TimeFields } from '~/views/components/pulse/time-fields';
 import { Text } from '~/views/components/text';
 import { TopicBadges } from '~/views/components/topic/badges';
 
-/** A toast, because a question that has just gone out takes its card with it. */
-const tellFailure = (error: Error): void => showToast(errorMessage(error));
-
 function TimeChange({ topic, onDone }: { topic: Topic; onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   const [time, setTime] = useState(Date.parse(topic.opensAt));
-  const { mutateAsync: move, isPending } = useMovePulse(topic.id);
-  const confirmMove = ({ opensAt }: Topic): void => {
-    showToast(t('Scheduled: {{when}}', { when: dayAndTimeLabel(t, opensAt, serverNow()) }));
-    onDone();
-  };
+  const { run, busy } = useMovePulse(topic.id, {
+    onDone({ opensAt }) {
+      showToast(t('Scheduled: {{when}}', { when: dayAndTimeLabel(t, opensAt, serverNow()) }));
+      onDone();
+    },
+  });
   return (
     <>
       <TimeFields time={time} onChange={setTime} />
@@ -36,8 +33,8 @@ function TimeChange({ topic, onDone }: { topic: Topic; onDone: () => void }): Re
           small
           writes
           label={t('Save time')}
-          busy={isPending}
-          onPress={() => void move(time).then(confirmMove, tellFailure)}
+          busy={busy}
+          onPress={() => run(time)}
           style={styles.button}
         />
       </View>
@@ -47,15 +44,14 @@ function TimeChange({ topic, onDone }: { topic: Topic; onDone: () => void }): Re
 
 function Withdraw({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const { mutateAsync: withdraw, isPending } = useWithdrawPulse(id);
+  const { run, busy } = useWithdrawPulse(id);
   const ask = async (): Promise<void> => {
     const question = {
       title: t('Withdraw this question?'),
       message: t('It will be deleted before any member sees it.'),
       action: t('Withdraw'),
     };
-    if (await confirm(question))
-      await withdraw().then(() => showToast(t('Question withdrawn')), tellFailure);
+    if (await confirm(question)) run();
   };
   return (
     <Button
@@ -63,7 +59,7 @@ function Withdraw({ id }: { id: string }): ReactNode {
       writes
       kind="destructive"
       label={t('Withdraw')}
-      busy={isPending}
+      busy={busy}
       onPress={() => void ask()}
       style={styles.button}
     />

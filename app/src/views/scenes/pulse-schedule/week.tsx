@@ -3,7 +3,7 @@ import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { startOfDay } from '~/lib/pulse/calendar';
+import { startOfDay } from '~/lib/calendar';
 import { radius, space, themedStyles, touchTarget, useTheme } from '~/lib/theme';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';

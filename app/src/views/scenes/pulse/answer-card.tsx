@@ -2,12 +2,13 @@ import type { ListedTopic, Topic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useIsClosed, useTopic } from '~/hooks/topic';
+import { useTopic } from '~/hooks/topics';
+import { useLiveCard, useLiveTopic, usePhase } from '~/hooks/topics/live';
 import { useClock } from '~/lib/clock';
 import { isolate } from '~/lib/i18n/isolate';
-import { dayLabel } from '~/lib/pulse/calendar';
+import { dayLabel } from '~/lib/calendar';
 import { space, themedStyles } from '~/lib/theme';
-import { leadLabel, resultsOf } from '~/lib/topics/standing';
+import { leadLabel, resultsOf } from '~/hooks/topics/standing';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { Poll } from '~/views/components/poll';
@@ -19,9 +20,15 @@ import { TimeLeft } from '~/views/components/topic/time-left';
 function Summary({ topic }: { topic: Topic }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const closed = useIsClosed(topic);
-  const results = resultsOf(topic);
-  const standing = leadLabel(t, results);
+  const phase = usePhase(topic);
+  useLiveCard(topic);
+  const results = resultsOf(topic, phase);
+  const standing = leadLabel(t, results, phase);
+  const sentences = {
+    open: t('So far: {{standing}}', { standing }),
+    awaiting: standing,
+    final: t('Final: {{standing}}', { standing }),
+  };
   return (
     <>
       {results
@@ -38,7 +45,7 @@ function Summary({ topic }: { topic: Topic }): ReactNode {
           </View>
         ))}
       <Text size="secondary" color="textMuted" tabular>
-        {closed ? t('Final: {{standing}}', { standing }) : t('So far: {{standing}}', { standing })}
+        {sentences[phase]}
       </Text>
     </>
   );
@@ -47,6 +54,7 @@ function Summary({ topic }: { topic: Topic }): ReactNode {
 function LiveResults({ id }: { id: string }): ReactNode {
   const styles = useStyles();
   const { data: topic } = useTopic(id);
+  useLiveTopic(id);
   if (!topic || topic.status === 'hidden') return null;
   return (
     <View style={styles.results}>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnsweredPulse } from '~/hooks/pulse';
-import { returnToLine } from '~/store/pulse-line';
+import { showFirstWaiting } from '~/store/pulse-position';
 import { EmptyState } from '~/views/components/empty-state';
 import { PagedList } from '~/views/components/paged-list';
 import { TopicCardsSkeleton } from '~/views/components/topic/card';
@@ -29,7 +29,7 @@ export function Answered(): ReactNode {
           icon="checkmark-done-outline"
           title={t('No answers yet')}
           hint={t('The questions you answer are kept here, with their results.')}
-          action={{ label: t('See today’s questions'), onPress: returnToLine }}
+          action={{ label: t('See today’s questions'), onPress: showFirstWaiting }}
         />
       }
     />

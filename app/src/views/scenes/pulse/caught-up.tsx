@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useClock } from '~/lib/clock';
-import { dayAndTimeLabel } from '~/lib/pulse/calendar';
+import { dayAndTimeLabel } from '~/lib/calendar';
 import { radius, space, themedStyles } from '~/lib/theme';
 import { Button } from '~/views/components/button';
 import { Icon } from '~/views/components/icon';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePulseLine } from '~/store/pulse-line';
-import { useUser } from '~/store/session';
+import { usePulsePosition } from '~/store/pulse-position';
+import { useUser } from '~/store/credentials';
 import { Screen, ScrollScreen } from '~/views/components/screen';
 import { SignInInvitation } from '~/views/components/sign-in-invitation';
 import { Answered } from './answered';
@@ -11,7 +11,7 @@ import { ViewTabs } from './view-tabs';
 export function PulseScene(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
-  const view = usePulseLine((line) => line.view);
+  const view = usePulsePosition((line) => line.view);
 
   if (!user) {
     return (

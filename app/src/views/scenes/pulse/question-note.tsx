@@ -1,17 +1,18 @@
-import { useMutationState } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsClosed, type TopicOutline } from '~/hooks/topic';
-import { topicKeys } from '~/lib/topics/keys';
-import { useUser } from '~/store/session';
+import type { TopicOutline } from '~/hooks/topics';
+import { isClosed } from '~/hooks/topics/deadline';
+import { useVotedHere } from '~/hooks/voting';
+import { useClock } from '~/lib/clock';
+import { useUser } from '~/store/credentials';
 import { InlineMessage } from '~/views/components/inline-message';
 
 /** Says why a question cannot be answered. After a vote from here, the poll has its own words. */
 export function QuestionNote({ topic }: { topic: TopicOutline }): ReactNode {
   const { t } = useTranslation();
-  const closed = useIsClosed(topic);
+  const closed = useClock((now) => isClosed(topic, now));
   const suspended = useUser()?.status === 'suspended';
-  const votedHere = useMutationState({ filters: { mutationKey: topicKeys.one(topic.id) } }).length;
+  const votedHere = useVotedHere(topic.id);
 
   const note = (): string | null => {
     if (topic.myOptionIds) return votedHere ? null : t('You answered this on another device');

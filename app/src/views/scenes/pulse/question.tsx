@@ -2,13 +2,14 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
-import { useTopic } from '~/hooks/topic';
+import { useSession } from '~/hooks/session';
+import { useTopic } from '~/hooks/topics';
+import { useLiveTopic } from '~/hooks/topics/live';
 import { useClock } from '~/lib/clock';
-import type { LineQuestion } from '~/lib/pulse/line';
+import type { QueuedQuestion } from '~/hooks/pulse/queue';
 import { radius, space, themedStyles, useTheme } from '~/lib/theme';
-import { reloadListsHolding } from '~/lib/topics/cache';
-import { isClosed } from '~/lib/topics/deadline';
-import { holdQuestion, skipQuestion } from '~/store/pulse-line';
+import { isClosed } from '~/hooks/topics/deadline';
+import { holdQuestion, skipQuestion } from '~/store/pulse-position';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { LoadState } from '~/views/components/load-state';
@@ -46,7 +47,7 @@ function UpNext({ title }: { title: string }): ReactNode {
 
 interface Props {
   id: string;
-  upNext: LineQuestion | undefined;
+  upNext: QueuedQuestion | undefined;
   /** How many are waiting besides this one. */
   others: number;
   nextAt: string | null;
@@ -60,16 +61,18 @@ export function Question({ id, upNext, others, nextAt, takesFocus, onMove }: Pro
   const { t } = useTranslation();
   const { reduceMotion } = useTheme();
   const styles = useStyles();
+  const { topics } = useSession();
   const query = useTopic(id);
+  useLiveTopic(id);
   const hidden = query.data?.status === 'hidden';
   const topic = query.data?.status === 'hidden' ? undefined : query.data;
   const closed = useClock((now) => !!topic && isClosed(topic, now));
   const finished = hidden || closed || !!topic?.myOptionIds;
 
-  // The line may have been loaded before the question was hidden, and would offer it again.
+  // The queue may have been loaded before the question was hidden, and would offer it again.
   useEffect(() => {
-    if (hidden) reloadListsHolding(id);
-  }, [hidden, id]);
+    if (hidden) topics.withdraw(id);
+  }, [topics, hidden, id]);
 
   const next = (): void => {
     onMove();

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useTurn } from '~/hooks/pulse';
+import { useCurrentQuestion } from '~/hooks/pulse';
 import { Card } from '~/views/components/card';
 import { LoadState } from '~/views/components/load-state';
 import { Skeleton } from '~/views/components/skeleton';
@@ -21,7 +21,7 @@ function QuestionSkeleton(): ReactNode {
 }
 
 export function Today(): ReactNode {
-  const { query, currentId, upNext, others } = useTurn();
+  const { query, currentId, upNext, others } = useCurrentQuestion();
   const [hasMoved, setHasMoved] = useState(false);
   const nextAt = query.data?.nextAt ?? null;
 

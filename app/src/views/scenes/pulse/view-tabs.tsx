@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { space, themedStyles, touchTarget } from '~/lib/theme';
-import { showPulseView, type PulseView } from '~/store/pulse-line';
+import { showPulseView, type PulseView } from '~/store/pulse-position';
 import { Checkable } from '~/views/components/checkable';
 import { Column } from '~/views/components/column';
 import { Text } from '~/views/components/text';

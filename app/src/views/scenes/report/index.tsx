@@ -2,12 +2,9 @@ import { limits, reportReasons, textLength } from '@live-topic-voting/contract';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiForm } from '~/hooks/api-form';
-import { reloadTarget } from '~/hooks/moderation';
+import { useSendReport } from '~/hooks/reports';
 import type { SceneProps } from '~/lib/nav/routes';
-import { openSignIn } from '~/lib/nav/sign-in-gate';
 import { showToast } from '~/lib/toast';
-import { useUser } from '~/store/session';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { confirm } from '~/views/components/confirm';
@@ -19,7 +16,6 @@ import { ScrollScreen } from '~/views/components/screen';
 
 export function ReportScene({ navigation, route: { params } }: SceneProps<'Report'>): ReactNode {
   const { t } = useTranslation();
-  const user = useUser();
   const askReason = useAskReason();
   const { targetType, targetId } = params;
   // The parameters can come from a link, so they may name no reason.
@@ -29,10 +25,12 @@ export function ReportScene({ navigation, route: { params } }: SceneProps<'Repor
   const [note, setNote] = useState('');
   const [sent, setSent] = useState(false);
 
-  const form = useApiForm('POST /reports', (report) => {
-    setSent(true);
-    reloadTarget(report);
-    showToast(t('Thank you. A moderator will review your report'));
+  const form = useSendReport({
+    entered: [reason, note],
+    onDone() {
+      setSent(true);
+      showToast(t('Thank you. A moderator will review your report'));
+    },
   });
 
   usePreventRemove(textLength(note) > 0 && !sent, ({ data }) => {
@@ -50,9 +48,8 @@ export function ReportScene({ navigation, route: { params } }: SceneProps<'Repor
   }, [sent, navigation]);
 
   const send = (): void => {
-    if (!user) openSignIn();
-    else if (!reason) askReason(setReason);
-    else form.submit({ targetType, targetId, reason, note });
+    if (!reason) askReason(setReason);
+    else form.run({ targetType, targetId, reason, note });
   };
   const brokenLink = form.errorOf('targetType') ?? form.errorOf('targetId');
 

@@ -1,7 +1,7 @@
 import type { ReplyOf } from '@live-topic-voting/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiForm } from '~/hooks/api-form';
+import { useSignInStep } from '~/hooks/sign-in';
 import { showToast } from '~/lib/toast';
 import { Button } from '~/views/components/button';
 import { InlineMessage } from '~/views/components/inline-message';
@@ -17,9 +17,18 @@ interface Props {
 export function CodeStep({ email, onVerified, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
-  const form = useApiForm('POST /auth/verify', onVerified);
-  const resend = useApiForm('POST /auth/code', () => showToast(t('A new code is on its way')));
-  const verify = (): void => form.submit({ email, code });
+  const form = useSignInStep('POST /auth/verify', {
+    once: true,
+    entered: [code],
+    onDone: onVerified,
+  });
+  const resend = useSignInStep('POST /auth/code', {
+    onDone() {
+      form.clear();
+      showToast(t('A new code is on its way'));
+    },
+  });
+  const verify = (): void => form.run({ email, code });
   return (
     <>
       <Text heading size="heading">
@@ -43,7 +52,7 @@ export function CodeStep({ email, onVerified, onBack }: Props): ReactNode {
         kind="plain"
         label={t('Send a new code')}
         busy={resend.busy}
-        onPress={() => resend.submit({ email })}
+        onPress={() => resend.run({ email })}
       />
       <InlineMessage message={resend.problem} />
       <Button kind="plain" label={t('Use another address')} onPress={onBack} />

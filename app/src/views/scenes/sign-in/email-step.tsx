@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiForm } from '~/hooks/api-form';
+import { useSignInStep } from '~/hooks/sign-in';
 import { Button } from '~/views/components/button';
 import { Input } from '~/views/components/input';
 import { Text } from '~/views/components/text';
@@ -13,8 +13,8 @@ interface Props {
 
 export function EmailStep({ email, onChange, onSent }: Props): ReactNode {
   const { t } = useTranslation();
-  const form = useApiForm('POST /auth/code', onSent);
-  const send = (): void => form.submit({ email });
+  const form = useSignInStep('POST /auth/code', { once: true, entered: [email], onDone: onSent });
+  const send = (): void => form.run({ email });
   return (
     <>
       <Text heading size="heading">

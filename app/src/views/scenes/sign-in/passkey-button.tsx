@@ -1,8 +1,8 @@
 import type { SignedIn } from '@live-topic-voting/contract';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { passkeyErrorMessage, passkeysSupported, signInWithPasskey } from '~/lib/account/passkeys';
+import { usePasskeySignIn } from '~/hooks/passkeys';
+import { passkeysSupported } from '~/hooks/passkeys/authenticator';
 import { Button } from '~/views/components/button';
 import { InlineMessage } from '~/views/components/inline-message';
 
@@ -12,7 +12,7 @@ export function PasskeyButton({
   onSignedIn: (session: SignedIn) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useMutation({ mutationFn: signInWithPasskey });
+  const { run, busy, problem } = usePasskeySignIn(onSignedIn);
   if (!passkeysSupported()) return null;
   return (
     <>
@@ -20,12 +20,10 @@ export function PasskeyButton({
         kind="secondary"
         icon="key-outline"
         label={t('Sign in with a passkey')}
-        busy={isPending}
-        onPress={() =>
-          mutate(undefined, { onSuccess: (session) => session && onSignedIn(session) })
-        }
+        busy={busy}
+        onPress={() => run()}
       />
-      <InlineMessage message={error && passkeyErrorMessage(error)} />
+      <InlineMessage message={problem} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { ageVerdict, type SignedIn } from '@live-topic-voting/contract';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { useApiForm } from '~/hooks/api-form';
+import { useSignInStep } from '~/hooks/sign-in';
 import { useClock } from '~/lib/clock';
 import { hasCode } from '~/lib/http/api-error';
 import { Button } from '~/views/components/button';
@@ -24,14 +24,17 @@ export function SignUpStep({ signupToken, onSignedUp, onExpired }: Props): React
   const [year, setYear] = useState('');
   const [birthday, setBirthday] = useState<'yes' | 'no'>();
   const yearInput = useRef<TextInput>(null);
-  const form = useApiForm('POST /auth/signup', onSignedUp);
+  const form = useSignInStep('POST /auth/signup', {
+    once: true,
+    entered: [handle, year, birthday],
+    onDone: onSignedUp,
+  });
   const thisYear = useClock((now) => new Date(now).getUTCFullYear());
 
   const birthYear = Number(year.normalize('NFKC'));
   const asksBirthday = ageVerdict({ birthYear }, thisYear) === 'ask-birthday';
   const hadBirthday = asksBirthday && birthday ? birthday === 'yes' : undefined;
-  const signUp = (): void => form.submit({ signupToken, handle, birthYear, hadBirthday });
-  const handleTaken = hasCode(form.error, 'handle_taken');
+  const signUp = (): void => form.run({ signupToken, handle, birthYear, hadBirthday });
   const birthdayQuestion = t('Have you had your birthday this year?');
 
   return (
@@ -46,7 +49,7 @@ export function SignUpStep({ signupToken, onSignedUp, onExpired }: Props): React
         onChangeText={setHandle}
         onSubmitEditing={() => yearInput.current?.focus()}
         enterKeyHint="next"
-        error={handleTaken ? form.problem : form.errorOf('handle')}
+        error={form.errorOf('handle')}
         autoComplete="nickname"
         autoCapitalize="none"
         autoCorrect={false}
@@ -76,7 +79,7 @@ export function SignUpStep({ signupToken, onSignedUp, onExpired }: Props): React
           />
         </Field>
       )}
-      <InlineMessage message={handleTaken ? null : form.problem} />
+      <InlineMessage message={form.problem} />
       {hasCode(form.error, 'signup_expired') ? (
         <Button label={t('Send a new code')} onPress={onExpired} />
       ) : (

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TopicOutline } from '~/hooks/topic';
+import type { TopicOutline } from '~/hooks/topics';
 import { Card } from '~/views/components/card';
 import { ActionButton } from '~/views/components/topic/action-button';
 import { ReportButton } from '~/views/components/topic/report-button';

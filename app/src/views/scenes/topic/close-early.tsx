@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCloseTopic, useIsClosed, type TopicOutline } from '~/hooks/topic';
-import { errorMessage } from '~/lib/http/api-error';
-import { useUser } from '~/store/session';
+import { useCloseTopic, type TopicOutline } from '~/hooks/topics';
+import { isClosed } from '~/hooks/topics/deadline';
+import { useClock } from '~/lib/clock';
+import { useUser } from '~/store/credentials';
 import { Button } from '~/views/components/button';
 import { confirm } from '~/views/components/confirm';
 import { InlineMessage } from '~/views/components/inline-message';
@@ -11,8 +12,8 @@ import { InlineMessage } from '~/views/components/inline-message';
 export function CloseEarly({ topic }: { topic: TopicOutline }): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
-  const closed = useIsClosed(topic);
-  const { mutate, isPending, error } = useCloseTopic(topic.id);
+  const closed = useClock((now) => isClosed(topic, now));
+  const { run, busy, problem } = useCloseTopic(topic.id);
   if (closed || user?.id !== topic.authorId) return null;
 
   const close = async (): Promise<void> => {
@@ -21,7 +22,7 @@ export function CloseEarly({ topic }: { topic: TopicOutline }): ReactNode {
       message: t('Voting ends and everyone can see the results. This cannot be undone.'),
       action: t('Close now'),
     };
-    if (await confirm(question)) mutate();
+    if (await confirm(question)) run();
   };
 
   return (
@@ -31,10 +32,10 @@ export function CloseEarly({ topic }: { topic: TopicOutline }): ReactNode {
         kind="plain"
         icon="lock-closed-outline"
         label={t('Close early')}
-        busy={isPending}
+        busy={busy}
         onPress={() => void close()}
       />
-      <InlineMessage message={error && errorMessage(error)} />
+      <InlineMessage message={problem} />
     </>
   );
 }

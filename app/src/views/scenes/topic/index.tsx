@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTopic, type TopicOutline } from '~/hooks/topic';
+import { useTopic, type TopicOutline } from '~/hooks/topics';
+import { useLiveTopic } from '~/hooks/topics/live';
 import type { SceneProps } from '~/lib/nav/routes';
 import { space, themedStyles } from '~/lib/theme';
+import { markOutcomesSeen } from '~/store/seen-outcomes';
 import { Card } from '~/views/components/card';
 import { LoadState } from '~/views/components/load-state';
 import { Poll } from '~/views/components/poll';
@@ -11,7 +14,8 @@ import { CountdownStrip } from '~/views/components/poll/countdown-strip';
 import { ScrollScreen } from '~/views/components/screen';
 import { Text } from '~/views/components/text';
 import { TopicBadges } from '~/views/components/topic/badges';
-import { TimeLeft } from '~/views/components/topic/time-left';
+import { Facts } from '~/views/components/topic/fact';
+import { CloseTime, TimeLeft } from '~/views/components/topic/time-left';
 import { TopicUnavailable } from '~/views/components/topic/unavailable';
 import { Actions } from './actions';
 import { CloseEarly } from './close-early';
@@ -20,6 +24,12 @@ import { TopicSkeleton } from './skeleton';
 
 function Loaded({ topic }: { topic: TopicOutline }): ReactNode {
   const styles = useStyles();
+  const { id, status, closesAt, myOptionIds } = topic;
+  const seesMyOutcome = useIsFocused() && status === 'closed' && myOptionIds !== null;
+  useEffect(() => {
+    if (seesMyOutcome) markOutcomesSeen([{ id, closesAt }]);
+  }, [seesMyOutcome, id, closesAt]);
+
   return (
     <>
       <Card>
@@ -29,7 +39,10 @@ function Loaded({ topic }: { topic: TopicOutline }): ReactNode {
             {topic.title}
           </Text>
           {!!topic.description && <Text color="textMuted">{topic.description}</Text>}
-          <TimeLeft topic={topic} />
+          <Facts>
+            <TimeLeft topic={topic} />
+            <CloseTime topic={topic} />
+          </Facts>
         </View>
         <Poll topic={topic} />
       </Card>
@@ -48,6 +61,7 @@ function Unavailable({ onLeave }: { onLeave: () => void }): ReactNode {
 export function TopicScene({ navigation, route }: SceneProps<'Topic'>): ReactNode {
   const { id } = route.params;
   const query = useTopic(id);
+  useLiveTopic(id);
   const topic = query.data;
   const available = topic && topic.status !== 'hidden' && !topic.isPulse;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInsights } from '~/hooks/insights';
-import type { TopicOutline } from '~/hooks/topic';
+import type { TopicOutline } from '~/hooks/topics';
 import { Button } from '~/views/components/button';
 import { ChosenTogether } from './chosen-together';
 import { HowItMoved } from './how-it-moved';

@@ -2,8 +2,8 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline, Text as SvgText } from 'react-native-svg';
 import { fontSizes, useTheme, type ColorName } from '~/lib/theme';
-import { spreadLabels } from '~/lib/topics/insights';
-import { optionLetter } from '~/lib/topics/labels';
+import { spreadLabels } from '~/hooks/insights/figures';
+import { optionLetter } from '~/hooks/topics/labels';
 import { Text } from '~/views/components/text';
 
 interface Props {

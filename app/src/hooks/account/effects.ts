@@ -1,0 +1,27 @@
+import { onlineManager } from '@tanstack/react-query';
+import type { Subject } from '~/hooks/session';
+import { onForeground } from '~/lib/app-state';
+import { onFailedCall } from '~/lib/http/api';
+import { discardHandedFiles } from '~/lib/share/file';
+import { useCredentials } from '~/store/credentials';
+import { useUnsentSettings } from '~/store/settings';
+import { finishDeletionIfConfirmed } from './deletion';
+import { hasUnsentSettings, syncAccount, syncSettings, syncUser } from './sync';
+
+export const accountSubject: Subject = {
+  effects: ({ events }) => [
+    useCredentials.subscribe(finishDeletionIfConfirmed),
+    events.on('memberLeft', discardHandedFiles),
+  ],
+  memberEffects(session) {
+    syncAccount(session);
+    return [
+      onlineManager.subscribe(() => syncAccount(session)),
+      onForeground(() => syncAccount(session)),
+      useUnsentSettings.subscribe(() => hasUnsentSettings() && syncSettings(session)),
+      onFailedCall(({ code }) => {
+        if (code === 'suspended' || code === 'moderators_only') syncUser(session);
+      }),
+    ];
+  },
+};

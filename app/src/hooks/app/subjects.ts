@@ -1,0 +1,26 @@
+import { accountSubject } from '~/hooks/account/effects';
+import { archiveSubject } from '~/hooks/archive/effects';
+import { commentsSubject } from '~/hooks/comments/effects';
+import { feedSubject } from '~/hooks/feed/effects';
+import { mutesSubject } from '~/hooks/mutes/effects';
+import { myTopicsSubject } from '~/hooks/my-topics/effects';
+import { notificationsSubject } from '~/hooks/notifications/effects';
+import { pulseScheduleSubject } from '~/hooks/pulse-schedule/effects';
+import { pulseSubject } from '~/hooks/pulse/effects';
+import type { Subject } from '~/hooks/session';
+import { topicsSubject } from '~/hooks/topics/effects';
+import { votingSubject } from '~/hooks/voting/effects';
+
+export const subjects: Subject[] = [
+  accountSubject,
+  archiveSubject,
+  commentsSubject,
+  feedSubject,
+  mutesSubject,
+  myTopicsSubject,
+  notificationsSubject,
+  pulseScheduleSubject,
+  pulseSubject,
+  topicsSubject,
+  votingSubject,
+];

@@ -1,0 +1,26 @@
+import { limits, type Insights } from '@live-topic-voting/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { defineQuery, fromRoute } from '~/hooks/cache/define';
+import { useTopicFact, type TopicOutline } from '~/hooks/topics';
+
+const refreshEveryMs = 30_000;
+
+const insightsQuery = defineQuery({
+  prefix: ['insights'],
+  source: fromRoute('GET /topics/:id/insights'),
+});
+
+/** Loads once the topic has enough ballots. It follows on a timer, since tallies come far too often. */
+export function useInsights({ id, status, hasResults }: TopicOutline): UseQueryResult<Insights> {
+  const focused = useIsFocused();
+  const hasEnough = useTopicFact(id, (topic) => topic.participantCount >= limits.ballotsPerInsight);
+  return useQuery({
+    ...insightsQuery.options({ id }),
+    // Closing makes it another query, which loads at once.
+    queryKey: [...insightsQuery.key({ id }), status],
+    enabled: focused && hasResults && !!hasEnough,
+    placeholderData: keepPreviousData,
+    refetchInterval: status === 'open' && refreshEveryMs,
+  });
+}

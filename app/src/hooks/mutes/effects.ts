@@ -1,0 +1,4 @@
+import type { Subject } from '~/hooks/session';
+import { mutesQuery } from './queries';
+
+export const mutesSubject: Subject = { cached: [mutesQuery] };

@@ -1,3 +1,0 @@
-export const muteKeys = {
-  mine: ['mutes'] as const,
-};

@@ -1,0 +1,50 @@
+// Every store that is read at launch, or emptied when a member leaves. A test checks the lists.
+import type { StoreApi } from 'zustand';
+import type { OnDevice } from '~/lib/persisted-store';
+import { useInstallation } from '~/lib/push/installation';
+import { useLocalPush } from '~/lib/push/local-push';
+import { useClockOffset } from './clock-offset';
+import { useCommentDrafts } from './comment-drafts';
+import { useAbandonedTokens, useCredentials } from './credentials';
+import { useLedger } from './notifications';
+import { useOnboarding } from './onboarding';
+import { usePulseDraft, usePulseDraftTime } from './pulse-draft';
+import { usePulsePosition } from './pulse-position';
+import { useSeenOutcomes } from './seen-outcomes';
+import { useSelections } from './selections';
+import { useSetAside } from './set-aside';
+import { useSettings, useUnsentSettings } from './settings';
+import { useTopicDraft } from './topic-draft';
+
+export type AnyStore = StoreApi<object> & { onDevice?: OnDevice };
+
+/** These stay, whoever is signed in. */
+export const deviceStores: AnyStore[] = [
+  useAbandonedTokens,
+  useClockOffset,
+  useCredentials,
+  useInstallation,
+  useLedger,
+  useLocalPush,
+  useOnboarding,
+  useSetAside,
+  useSettings,
+];
+
+/** These hold one member's things. What a guest put in them passes to whoever they sign in as. */
+export const memberStores: AnyStore[] = [
+  useCommentDrafts,
+  usePulseDraft,
+  usePulseDraftTime,
+  usePulsePosition,
+  useSeenOutcomes,
+  useSelections,
+  useTopicDraft,
+  useUnsentSettings,
+];
+
+export async function readStores(): Promise<void> {
+  await Promise.all(
+    [...deviceStores, ...memberStores].map(async ({ onDevice }) => onDevice?.read()),
+  );
+}
