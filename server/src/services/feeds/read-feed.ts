@@ -6,7 +6,6 @@ import {
   type Page,
   type Topic,
 } from '@live-topic-voting/contract';
-import { and } from 'drizzle-orm';
 import { batched } from '~/lib/batched';
 import type { Context } from '~/lib/context';
 import { cutPage, encodeCursor, mapPage, pageProbe } from '~/lib/paging';
@@ -14,9 +13,8 @@ import type { Viewer } from '../accounts/member';
 import { viewerFilter, type ViewerFilter } from '../filters/viewer-filter';
 import { needsSearch } from '../search/criteria';
 import { presentAvailablePage } from '../topics/present-topic';
-import { openAndUnvoted } from '../topics/topic-row';
 import { formatView, newView } from './dated-views';
-import { openAt } from './open-at';
+import { awaitsVoteOf } from './open-at';
 import { rankedView } from './ranked-views';
 import type { FeedEntry, FeedSource, Narrowing } from './source';
 
@@ -72,10 +70,7 @@ function narrowingOf(
 ): Narrowing | undefined {
   const criteria = { words: searchWords(q), categoryIds: category };
   if (!unvoted) return needsSearch(criteria) ? criteria : undefined;
-  return {
-    ...criteria,
-    unvoted: and(openAt(now), viewer ? openAndUnvoted(viewer.id, now) : undefined),
-  };
+  return { ...criteria, unvoted: awaitsVoteOf(viewer, now) };
 }
 
 export async function readFeed(
