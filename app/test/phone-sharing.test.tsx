@@ -10,7 +10,7 @@ const server = withServer();
 
 test('a link survives a first launch, and Share hands it to the system with the title', async () => {
   const topic = await (await server.member()).publish();
-  const url = `${server.url()}/t/${topic.id}`;
+  const url = `${server.link().url}/t/${topic.id}`;
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(url);
 

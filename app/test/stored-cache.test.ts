@@ -179,7 +179,7 @@ describe('on the device', () => {
   });
 
   test('an entry or an item of the wrong shape is left out, and the rest is kept', async () => {
-    queryClient.setQueryData(joined, { pages: [] });
+    queryClient.setQueryData(joined, { pages: [{ items: 'none' }], pageParams: [] });
     queryClient.setQueryData(feed, listOf([validTopic(3, { options: null }), validTopic(1)]));
     await jest.advanceTimersByTimeAsync(1_000);
     await restart();

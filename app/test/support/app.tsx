@@ -29,11 +29,11 @@ export function withServer() {
 
   afterEach(async () => {
     if (screen.isDetached !== true) await screen.unmountAsync().catch(() => undefined);
+    await link.stop();
+    await server.stop();
     onlineManager.setOnline(true);
     await resetDevice();
     jest.clearAllMocks();
-    await link.stop();
-    await server.stop();
   });
 
   return {
