@@ -78,11 +78,18 @@ export async function startLink(serverUrl: string) {
   const interceptNext = (route: RouteName, handle) =>
     void nextHandlers.set(route, [...(nextHandlers.get(route) ?? []), handle]);
 
+  /** The same for every such call, until the returned call. */
+  function interceptAll(route: RouteName, handle) {
+    standingHandlers.set(route, handle);
+    return () => void standingHandlers.delete(route);
+  }
+
   return {
     url: `http://127.0.0.1:${proxy.address().port}`,
     calls,
     callsTo: (route: RouteName) => calls.filter((call) => call.route === route),
     interceptNext,
+    interceptAll,
 
     /** The server gets the next such call, and the app no reply. */
     loseNextReply: (route: RouteName) =>
@@ -99,6 +106,13 @@ export async function startLink(serverUrl: string) {
       interceptNext(route, async () => ({ status, headers, text }));
     },
 
+    /** The next such call reaches the server only after the returned call. */
+    holdNextRequest(route: RouteName) {
+      const released = deferred();
+      interceptNext(route, (forward) => released.promise.then(forward));
+      return released.resolve;
+    },
+
     /** The server answers the next such call at once, and the app hears only on `release`. */
     holdNextReply(route: RouteName) {
       const [answered, released] = [deferred(), deferred()];
@@ -112,7 +126,7 @@ export async function startLink(serverUrl: string) {
 
     /** Changes the body of every such reply from now on, as a newer server might send it. */
     rewriteReplies(route: RouteName, change) {
-      standingHandlers.set(route, async (forward) => {
+      interceptAll(route, async (forward) => {
         const reply = await forward();
         return { ...reply, text: JSON.stringify(change(reply.body)) };
       });
