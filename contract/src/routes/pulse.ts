@@ -3,7 +3,6 @@ import {
   byIdSchema,
   countSchema,
   cursorSchema,
-  emptySchema,
   idSchema,
   pageOf,
   timeSchema,
@@ -18,7 +17,8 @@ export const pulseRoutes = {
   'GET /pulse/next': {
     summary: 'The oldest open question that I have not answered or muted',
     access: 'member',
-    input: emptySchema,
+    /** With `after`, the order starts behind that question and wraps round to it. */
+    input: z.object({ after: idSchema.optional() }),
     output: z.object({
       topic: topicSchema.nullable(),
       /** The questions behind `topic`, up to a page, so that Next and Skip need no request. */

@@ -9,6 +9,7 @@ import {
   emptySchema,
   idSchema,
   pageOf,
+  timeSchema,
   searchSchema,
 } from '../shapes/common';
 import { newTopicSchema } from '../shapes/new-topic';
@@ -83,6 +84,13 @@ export const topicRoutes = {
     access: 'member',
     input: z.object({ cursor: cursorSchema }),
     output: pageOf(listedTopicSchema),
+    status: 200,
+  },
+  'GET /me/topic-limit': {
+    summary: 'When the daily limit lets me publish again; null if it does now',
+    access: 'member',
+    input: emptySchema,
+    output: z.object({ limitedUntil: timeSchema.nullable() }),
     status: 200,
   },
   'GET /categories': {

@@ -10,7 +10,7 @@ import {
 import type { Controllers } from './controller';
 
 export const pulseControllers: Controllers<typeof pulseRoutes> = {
-  'GET /pulse/next': ({ context, caller }) => nextPulse(context, caller),
+  'GET /pulse/next': ({ context, caller, input }) => nextPulse(context, caller, input.after),
   'GET /pulse/answered': ({ context, caller, input }) =>
     answeredPulse(context, caller, input.cursor),
   'POST /moderation/pulse': ({ context, caller, input, request }) =>

@@ -2,7 +2,7 @@ import { categoryNames, type topicRoutes } from '@live-topic-voting/contract';
 import { idempotencyKeyOf } from '~/middleware/idempotency';
 import { readFeed } from '~/services/feeds/read-feed';
 import { closeTopic } from '~/services/topics/close-topic';
-import { publishTopic } from '~/services/topics/publish-topic';
+import { publishTopic, readTopicLimit } from '~/services/topics/publish-topic';
 import { listMyTopics, readTopic } from '~/services/topics/read-topic';
 import { castVote } from '~/services/voting/cast-vote';
 import { readInsights } from '~/services/voting/insights';
@@ -19,6 +19,7 @@ export const topicControllers: Controllers<typeof topicRoutes> = {
   'GET /topics/:id/insights': ({ context, caller, input }) =>
     readInsights(context, input.id, caller),
   'GET /me/topics': ({ context, caller, input }) => listMyTopics(context, caller, input.cursor),
+  'GET /me/topic-limit': ({ context, caller }) => readTopicLimit(context, caller),
   'GET /categories': () =>
     wholeList(Object.entries(categoryNames).map(([id, name]) => ({ id, name }))),
 };

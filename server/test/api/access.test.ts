@@ -66,6 +66,7 @@ const table = {
   'GET /topics/:id': [anyone, busyTopic],
   'GET /topics/:id/insights': [anyone, async (scene) => scene.owner.close(await topic(scene))],
   'GET /me/topics': [members, busy],
+  'GET /me/topic-limit': [members, nothing],
   'POST /topics': [unsuspended, draft],
   'POST /topics/:id/close': [ownerOr(403), topicId],
   'POST /topics/:id/votes': [

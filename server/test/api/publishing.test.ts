@@ -59,7 +59,7 @@ test('a member cannot set a topic’s counters, author or Pulse flag', async () 
 
 test('five topics a day is a rolling window, exact under a race', async () => {
   const member = await server.member();
-  await member.publish();
+  const first = await member.publish();
   await server.advance(hours(10));
   expect(await outcomes(times(6, () => tryPublish(member)))).toEqual([
     ...times(4, () => '201'),
@@ -67,7 +67,10 @@ test('five topics a day is a rolling window, exact under a race', async () => {
   ]);
   const { headers } = await tryPublish(member);
   expect(Number(headers['retry-after']) / 3600).toBeCloseTo(14, 1);
+  const { limitedUntil } = await member.ok('GET /me/topic-limit');
+  expect(Date.parse(limitedUntil) - Date.parse(first.opensAt)).toBe(days(1) * 60_000);
   await server.advance(hours(14));
+  expect(await member.ok('GET /me/topic-limit')).toEqual({ limitedUntil: null });
   expect(await outcome(tryPublish(member))).toBe('201');
   expect(await outcome(tryPublish(member))).toBe('429 too_many_topics');
 });

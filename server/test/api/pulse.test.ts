@@ -2,7 +2,16 @@ import { feedViews } from '@live-topic-voting/contract';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { send, topicInput } from '../support/api-client';
 import { connectLive } from '../support/live-client';
-import { countsOf, days, hours, idsOf, outcome, times, topicRef } from '../support/replies';
+import {
+  countsOf,
+  days,
+  hours,
+  idsOf,
+  outcome,
+  times,
+  topicRef,
+  unknownId,
+} from '../support/replies';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
@@ -13,7 +22,9 @@ const moderator = await server.moderator();
 beforeEach(() => server.advance(days(10)));
 
 const nextFor = (member) => member.ok('GET /pulse/next');
-const schedule = (minutes) => moderator.publishPulse({ pulseAt: server.timeIn(minutes) });
+/** Resolves to the question as members get it, without its author. */
+const ask = async (input = {}) => ({ ...(await moderator.publishPulse(input)), authorId: null });
+const schedule = (minutes) => ask({ pulseAt: server.timeIn(minutes) });
 
 test('Pulse serves the oldest unanswered question, and reading consumes nothing', async () => {
   const member = await server.member();
@@ -33,13 +44,32 @@ test('Pulse serves the oldest unanswered question, and reading consumes nothing'
   ]);
 });
 
+test('after a skipped question, the order goes on from it and wraps round', async () => {
+  const member = await server.member();
+  const questions = [];
+  while (questions.length < 27) questions.push(await moderator.publishPulse());
+  const [later, ids] = [await schedule(60), idsOf(questions)];
+  const servedAfter = async (after) => {
+    const { topic, following, remaining, nextAt } = await member.ok('GET /pulse/next', { after });
+    return { ids: idsOf([topic, ...following]), remaining, nextAt };
+  };
+
+  for (const [index, id] of ids.entries()) {
+    const expected = [...ids.slice(index + 1), ...ids].slice(0, 21);
+    expect(await servedAfter(id)).toEqual({ ids: expected, remaining: 27, nextAt: later.pulseAt });
+  }
+  for (const id of [unknownId, later.id]) expect((await servedAfter(id)).ids[0]).toBe(ids[0]);
+  await member.vote(questions[20], 0);
+  expect((await servedAfter(ids[20])).ids[0]).toBe(ids[21]);
+});
+
 test('muted, hidden and closed questions are passed over', async () => {
   const member = await server.member();
   await member.ok('POST /mutes', { kind: 'keyword', value: 'pizza' });
   await moderator.publishPulse({ title: 'Best pizza topping?' });
   await moderator.publishPulse({ durationMinutes: 60 });
   await moderator.ok('POST /moderation/hide', topicRef(await moderator.publishPulse()));
-  const topic = await moderator.publishPulse();
+  const topic = await ask();
   await server.advance(60);
   expect(await nextFor(member)).toMatchObject({ topic, remaining: 1 });
 });
@@ -103,7 +133,11 @@ test('a scheduled question can be moved or withdrawn until it is due', async () 
   expect(await scheduled()).toEqual(idsOf([due, moved]));
 
   await server.advance(180);
-  expect(await nextFor(moderator)).toMatchObject({ topic: due, remaining: 1, nextAt: pulseAt });
+  expect(await nextFor(await server.member())).toMatchObject({
+    topic: due,
+    remaining: 1,
+    nextAt: pulseAt,
+  });
   for (const route of ['PUT /moderation/pulse/:id', 'DELETE /moderation/pulse/:id'])
     expect(await outcome(moderator.call(route, { id: due.id, pulseAt }))).toBe(
       '409 pulse_published',

@@ -1,7 +1,7 @@
 import type { RefusalCode } from '@live-topic-voting/contract';
 import { and, desc, gt, type SQL } from 'drizzle-orm';
 import { shifted } from '~/lib/clock';
-import type { Tx } from '~/lib/db/database';
+import type { Db, Tx } from '~/lib/db/database';
 import type { comments, likes, reports, topics } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
 
@@ -12,24 +12,30 @@ export interface RateLimit {
   refusal: RefusalCode;
 }
 
-/** A rolling window over the rows themselves. Call it inside `withMemberLock`. */
-export async function enforceRate(
-  tx: Tx,
-  { table, most, windowMs, refusal }: RateLimit,
+/** When the limit next allows one more, or null if it does now. A rolling window over the rows. */
+export async function limitedUntil(
+  db: Db | Tx,
+  { table, most, windowMs }: RateLimit,
   mine: SQL | undefined,
   now: Date,
-): Promise<void> {
-  const windowStart = shifted(now, -windowMs);
-  const [oldestCounted] = await tx
+): Promise<Date | null> {
+  const [oldestCounted] = await db
     .select({ createdAt: table.createdAt })
     .from(table)
-    .where(and(mine, gt(table.createdAt, windowStart)))
+    .where(and(mine, gt(table.createdAt, shifted(now, -windowMs))))
     .orderBy(desc(table.createdAt))
     .offset(most - 1)
     .limit(1);
-  if (oldestCounted) {
-    throw new Refusal(refusal, {
-      retryAfterMs: oldestCounted.createdAt.getTime() - windowStart.getTime(),
-    });
-  }
+  return oldestCounted ? shifted(oldestCounted.createdAt, windowMs) : null;
+}
+
+/** Call it inside `withMemberLock`. */
+export async function enforceRate(
+  tx: Tx,
+  limit: RateLimit,
+  mine: SQL | undefined,
+  now: Date,
+): Promise<void> {
+  const until = await limitedUntil(tx, limit, mine, now);
+  if (until) throw new Refusal(limit.refusal, { retryAfterMs: until.getTime() - now.getTime() });
 }

@@ -1,5 +1,5 @@
 import type { ListedTopic, Page, ReplyOf, User } from '@live-topic-voting/contract';
-import { and } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { topics, votes } from '~/lib/db/schema';
 import { pageProbe } from '~/lib/paging';
@@ -10,14 +10,21 @@ import { loadTopicRows, openAndUnvoted, type TopicRow } from '../topics/topic-ro
 
 export type WaitingQuestion = Pick<TopicRow, 'id' | 'opensAt' | 'closesAt'>;
 
+/** True for the question and those older than it, which therefore sort last. */
+function isUpTo(questionId: string, now: Date): SQL {
+  return sql`(${topics.opensAt}, ${topics.createdAt}, ${topics.id}) <=
+    (select opens_at, created_at, id from ${topics} as skipped where id = ${questionId} and is_pulse and opens_at <= ${now})`;
+}
+
 /**
- * The unmuted questions that the member has yet to answer, due or not, oldest first. It starts from
- * the open questions, so the member's history does not slow it.
+ * The unmuted questions that the member has yet to answer, due or not, oldest first, or from behind
+ * `after` and round to it. It starts from the open questions, so the member's history does not slow it.
  */
 export async function waitingQuestions(
   context: Context,
   member: User,
   now: Date,
+  after?: string,
 ): Promise<WaitingQuestion[]> {
   const { id, opensAt, closesAt, authorId, showsAuthor, categoryId, title, description } = topics;
   const [questions, filter] = await Promise.all([
@@ -25,7 +32,7 @@ export async function waitingQuestions(
       .select({ id, opensAt, closesAt, authorId, showsAuthor, categoryId, title, description })
       .from(topics)
       .where(and(topics.isPulse.getSQL(), openAndUnvoted(member.id, now)))
-      .orderBy(opensAt, topics.createdAt, id),
+      .orderBy(...(after ? [isUpTo(after, now)] : []), opensAt, topics.createdAt, id),
     viewerFilter(context, member),
   ]);
   return questions.filter((question) => !filter.hidesTopic(question));
@@ -34,9 +41,10 @@ export async function waitingQuestions(
 export async function nextPulse(
   context: Context,
   member: User,
+  after?: string,
 ): Promise<ReplyOf<'GET /pulse/next'>> {
   const now = context.clock.now();
-  const waiting = await waitingQuestions(context, member, now);
+  const waiting = await waitingQuestions(context, member, now, after);
   const due = waiting.filter(({ opensAt }) => opensAt <= now);
   const rows = await loadTopicRows(
     context,
@@ -49,7 +57,7 @@ export async function nextPulse(
     topic,
     following,
     remaining: due.length,
-    nextAt: waiting[due.length]?.opensAt.toISOString() ?? null,
+    nextAt: waiting.find(({ opensAt }) => opensAt > now)?.opensAt.toISOString() ?? null,
   };
 }
 

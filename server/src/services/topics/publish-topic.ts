@@ -2,17 +2,18 @@ import {
   limits,
   textLength,
   type NewTopic,
+  type ReplyOf,
   type Topic,
   type User,
 } from '@live-topic-voting/contract';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { topics } from '~/lib/db/schema';
 import { withMemberLock } from '../accounts/member';
-import { enforceRate, type RateLimit } from '../accounts/rate-limit';
+import { enforceRate, limitedUntil, type RateLimit } from '../accounts/rate-limit';
 import { addToSearch } from '../search/add-to-search';
 import { presentOne } from './present-topic';
 import { topicColumns } from './topic-row';
@@ -23,6 +24,18 @@ const dailyTopics: RateLimit = {
   windowMs: DAY,
   refusal: 'too_many_topics',
 };
+
+function countedTopics(author: User): SQL | undefined {
+  return and(eq(topics.authorId, author.id), not(topics.isPulse));
+}
+
+export async function readTopicLimit(
+  { db, clock }: Context,
+  author: User,
+): Promise<ReplyOf<'GET /me/topic-limit'>> {
+  const until = await limitedUntil(db, dailyTopics, countedTopics(author), clock.now());
+  return { limitedUntil: until?.toISOString() ?? null };
+}
 
 interface Publication {
   idempotencyKey?: string;
@@ -60,16 +73,15 @@ export async function publishTopic(
   { idempotencyKey, pulseAt }: Publication = {},
 ): Promise<Topic> {
   const row = await withMemberLock(context, author, async (tx) => {
-    const mine = eq(topics.authorId, author.id);
     if (idempotencyKey) {
       const [earlier] = await tx
         .select(topicColumns)
         .from(topics)
-        .where(and(mine, eq(topics.idempotencyKey, idempotencyKey)));
+        .where(and(eq(topics.authorId, author.id), eq(topics.idempotencyKey, idempotencyKey)));
       if (earlier) return earlier;
     }
     const now = context.clock.now();
-    if (!pulseAt) await enforceRate(tx, dailyTopics, and(mine, not(topics.isPulse)), now);
+    if (!pulseAt) await enforceRate(tx, dailyTopics, countedTopics(author), now);
     const values = { ...toRow(draft, now, pulseAt), authorId: author.id, idempotencyKey };
     const published = only(await tx.insert(topics).values(values).returning(topicColumns));
     if (!pulseAt) await addToSearch(tx, published);
