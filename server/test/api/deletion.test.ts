@@ -2,7 +2,7 @@ import { closeCodes, feedViews } from '@live-topic-voting/contract';
 import { afterAll, expect, test } from 'vitest';
 import { createAuthenticator } from '../support/authenticator';
 import { connectLive } from '../support/live-client';
-import { commentRef, countsOf, days, hours, idsOf, outcome } from '../support/replies';
+import { commentRef, countsOf, days, hours, idsOf, outcome, topicRef } from '../support/replies';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
@@ -12,7 +12,6 @@ const moderator = await server.moderator();
 const verify = ({ email }) => server.guest.call('POST /auth/verify', { email, code: '000000' });
 const threadsOf = ({ id }) => server.guest.all('GET /topics/:id/comments', { id });
 
-/** Leaves a row in every table that can name a member. */
 async function takePart(member, friend) {
   const topic = await member.publish({ format: 'debate', durationMinutes: days(30) });
   await Promise.all([member.vote(topic, 0), friend.vote(topic, 1), member.save(topic)]);
@@ -94,4 +93,44 @@ test('after 30 days no table names the member, and no count or rank has changed'
   expect(stored).not.toContain('leaver');
   expect(await counts()).toEqual(before);
   expect((await friend.read(topic)).authorId).toBeNull();
+});
+
+/** Every column that refers to an account and holds none of these ids. */
+async function columnsWithout(userIds) {
+  const columns = await server.query(`
+    select conrelid::regclass::text as "table", attname as "column" from pg_constraint
+    join pg_attribute on attrelid = conrelid and attnum = any(conkey)
+    where confrelid = 'users'::regclass`);
+  const without = [];
+  for (const { table, column } of columns) {
+    const rows = await server.query(`select from ${table} where ${column} = any($1)`, [userIds]);
+    if (rows.length === 0) without.push(`${table}.${column}`);
+  }
+  return without;
+}
+
+// Last, because it ends the moderator's account.
+test('whichever column can name a member, removal leaves no trace of them', async () => {
+  const [member, friend] = [await server.member('departed'), await server.member()];
+  const userId = member.user.id;
+  const topic = await takePart(member, friend);
+  const reported = await member.comment(topic, 'Reported words of departed');
+  await member.ok('POST /activity/read');
+  await member.ok('POST /blocks', { userId: friend.user.id });
+  await friend.ok('POST /blocks', { userId });
+  await moderator.ok('POST /moderation/hide', { ...topicRef(topic), reason: 'About departed' });
+  const [hide] = await moderator.all('GET /moderation/log');
+  await moderator.ok('POST /moderation/undo', { decisionIds: [hide.id] });
+  const suspension = { userId, reason: 'Why departed was suspended', hideContent: true };
+  await moderator.ok('POST /moderation/suspend', suspension);
+  await moderator.ok('POST /moderation/unsuspend', { userId, restoreContent: true });
+  await friend.ok('POST /reports', { ...commentRef(reported), reason: 'spam' });
+  const leavers = [member, moderator];
+  const leaverIds = leavers.map(({ user }) => user.id);
+  expect(await columnsWithout(leaverIds), 'Give each of these a row above').toEqual([]);
+
+  for (const leaver of leavers) await leaver.ok('DELETE /me');
+  await server.advance(days(28));
+  const stored = await server.everythingStored();
+  for (const trace of [...leaverIds, 'departed']) expect(stored).not.toContain(trace);
 });

@@ -6,6 +6,7 @@ import type { Tx } from '~/lib/db/database';
 import { comments, reports, sessions, topics, users } from '~/lib/db/schema';
 import { changeComments } from '../comments/change-comments';
 import { erased } from '../comments/delete-comment';
+import { announceToModerators } from '../moderation/step';
 import { eraseTopics } from '../topics/delete-topic';
 import { withMemberLock } from './member';
 
@@ -50,6 +51,7 @@ export async function requestDeletion(
   });
   context.bus.publish('sessions', member.id);
   for (const id of topicIds) context.bus.publish('topic', id);
+  announceToModerators(context);
 }
 
 /** The foreign keys do the rest: personal rows go, and contributions stay without their member. */

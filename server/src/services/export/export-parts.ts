@@ -18,6 +18,7 @@ import {
   votes,
 } from '~/lib/db/schema';
 import { presentComment } from '../comments/present-comment';
+import { presentReport } from '../moderation/reports';
 import { pickedOptions, presentForViewer } from '../topics/present-topic';
 import { loadTopicRow, loadTopicRows, type TopicRow } from '../topics/topic-row';
 import { isRemoved } from '../topics/visibility';
@@ -122,7 +123,7 @@ export const exportParts: Record<string, ExportPart> = {
   saves: exportPart(saves, 'userId', ['topicId']),
   mutes: exportPart(mutes, 'userId', ['createdAt', 'id']),
   blocks: exportPart(blocks, 'userId', ['blockedId'], presentBlocks),
-  reports: exportPart(reports, 'reporterId', ['targetId']),
+  reports: exportPart(reports, 'reporterId', ['targetId'], (_, rows) => rows.map(presentReport)),
   activity: exportPart(activity, 'userId', ['createdAt', 'id']),
   decisions: exportPart(decisions, 'memberId', ['sequence'], (_, rows) =>
     rows.map(presentDecision),

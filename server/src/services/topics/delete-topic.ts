@@ -4,6 +4,7 @@ import type { Context } from '~/lib/context';
 import type { Tx } from '~/lib/db/database';
 import { topics, topicSearch } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
+import { announceToModerators } from '../moderation/step';
 import { knownTopic } from './topic-row';
 
 /** The ids stay, because ballots and Debate tags refer to them. */
@@ -39,4 +40,5 @@ export async function deleteTopic(context: Context, member: User, id: string): P
   await db.transaction((tx) => eraseTopics(tx, eq(topics.id, id), clock.now()));
   bus.publish('topic', id);
   if (isPulse) bus.publish('pulse', id);
+  announceToModerators(context);
 }
