@@ -29,7 +29,8 @@ const sources: Record<FeedView, FeedSource> = {
 
 /** A page, and a few more in case some are muted. */
 const firstRead = pageProbe + 9;
-const laterRead = 200;
+/** Later reads double up to this, since most only have to finish a page. */
+const largestRead = 200;
 /** Mutes that hide nearly everything get a short page with a cursor, not a scan of every topic. */
 const maxLaterReads = 25;
 
@@ -59,7 +60,8 @@ async function filteredPage(
     const last = entries[asked - 1];
     if (!last || kept.length > limits.pageSize) return cutPage(kept, ({ key }) => key);
     if (reads === maxLaterReads) return { items: kept, nextCursor: encodeCursor(last.key) };
-    [entries, asked] = [await read(encodeCursor(last.key), laterRead), laterRead];
+    asked = Math.min(firstRead * 2 ** reads, largestRead);
+    entries = await read(encodeCursor(last.key), asked);
   }
 }
 

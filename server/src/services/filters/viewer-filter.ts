@@ -1,4 +1,4 @@
-import { muteFilter, type Mute, type User } from '@live-topic-voting/contract';
+import { foldKeyword, muteFilter, type Mute, type User } from '@live-topic-voting/contract';
 import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { batched } from '~/lib/batched';
@@ -19,8 +19,15 @@ export interface ViewerFilter {
   hidesComment: (comment: { authorId: string | null; body: string | null }) => boolean;
 }
 
+/** Folding costs more than matching, and every member's Home holds much the same texts. */
+const foldedTexts = new LRUCache<string, string>({
+  maxSize: 1_000_000,
+  sizeCalculation: (folded, text) => folded.length + text.length + 50,
+  memoMethod: foldKeyword,
+});
+
 function buildFilter(rules: Omit<Mute, 'id'>[], blockedIds: string[]): ViewerFilter {
-  const muted = muteFilter(rules);
+  const muted = muteFilter(rules, (text) => foldedTexts.memo(text));
   const blocked = new Set<string | null>(blockedIds);
   return {
     // Removing a topic that shows no author would tell the viewer who wrote it.
@@ -44,7 +51,8 @@ const loadRevision = batched<string, number>(({ db }) => {
 
 interface CachedFilter {
   revision: number;
-  ruleCount: number;
+  /** An estimate of the memory that it takes. */
+  bytes: number;
   filter: ViewerFilter;
 }
 
@@ -64,19 +72,17 @@ const loadFilter = batched<string, CachedFilter>(({ db }) => {
   return async (ids) =>
     new Map(
       (await query.execute({ ids })).map(({ id, revision, rules, blockedIds }) => {
-        const ruleCount = rules.length + blockedIds.length;
-        const filter = ruleCount > 0 ? buildFilter(rules, blockedIds) : unfiltered;
-        return [id, { revision, ruleCount, filter }];
+        const bytes = 1000 + 500 * rules.length + 100 * blockedIds.length;
+        return [id, { revision, bytes, filter: buildFilter(rules, blockedIds) }];
       }),
     );
 });
 
-/** Bounded by the mutes and blocks that it holds, which comes to about 20 MB. */
 const cachedFilters = perServer(
   () =>
     new LRUCache<string, CachedFilter>({
-      maxSize: 200_000,
-      sizeCalculation: ({ ruleCount }) => ruleCount + 2,
+      maxSize: 30_000_000,
+      sizeCalculation: ({ bytes }) => bytes,
     }),
 );
 
