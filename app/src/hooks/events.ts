@@ -13,6 +13,7 @@ export interface Events {
   /** The server has confirmed a save or an unsave. */
   saveChanged: [topicId: string];
   commentPosted: [comment: Comment];
+  commentDeleted: [commentId: string];
   /** Carries the filter as it now stands. */
   mutesChanged: [filter: MuteFilter];
   /** My report or decision may have hidden the target, or brought it back. */

@@ -6,7 +6,7 @@ const draftsKept = 20;
 const draftSchema = z.object({
   body: z.string(),
   replyTo: z.object({ id: z.string(), handle: z.string() }).nullable(),
-  /** Set by sending and dropped by any edit, so that only a true retry repeats it. */
+  /** Set by sending, and kept until that has succeeded or the box is emptied. */
   idempotencyKey: z.string().nullable(),
 });
 type CommentDraft = z.infer<typeof draftSchema>;
@@ -29,7 +29,8 @@ export function commentDraft(topicId: string): CommentDraft {
 }
 
 export function editCommentDraft(topicId: string, changes: Partial<CommentDraft>): void {
-  const draft = { ...commentDraft(topicId), idempotencyKey: null, ...changes };
+  const draft = { ...commentDraft(topicId), ...changes };
+  if (!draft.body) draft.idempotencyKey = null;
   const drafts = Object.entries(useCommentDrafts.getState().byTopic).filter(
     ([id]) => id !== topicId,
   );

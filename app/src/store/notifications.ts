@@ -7,6 +7,8 @@ const ledgerEntrySchema = notificationSchema.pick({ id: true, kind: true }).exte
   at: z.number(),
   /** Once true it stays so, even if the clock is then corrected backwards. */
   shown: z.boolean(),
+  /** Whose it is. Release 1.0.0 did not say, so its entries count for every account. */
+  memberId: z.string().optional(),
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 

@@ -22,10 +22,12 @@ export const closingNoticeLeadMs = 60 * 60 * 1000;
 /** iOS keeps 64 scheduled notifications. Later ones are listed as these pass. */
 export const maxClosingNotices = 50;
 
+export const closingNoticeId = (topicId: string): string => `closing-${topicId}`;
+
 /** The server lists it, and the app makes the same one from a vote's reply. */
 export function closingNotice(id: string, title: string, closesAt: number): MemberNotification {
   return {
-    id: `closing-${id}`,
+    id: closingNoticeId(id),
     kind: 'closing',
     dueAt: new Date(closesAt - closingNoticeLeadMs).toISOString(),
     topic: { id, title },

@@ -1,4 +1,5 @@
 import { accountSubject } from '~/hooks/account/effects';
+import { activitySubject } from '~/hooks/activity/effects';
 import { archiveSubject } from '~/hooks/archive/effects';
 import { commentsSubject } from '~/hooks/comments/effects';
 import { feedSubject } from '~/hooks/feed/effects';
@@ -13,6 +14,7 @@ import { votingSubject } from '~/hooks/voting/effects';
 
 export const subjects: Subject[] = [
   accountSubject,
+  activitySubject,
   archiveSubject,
   commentsSubject,
   feedSubject,

@@ -1,17 +1,18 @@
-// Writes my own changes into the cached threads. Reloading would reorder them under my thumb.
+// Writes changes into the cached threads. Reloading would reorder them under the reader's thumb.
 import type { Comment } from '@live-topic-voting/contract';
+import { restartReads } from '~/hooks/cache/query-client';
 import type { Session } from '~/hooks/session';
 import { mapPages, type Pages } from '~/lib/http/paging';
-import { commentList } from './queries';
-import { withReplies } from './threads';
+import { commentList, linkedThread, topComments } from './queries';
+import { withNewReply, type HeldThread } from './threads';
 
 function changePages(
   { queryClient }: Session,
   topicId: string,
-  change: (threads: Comment[], at: number) => Comment[],
+  change: (threads: HeldThread[], pageIndex: number) => HeldThread[],
 ): void {
   const queryKey = [...commentList.prefix, topicId];
-  queryClient.setQueriesData<Pages<Comment>>(
+  queryClient.setQueriesData<Pages<HeldThread>>(
     { queryKey },
     (list) => list && mapPages(list, change),
   );
@@ -19,29 +20,36 @@ function changePages(
   void queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
 }
 
-/** Changes a thread's first comment or a reply, in both orders. */
+/** Changes every held copy of a topic's threads. */
+export function changeThreads(
+  session: Session,
+  topicId: string,
+  change: (thread: HeldThread) => HeldThread,
+): void {
+  const linked = { queryKey: [...linkedThread.prefix, topicId] };
+  changePages(session, topicId, (threads) => threads.map(change));
+  session.queryClient.setQueriesData<HeldThread>(linked, (thread) => thread && change(thread));
+  void restartReads(session.queryClient, linked);
+}
+
+/** Changes a thread's first comment or a reply. */
 export function changeComment(
   session: Session,
   { id, topicId }: Pick<Comment, 'id' | 'topicId'>,
-  change: (comment: Comment) => Comment,
+  change: <Held extends Comment>(comment: Held) => Held,
 ): void {
-  const changeThread = (thread: Comment): Comment => {
-    if (thread.id === id) return change(thread);
-    const replies = thread.replies.map((reply) =>
-      reply.id === id ? { ...change(reply), replies: reply.replies } : reply,
-    );
-    return { ...thread, replies };
-  };
-  changePages(session, topicId, (threads) => threads.map(changeThread));
+  const ifSame = <Held extends Comment>(held: Held): Held => (held.id === id ? change(held) : held);
+  changeThreads(session, topicId, (thread) => ({
+    ...ifSame(thread),
+    replies: thread.replies.map(ifSame),
+    added: thread.added?.map(ifSame),
+  }));
+  void session.queryClient.invalidateQueries({ queryKey: topComments.key({ id: topicId }) });
 }
 
+/** A new thread goes first, whatever the order, and a new reply goes last in its thread. */
 export function addComment(session: Session, comment: Comment): void {
   const { topicId, parentId } = comment;
-  if (!parentId)
-    return changePages(session, topicId, (threads, at) =>
-      at === 0 ? [comment, ...threads] : threads,
-    );
-  changeComment(session, { id: parentId, topicId }, (thread) =>
-    withReplies(thread, { items: [{ ...comment, replies: [] }], nextCursor: thread.repliesCursor }),
-  );
+  if (parentId) changeThreads(session, topicId, (thread) => withNewReply(thread, comment));
+  else changePages(session, topicId, (threads, at) => (at === 0 ? [comment, ...threads] : threads));
 }

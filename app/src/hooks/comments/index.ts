@@ -1,38 +1,47 @@
-import { deletedCommentBody, type Comment, type CommentSort } from '@live-topic-voting/contract';
+import { commentBodySchema, deletedCommentBody, type Comment } from '@live-topic-voting/contract';
 import { randomUUID } from 'expo-crypto';
-import { useList, type PagedQuery } from '~/hooks/cache/use-list';
-import { useMutes } from '~/hooks/mutes';
+import type { Session } from '~/hooks/session';
 import { reloadTopic } from '~/hooks/topics/queries';
 import { useWrite, type FormOptions, type Write } from '~/hooks/write';
 import { api } from '~/lib/http/api';
 import { hasCode } from '~/lib/http/api-error';
+import { i18n } from '~/lib/i18n';
+import { showToast } from '~/lib/toast';
 import { commentDraft, editCommentDraft } from '~/store/comment-drafts';
 import { addComment, changeComment } from './cache';
-import { commentList } from './queries';
-import { withLike, withReplies } from './threads';
+import { withLike } from './threads';
 
-export function useComments(topicId: string, sort: CommentSort): PagedQuery<Comment> {
-  return useList({
-    ...commentList.options({ id: topicId, sort }),
-    // Mutes come first, or a muted comment would show for a moment.
-    enabled: !useMutes().isLoading,
-    staleTime: 0,
-    // Reloading folds up the replies that the reader has opened.
-    refetchOnWindowFocus: false,
-  });
-}
+const asStored = (body: string): string | undefined => commentBodySchema.safeParse(body).data;
 
-export function useMoreReplies(topicId: string, threadId: string): Write<string> {
-  return useWrite({
-    forGuests: true,
-    async send(cursor: string, session) {
-      const page = await api('GET /comments/:id/replies', { id: threadId, cursor });
-      changeComment(session, { id: threadId, topicId }, (thread) => withReplies(thread, page));
+/**
+ * A draft keeps its key through edits, so after a lost reply the server answers with the comment
+ * that it already has. The box is cleared only if it holds that comment's text.
+ */
+async function sendDraft(topicId: string, session: Session): Promise<Comment> {
+  const { body, replyTo, idempotencyKey: earlierKey } = commentDraft(topicId);
+  const idempotencyKey = earlierKey ?? randomUUID();
+  editCommentDraft(topicId, { idempotencyKey });
+  const input = { id: topicId, body, parentId: replyTo?.id };
+  const comment = await api('POST /topics/:id/comments', input, { idempotencyKey }).catch(
+    (error: unknown) => {
+      if (hasCode(error, 'topic_hidden')) reloadTopic(session, topicId);
+      throw error;
     },
-  });
+  );
+
+  const held = comment.status === 'hidden';
+  const posted = held ? asStored(body) : comment.body;
+  const cleared = asStored(commentDraft(topicId).body) === posted && { body: '', replyTo: null };
+  editCommentDraft(topicId, { idempotencyKey: null, ...cleared });
+  if (held) showToast(i18n.t('Your comment is held until a moderator has read it'));
+  else if (posted !== asStored(body))
+    showToast(i18n.t('This comment was already posted, without your latest changes'));
+
+  addComment(session, comment);
+  session.events.emit('commentPosted', comment);
+  return comment;
 }
 
-/** Sends the topic's draft, and clears it unless it was edited meanwhile. */
 export function usePostComment(
   topicId: string,
   form: FormOptions<void, Comment>,
@@ -40,23 +49,7 @@ export function usePostComment(
   return useWrite({
     ...form,
     key: ['comment', topicId],
-    async send(_, session) {
-      const { body, replyTo, idempotencyKey: earlierKey } = commentDraft(topicId);
-      const idempotencyKey = earlierKey ?? randomUUID();
-      editCommentDraft(topicId, { idempotencyKey });
-      const input = { id: topicId, body, parentId: replyTo?.id };
-      const comment = await api('POST /topics/:id/comments', input, { idempotencyKey }).catch(
-        (error: unknown) => {
-          if (hasCode(error, 'topic_hidden')) reloadTopic(session, topicId);
-          throw error;
-        },
-      );
-      if (commentDraft(topicId).idempotencyKey === idempotencyKey)
-        editCommentDraft(topicId, { body: '', replyTo: null });
-      addComment(session, comment);
-      session.events.emit('commentPosted', comment);
-      return comment;
-    },
+    send: (_, session) => sendDraft(topicId, session),
   });
 }
 
@@ -78,16 +71,18 @@ const erased = {
   body: deletedCommentBody,
   authorId: null,
   authorHandle: null,
+  authorIsModerator: false,
   stanceOptionId: null,
 } as const;
 
-export function useDeleteComment(comment: Comment): Write {
+export function useDeleteComment(comment: Pick<Comment, 'id' | 'topicId'>): Write {
   return useWrite({
     key: ['delete-comment', comment.id],
     async send(_, session) {
       await api('DELETE /comments/:id', { id: comment.id });
       changeComment(session, comment, (held) => ({ ...held, ...erased }));
       reloadTopic(session, comment.topicId);
+      session.events.emit('commentDeleted', comment.id);
     },
   });
 }

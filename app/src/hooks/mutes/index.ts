@@ -22,6 +22,11 @@ export function useMuteFilter(): MuteFilter {
   return useMemo(() => muteFilter(data ?? []), [data]);
 }
 
+/** For an effect. It asks the server only if the mutes have never been loaded. */
+export async function loadMuteFilter({ queryClient }: Session): Promise<MuteFilter> {
+  return muteFilter((await queryClient.ensureQueryData(mutesQuery.options({}))).items);
+}
+
 function changeMutes(session: Session, change: (mutes: Mute[]) => Mute[]): void {
   const key = mutesQuery.key({});
   const items = change(session.queryClient.getQueryData(key)?.items ?? []);

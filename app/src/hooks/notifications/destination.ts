@@ -6,16 +6,17 @@ import type { PushMessage } from '~/lib/push/push-service';
 export function isOnScreen({ kind, topicId }: PushMessage): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   if (kind === 'pulse') return route?.name === 'Pulse';
+  // In Comments the reply may be out of sight, so it is still worth telling there.
+  if (kind === 'reply') return route?.name === 'Activity';
   const shown = route?.params as { id?: string } | undefined;
-  // An open thread does not load new replies by itself, so a reply is always worth telling.
-  return kind === 'closing' && route?.name === 'Topic' && shown?.id === topicId;
+  return route?.name === 'Topic' && shown?.id === topicId;
 }
 
-function goTo({ kind, topicId }: PushMessage): void {
+function goTo({ kind, topicId, commentId }: PushMessage): void {
   if (topicId === null) {
     showFirstWaiting();
     navigationRef.navigate('Tabs', { screen: 'Pulse' }, { pop: true });
-  } else if (kind === 'reply') navigationRef.navigate('Comments', { topicId });
+  } else if (kind === 'reply') navigationRef.navigate('Comments', { topicId, commentId });
   else navigationRef.navigate('Topic', { id: topicId });
 }
 

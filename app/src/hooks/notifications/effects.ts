@@ -1,19 +1,23 @@
-import { onlineManager } from '@tanstack/react-query';
+import { closingNoticeId } from '@live-topic-voting/contract';
 import type { Session, Subject } from '~/hooks/session';
-import { onBackground, onForeground } from '~/lib/app-state';
-import { onReconnect } from '~/lib/connectivity';
+import { onForeground } from '~/lib/app-state';
 import { i18n } from '~/lib/i18n';
 import { stopAll, type Stop } from '~/lib/listeners';
-import { holdLive, onLiveMessage, useLiveStatus } from '~/lib/live';
+import { holdLive, onLiveMessage, onLiveResumed } from '~/lib/live';
 import { pushService } from '~/lib/push/service';
 import { useSettings } from '~/store/settings';
+import { scheduleClosing } from './closing';
 import { isOnScreen, openDestination } from './destination';
 import { kindLabels, toggleOf } from './kinds';
 import { askPermissionOnce, readPermission, usePushPermission } from './permission';
-import { cancelTurnedOff, clearSchedule, noteArrival, syncSchedule } from './schedule';
+import { adding, removing } from './plan';
+import { cancelTurnedOff, clearSchedule, noteArrival, reviseSchedule } from './schedule';
+import { startSyncing } from './syncing';
 
-const settleMs = 1_000;
 const settingsThatMatter = [...Object.values(toggleOf), 'language'] as const;
+
+/** Each can lead to a notification, so the first of them is the time to ask for permission. */
+const reasonsToAsk = ['voted', 'commentPosted', 'saveChanged'] as const;
 
 function listenToDevice(sync: () => void): Stop {
   const listening = pushService().then((push) => {
@@ -29,46 +33,41 @@ function listenToDevice(sync: () => void): Stop {
   return () => void listening.then((stop) => stop());
 }
 
-/** Syncs whenever the server's list may have changed. Reasons that come together share one call. */
-function runNotifications({ events }: Session): Stop[] {
-  let waiting: ReturnType<typeof setTimeout> | undefined;
-  const syncNow = (): void => {
-    clearTimeout(waiting);
-    waiting = undefined;
-    // The next reason to sync tries again, and the API has reported the failure.
-    if (onlineManager.isOnline()) syncSchedule().catch(() => undefined);
-  };
-  const sync = (): void => void (waiting ??= setTimeout(syncNow, settleMs));
+function runNotifications(session: Session): Stop[] {
+  const { events } = session;
+  const { soon, later, stop } = startSyncing();
   const refresh = (): void => {
     void readPermission();
-    sync();
+    soon();
   };
 
   const stops = [
-    listenToDevice(sync),
+    listenToDevice(soon),
     holdLive(),
-    useLiveStatus.subscribe((status) => status === 'live' && sync()),
-    onLiveMessage('notification', sync),
-    onReconnect(sync),
-    onForeground(refresh),
-    // Timers stop in the background, so a sync that is waiting goes now.
-    onBackground(() => waiting && syncNow()),
-    events.on('voted', () => {
-      void askPermissionOnce();
-      sync();
+    ...reasonsToAsk.map((event) => events.on(event, () => void askPermissionOnce())),
+
+    // What the app can work out by itself.
+    onLiveMessage('notification', ({ notification }) => void reviseSchedule(adding(notification))),
+    events.on('topicClosed', ({ id }) => void reviseSchedule(removing(closingNoticeId(id)))),
+    events.on('voted', (topic) => {
+      if (topic.isPulse) later();
+      else scheduleClosing(session, topic).catch(later);
     }),
-    events.on('pulseChanged', sync),
-    events.on('saveChanged', sync),
-    events.on('topicClosed', sync),
-    events.on('mutesChanged', sync),
-    events.on('settingsSaved', sync),
-    usePushPermission.subscribe(sync),
+
+    // What only the server can.
+    onForeground(refresh),
+    onLiveResumed(later),
+    events.on('pulseChanged', soon),
+    events.on('saveChanged', soon),
+    events.on('mutesChanged', soon),
+    events.on('settingsSaved', soon),
+    usePushPermission.subscribe(soon),
     useSettings.subscribe((settings, before) => {
       if (!settingsThatMatter.some((name) => settings[name] !== before[name])) return;
       void cancelTurnedOff();
-      sync();
+      soon();
     }),
-    () => clearTimeout(waiting),
+    stop,
   ];
   refresh();
   return stops;

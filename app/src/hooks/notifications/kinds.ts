@@ -16,7 +16,10 @@ export function kindLabels(t: TFunction): Record<PushKind, string> {
  * The words are fixed days ahead, so they must hold if the question is then withdrawn or answered
  * elsewhere, or the topic closes early.
  */
-export function messageFor(t: TFunction, { id, kind, topic }: MemberNotification): PushMessage {
+export function messageFor(
+  t: TFunction,
+  { id, kind, topic, commentId }: MemberNotification,
+): PushMessage {
   const titles = {
     pulse: t('Time for Pulse'),
     reply: t('Someone replied to your comment'),
@@ -26,6 +29,7 @@ export function messageFor(t: TFunction, { id, kind, topic }: MemberNotification
     id,
     kind,
     topicId: topic?.id ?? null,
+    commentId,
     title: titles[kind],
     body: topic?.title ?? t('Take a moment to check for new questions.'),
   };

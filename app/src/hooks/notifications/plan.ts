@@ -1,4 +1,8 @@
-import { pulseNotificationGapMs, type MemberNotification } from '@live-topic-voting/contract';
+import {
+  maxClosingNotices,
+  pulseNotificationGapMs,
+  type MemberNotification,
+} from '@live-topic-voting/contract';
 import type { LedgerEntry } from '~/store/notifications';
 
 /** Longer than the server lists any notification, so that none is shown twice. */
@@ -16,6 +20,30 @@ export function isShown({ shown, at }: LedgerEntry, now: number): boolean {
   return shown || at <= now;
 }
 
+/** Two accounts on one phone may be due the same closing notice, and each must get it. */
+export function isFor(entry: LedgerEntry, memberId: string | undefined): boolean {
+  return !entry.memberId || entry.memberId === memberId;
+}
+
+/** A change to the server's list that the app has worked out by itself. */
+export type Revision = (listed: MemberNotification[]) => MemberNotification[];
+
+export const removing =
+  (id: string): Revision =>
+  (listed) =>
+    listed.filter((notification) => notification.id !== id);
+
+/** Leaves the list as the server would give it: soonest first, and within its limit. */
+export const adding =
+  (added: MemberNotification): Revision =>
+  (listed) => {
+    const all = [...removing(added.id)(listed), added].sort(
+      (a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt),
+    );
+    const excess = all.filter(({ kind }) => kind === 'closing').slice(maxClosingNotices);
+    return all.filter((notification) => !excess.includes(notification));
+  };
+
 function isSameThread(first: MemberNotification, second: MemberNotification): boolean {
   return first.kind === 'reply' && second.kind === 'reply' && first.topic?.id === second.topic?.id;
 }
@@ -25,11 +53,14 @@ export function planSchedule(
   ledger: LedgerEntry[],
   listed: MemberNotification[],
   now: number,
+  memberId?: string,
 ): Plan {
   const past = ledger
     .filter((entry) => isShown(entry, now) && entry.at > now - rememberedMs)
     .map((entry) => ({ ...entry, shown: true }));
-  const fresh = listed.filter(({ id }) => !past.some((entry) => entry.id === id));
+  const fresh = listed.filter(
+    ({ id }) => !past.some((entry) => entry.id === id && isFor(entry, memberId)),
+  );
 
   // The server spaces its times, but a device that syncs late shows one late, and must then wait.
   let lastPulseAt = Math.max(...past.filter(({ kind }) => kind === 'pulse').map(({ at }) => at));
@@ -51,7 +82,13 @@ export function planSchedule(
       .map(({ id }) => id),
     ledger: [
       ...past,
-      ...timed.map(({ notification: { id, kind }, at }) => ({ id, kind, at, shown: at <= now })),
+      ...timed.map(({ notification: { id, kind }, at }) => ({
+        id,
+        kind,
+        at,
+        shown: at <= now,
+        memberId,
+      })),
     ],
   };
 }

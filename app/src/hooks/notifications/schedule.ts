@@ -1,20 +1,26 @@
 // Keeps the device's notifications in step with the server's list.
+import type { MemberNotification } from '@live-topic-voting/contract';
 import { serverNow } from '~/lib/clock';
 import { api } from '~/lib/http/api';
 import { i18n } from '~/lib/i18n';
 import { useInstallation } from '~/lib/push/installation';
-import { useLedger } from '~/store/notifications';
-import { useCredentials } from '~/store/credentials';
-import { useSettings } from '~/store/settings';
-import { messageFor, toggleOf } from './kinds';
-import { isShown, planSchedule, type Plan } from './plan';
 import type { PushKind, PushMessage, PushService } from '~/lib/push/push-service';
 import { pushService } from '~/lib/push/service';
+import { useCredentials } from '~/store/credentials';
+import { useLedger } from '~/store/notifications';
+import { useSettings } from '~/store/settings';
+import { messageFor, toggleOf } from './kinds';
+import { isFor, isShown, planSchedule, type Plan, type Revision } from './plan';
 
 /** Empty at launch, so the first sync restores whatever the system dropped in a force stop. */
 const scheduledSinceLaunch = new Map<string, string>();
 let lastChange = Promise.resolve();
-let latestSync = 0;
+/** The server's list for the member, with what the app has learned since. Unset before a sync. */
+let listed: MemberNotification[] | undefined;
+/** The latest sync that is on its way, with the revisions that its reply may predate. */
+let syncing: { revisions: Revision[] } | undefined;
+
+const memberId = (): string | undefined => useCredentials.getState().user?.id;
 
 /** One change at a time. A failed one is put right by the next sync. */
 function enqueue(change: (push: PushService) => Promise<void>): Promise<void> {
@@ -42,27 +48,45 @@ async function carryOut(push: PushService, { wanted, cancelled, ledger }: Plan):
   }
 }
 
-async function saveToken(push: PushService, memberId: string): Promise<void> {
-  if (useInstallation.getState().tokenSavedFor === memberId) return;
+function scheduleListed(): Promise<void> {
+  return enqueue(async (push) => {
+    if (!listed) return;
+    const { entries } = useLedger.getState();
+    await carryOut(push, planSchedule(entries, listed.filter(isTurnedOn), serverNow(), memberId()));
+  });
+}
+
+async function saveToken(push: PushService, member: string): Promise<void> {
+  if (useInstallation.getState().tokenSavedFor === member) return;
   await api('PUT /settings', { pushToken: await push.getToken() });
-  useInstallation.setState({ tokenSavedFor: memberId });
+  useInstallation.setState({ tokenSavedFor: member });
 }
 
 /** Rejects if the server cannot be asked, and the schedule then stays as it was. */
 export async function syncSchedule(): Promise<void> {
   const push = await pushService();
-  if ((await push.getPermission()) !== 'granted') return cancelWaiting(() => true);
-  const memberId = useCredentials.getState().user?.id;
-  if (!memberId) return;
+  if ((await push.getPermission()) !== 'granted') return forgetList();
+  const member = memberId();
+  if (!member) return;
 
-  const sync = ++latestSync;
-  const { items } = await api('POST /notifications/sync', {});
-  await enqueue(async () => {
-    if (sync !== latestSync) return;
-    const { entries } = useLedger.getState();
-    await carryOut(push, planSchedule(entries, items.filter(isTurnedOn), serverNow()));
-  });
-  if (sync === latestSync) await saveToken(push, memberId);
+  const sync: typeof syncing = { revisions: [] };
+  syncing = sync;
+  try {
+    const { items } = await api('POST /notifications/sync', {});
+    if (syncing !== sync) return;
+    listed = sync.revisions.reduce((list, revise) => revise(list), items);
+  } finally {
+    if (syncing === sync) syncing = undefined;
+  }
+  await scheduleListed();
+  if (memberId() === member) await saveToken(push, member);
+}
+
+/** Applies what the app has learned by itself, with no call. Before a first sync, that will bring it. */
+export function reviseSchedule(revise: Revision): Promise<void> {
+  syncing?.revisions.push(revise);
+  listed &&= revise(listed);
+  return scheduleListed();
 }
 
 function cancelWaiting(isUnwanted: (entry: { kind: PushKind }) => boolean): Promise<void> {
@@ -78,6 +102,11 @@ function cancelWaiting(isUnwanted: (entry: { kind: PushKind }) => boolean): Prom
   });
 }
 
+function forgetList(): Promise<void> {
+  listed = syncing = undefined;
+  return cancelWaiting(() => true);
+}
+
 /** Needs no connection, so a toggle that is turned off holds at once. */
 export function cancelTurnedOff(): Promise<void> {
   return cancelWaiting((entry) => !isTurnedOn(entry));
@@ -85,18 +114,23 @@ export function cancelTurnedOff(): Promise<void> {
 
 /** The ids of what was shown stay, so that signing in again repeats nothing. */
 export function clearSchedule(): Promise<void> {
-  latestSync += 1;
   useInstallation.setState({ tokenSavedFor: null });
-  void cancelWaiting(() => true);
-  return enqueue((push) => push.clear());
+  void forgetList();
+  return enqueue((push) => {
+    scheduledSinceLaunch.clear();
+    return push.clear();
+  });
 }
 
 /** The system can be late, and the day until the next Pulse counts from the real moment. */
 export function noteArrival({ id, kind }: PushMessage): Promise<void> {
-  const arrival = { id, kind, at: serverNow(), shown: true };
+  const arrival = { id, kind, at: serverNow(), shown: true, memberId: memberId() };
   return enqueue(() => {
     useLedger.setState(({ entries }) => ({
-      entries: [...entries.filter((entry) => entry.id !== id), arrival],
+      entries: [
+        ...entries.filter((entry) => entry.id !== id || !isFor(entry, arrival.memberId)),
+        arrival,
+      ],
     }));
     return Promise.resolve();
   });

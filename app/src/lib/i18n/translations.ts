@@ -1,16 +1,19 @@
 import type { Language } from '@live-topic-voting/contract';
+import enActivity from '../../../assets/locales/en/activity.json';
 import enArchive from '../../../assets/locales/en/archive.json';
 import enCommon from '../../../assets/locales/en/common.json';
 import enDiscussion from '../../../assets/locales/en/discussion.json';
 import enProfile from '../../../assets/locales/en/profile.json';
 import enPulse from '../../../assets/locales/en/pulse.json';
 import enVoting from '../../../assets/locales/en/voting.json';
+import esActivity from '../../../assets/locales/es/activity.json';
 import esArchive from '../../../assets/locales/es/archive.json';
 import esCommon from '../../../assets/locales/es/common.json';
 import esDiscussion from '../../../assets/locales/es/discussion.json';
 import esProfile from '../../../assets/locales/es/profile.json';
 import esPulse from '../../../assets/locales/es/pulse.json';
 import esVoting from '../../../assets/locales/es/voting.json';
+import jaActivity from '../../../assets/locales/ja/activity.json';
 import jaArchive from '../../../assets/locales/ja/archive.json';
 import jaCommon from '../../../assets/locales/ja/common.json';
 import jaDiscussion from '../../../assets/locales/ja/discussion.json';
@@ -20,7 +23,31 @@ import jaVoting from '../../../assets/locales/ja/voting.json';
 
 /** English sentences are the keys, so `en` holds only plural forms. */
 export const translations: Record<Language, Record<string, string>> = {
-  en: { ...enCommon, ...enVoting, ...enPulse, ...enArchive, ...enDiscussion, ...enProfile },
-  es: { ...esCommon, ...esVoting, ...esPulse, ...esArchive, ...esDiscussion, ...esProfile },
-  ja: { ...jaCommon, ...jaVoting, ...jaPulse, ...jaArchive, ...jaDiscussion, ...jaProfile },
+  en: {
+    ...enCommon,
+    ...enVoting,
+    ...enPulse,
+    ...enActivity,
+    ...enArchive,
+    ...enDiscussion,
+    ...enProfile,
+  },
+  es: {
+    ...esCommon,
+    ...esVoting,
+    ...esPulse,
+    ...esActivity,
+    ...esArchive,
+    ...esDiscussion,
+    ...esProfile,
+  },
+  ja: {
+    ...jaCommon,
+    ...jaVoting,
+    ...jaPulse,
+    ...jaActivity,
+    ...jaArchive,
+    ...jaDiscussion,
+    ...jaProfile,
+  },
 };

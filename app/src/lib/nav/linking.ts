@@ -17,6 +17,8 @@ export function linkingOptions(): LinkingOptions<StackRoutes> {
         Tabs: { screens: { Home: '', Pulse: 'pulse', Archive: 'archive', Profile: 'profile' } },
         Topic: { path: 'topic/:id', alias: ['t/:id'] },
         Comments: 'topic/:topicId/comments',
+        Activity: 'activity',
+        HiddenPosts: 'activity/hidden',
         Create: 'create',
         SignIn: 'sign-in',
         Report: 'report/:targetType/:targetId',

@@ -14,7 +14,9 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Topic: { id: string };
-  Comments: { topicId: string };
+  Comments: { topicId: string; commentId?: string };
+  Activity: undefined;
+  HiddenPosts: undefined;
   Create: undefined;
   SignIn: undefined;
   Report: TargetRef;

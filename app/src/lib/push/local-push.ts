@@ -25,6 +25,9 @@ export const useLocalPush = persistedStore(
   { permission: 'unasked', waiting: [] },
 );
 
+/** Long enough to read one toast and tap it, since the next takes its place. */
+const toastGapMs = 6_000;
+let lastToastAt = -Infinity;
 let config: PushConfig | undefined;
 const arrivals = createListeners<PushMessage>();
 const taps = createListeners<PushMessage>();
@@ -33,6 +36,7 @@ const taps = createListeners<PushMessage>();
 export function firePush(message: PushMessage): void {
   arrivals.emit(message);
   if (config?.isOnScreen(message)) return;
+  lastToastAt = Date.now();
   showToast(`${message.title}\n${message.body}`, {
     label: i18n.t('View'),
     onPress: () => taps.emit(message),
@@ -47,6 +51,7 @@ function remove(id: string): void {
 
 function fireDue(): void {
   for (const { message, at } of useLocalPush.getState().waiting) {
+    if (Date.now() - lastToastAt < toastGapMs) return;
     if (at > serverNow()) continue;
     remove(message.id);
     firePush(message);
@@ -101,6 +106,7 @@ export const localPush: PushService = {
   },
 
   clear() {
+    lastToastAt = -Infinity;
     useLocalPush.setState({ waiting: [] });
     return done;
   },

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 export const pushMessageSchema = notificationSchema.pick({ id: true, kind: true }).extend({
   topicId: z.string().nullable(),
+  commentId: z.string().optional(),
   title: z.string(),
   body: z.string(),
 });

@@ -6,6 +6,11 @@ import { Avatar } from './avatar';
 import { Badge } from './badge';
 import { Text } from './text';
 
+export function ModeratorBadge(): ReactNode {
+  const { t } = useTranslation();
+  return <Badge tone="info" icon="shield-checkmark" label={t('Moderator')} />;
+}
+
 interface Props {
   /** Nothing is drawn without one. */
   handle: string | null;
@@ -18,7 +23,6 @@ interface Props {
 
 /** Who wrote something: avatar, handle, and a moderator's badge. */
 export function Byline({ handle, isModerator, bare, children }: Props): ReactNode {
-  const { t } = useTranslation();
   if (handle === null) return null;
   return (
     <View style={styles.line}>
@@ -28,7 +32,7 @@ export function Byline({ handle, isModerator, bare, children }: Props): ReactNod
           {handle}
         </Text>
       </View>
-      {isModerator && <Badge tone="info" icon="shield-checkmark" label={t('Moderator')} />}
+      {isModerator && <ModeratorBadge />}
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { space, themedStyles } from '~/lib/theme';
 import { Skeleton } from './skeleton';
 
@@ -7,6 +7,20 @@ import { Skeleton } from './skeleton';
 export function FullRow({ style, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
   return <View {...props} style={[styles.row, style]} />;
+}
+
+export function PressableRow({
+  style,
+  ...props
+}: Pick<ViewProps, 'style' | 'children'> & { onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      {...props}
+      role="button"
+      style={({ pressed }) => [styles.row, style, pressed && styles.pressed]}
+    />
+  );
 }
 
 export function FullRowsSkeleton(): ReactNode {
@@ -32,4 +46,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.divider,
   },
+  pressed: { backgroundColor: colors.sunken },
 }));

@@ -1,7 +1,7 @@
 import { unreadableIn } from '@live-topic-voting/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLoadMore } from '~/hooks/cache/load-more';
@@ -27,6 +27,8 @@ type ListOptions<Row> = Pick<
 
 interface Props<Item, Row> extends ListOptions<Row> {
   query: PagedQuery<Item>;
+  /** For a screen that scrolls the list itself. */
+  ref?: RefObject<FlashListRef<Row> | null>;
   /** What to draw in place of the query's items: the same filtered, grouped or flattened. */
   rows?: readonly Row[];
   keyOf: (row: Row) => string;
@@ -78,6 +80,7 @@ function UnreadableNote(): ReactNode {
 /** A list of the API with all its states, pull to refresh and loading at the end. */
 export function PagedList<Item, Row = Item>({
   query,
+  ref,
   rows,
   keyOf,
   renderRow,
@@ -88,7 +91,8 @@ export function PagedList<Item, Row = Item>({
   endSpace = 0,
   ...options
 }: Props<Item, Row>): ReactNode {
-  const list = useRef<FlashListRef<Row>>(null);
+  const ownRef = useRef<FlashListRef<Row>>(null);
+  const list = ref ?? ownRef;
   useScrollToTop(list);
   const rowRef = useRowOrder();
   const online = useOnline();

@@ -9,6 +9,7 @@ import type { StackRoutes } from '~/lib/nav/routes';
 import { useTheme } from '~/lib/theme';
 import { useOnboarding } from '~/store/onboarding';
 import { IconButton } from '~/views/components/icon-button';
+import { ActivityScene, HiddenPostsScene } from '~/views/scenes/activity';
 import { CommentsScene } from '~/views/scenes/comments';
 import { CreateScene } from '~/views/scenes/create';
 import { LanguageScene } from '~/views/scenes/language';
@@ -84,6 +85,16 @@ export function Router({ atHome }: Props): ReactNode {
               name="Comments"
               component={CommentsScene}
               options={{ title: t('Comments') }}
+            />
+            <Stack.Screen
+              name="Activity"
+              component={ActivityScene}
+              options={{ title: t('Activity') }}
+            />
+            <Stack.Screen
+              name="HiddenPosts"
+              component={HiddenPostsScene}
+              options={{ title: t('My hidden posts') }}
             />
             <Stack.Screen
               name="Create"

@@ -2,16 +2,13 @@ import type { Comment } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useDeleteComment, useSetLiked } from '~/hooks/comments';
+import { useSetLiked } from '~/hooks/comments';
 import { withLike } from '~/hooks/comments/threads';
-import { requireConnection } from '~/hooks/session/sign-in-gate';
 import { radius, space, themedStyles, touchTarget } from '~/lib/theme';
-import { useUser } from '~/store/credentials';
-import { confirm } from '~/views/components/confirm';
 import { Icon, type IconName } from '~/views/components/icon';
 import { InlineMessage } from '~/views/components/inline-message';
-import { useReport } from '~/views/components/report/use-report';
 import { Text } from '~/views/components/text';
+import { CommentMenu } from './menu';
 
 interface ActionProps {
   icon: IconName;
@@ -48,25 +45,13 @@ interface Props {
 export function CommentActions({ comment, onReply }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const user = useUser();
   const like = useSetLiked(comment);
-  const deletion = useDeleteComment(comment);
-  const report = useReport({ targetType: 'comment', targetId: comment.id });
   const { liked, likeCount: count } =
     like.sending === undefined ? comment : withLike(comment, like.sending);
 
-  const askToDelete = async (): Promise<void> => {
-    const question = {
-      title: t('Delete this comment?'),
-      message: t('Its replies will stay. This cannot be undone.'),
-      action: t('Delete'),
-    };
-    if (await confirm(question)) deletion.run();
-  };
-
   return (
     <View>
-      <InlineMessage message={deletion.problem ?? like.problem} />
+      <InlineMessage message={like.problem} />
       <View style={styles.actions}>
         <Action
           icon={liked ? 'heart' : 'heart-outline'}
@@ -76,15 +61,9 @@ export function CommentActions({ comment, onReply }: Props): ReactNode {
           onPress={() => like.run(!liked)}
         />
         <Action icon="chatbubble-outline" label={t('Reply')} onPress={onReply} />
-        {user?.id === comment.authorId ? (
-          <Action
-            icon="trash-outline"
-            label={t('Delete')}
-            onPress={() => requireConnection(() => void askToDelete())}
-          />
-        ) : (
-          <Action icon="flag-outline" label={t('Report')} onPress={report} />
-        )}
+        <View style={styles.menu}>
+          <CommentMenu comment={comment} />
+        </View>
       </View>
     </View>
   );
@@ -92,6 +71,7 @@ export function CommentActions({ comment, onReply }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, marginLeft: -space.sm },
+  menu: { marginLeft: 'auto', marginRight: -space.sm },
   action: {
     minHeight: touchTarget,
     minWidth: touchTarget,

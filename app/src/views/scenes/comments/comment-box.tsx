@@ -1,4 +1,4 @@
-import { commentBodySchema, limits } from '@live-topic-voting/contract';
+import { commentBodySchema, debateTag, limits, type Comment } from '@live-topic-voting/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ import { useCramped } from '~/views/components/use-cramped';
 /** A Debate tag makes a private vote public, so the box says so before anything is sent. */
 function DebateWarning({ topic }: { topic: TopicOutline }): ReactNode {
   const { t } = useTranslation();
-  const choice = topic.options.find(({ id }) => topic.myOptionIds?.includes(id));
+  const choice = debateTag(topic, topic.myOptionIds);
   return (
     <Text size="secondary" color="info">
       {choice
@@ -39,16 +39,10 @@ interface Props {
   wantsFocus: boolean;
   onFocused: () => void;
   onGuest: () => void;
-  onNewThread: (id: string) => void;
+  onPosted: (comment: Comment) => void;
 }
 
-export function CommentBox({
-  topic,
-  wantsFocus,
-  onFocused,
-  onGuest,
-  onNewThread,
-}: Props): ReactNode {
+export function CommentBox({ topic, wantsFocus, onFocused, onGuest, onPosted }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
@@ -57,11 +51,7 @@ export function CommentBox({
   const paddingBottom = useBottomInset() + space.sm;
   const input = useRef<TextInput>(null);
   const { body, replyTo } = useCommentDraft(topic.id);
-  const { run, busy, problem } = usePostComment(topic.id, {
-    onDone: ({ id, parentId }) => {
-      if (!parentId) onNewThread(id);
-    },
-  });
+  const { run, busy, problem } = usePostComment(topic.id, { onDone: onPosted });
   const [tried, setTried] = useState(false);
   const invalid = commentBodySchema.safeParse(body).error?.issues[0]?.message;
 

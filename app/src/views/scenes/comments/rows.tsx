@@ -2,16 +2,17 @@ import type { Comment } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useMoreReplies } from '~/hooks/comments';
-import { isolate } from '~/lib/i18n/isolate';
+import { useMoreReplies } from '~/hooks/comments/reading';
+import type { MoreReplies } from '~/hooks/comments/threads';
+import type { TopicOutline } from '~/hooks/topics';
 import { space, themedStyles, touchTarget } from '~/lib/theme';
-import { Badge } from '~/views/components/badge';
 import { Button } from '~/views/components/button';
+import { CommentBody } from '~/views/components/comment/body';
+import { CommentByline } from '~/views/components/comment/byline';
 import { FullRow } from '~/views/components/full-row';
 import { Icon } from '~/views/components/icon';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Text } from '~/views/components/text';
-import { TimeAgo } from '~/views/components/time-ago';
 import { CommentActions } from './actions';
 
 /** A reply is set in from the edge, behind a line that runs down its thread. */
@@ -27,22 +28,24 @@ function Indented({ isReply, children }: { isReply: boolean; children: ReactNode
 
 interface CommentProps {
   comment: Comment;
-  /** In a Debate, the option that its writer chose. */
-  stance: string | undefined;
+  topic: TopicOutline;
+  /** It is the one that a link led to, or one that has just been added. */
+  marked: boolean;
   onReply: (comment: Comment) => void;
 }
 
-export function CommentRow({ comment, stance, onReply }: CommentProps): ReactNode {
+export function CommentRow({ comment, topic, marked, onReply }: CommentProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { status, body, parentId, authorHandle, createdAt } = comment;
+  const { status, body, parentId } = comment;
   const isReply = parentId !== null;
+  const mark = marked && styles.marked;
 
   // A moderator is sent the text of a hidden comment, and anyone else an empty one.
   if (status === 'deleted' || body === '') {
     return (
       <Indented isReply={isReply}>
-        <FullRow role="article">
+        <FullRow role="article" style={mark}>
           <Text color="textMuted">
             {status === 'deleted' ? t('[deleted]') : t('This comment is hidden')}
           </Text>
@@ -53,25 +56,16 @@ export function CommentRow({ comment, stance, onReply }: CommentProps): ReactNod
 
   return (
     <Indented isReply={isReply}>
-      <FullRow role="article" style={styles.comment}>
-        <View style={styles.line}>
+      <FullRow role="article" style={[styles.comment, mark]}>
+        <View style={styles.byline}>
           {isReply && (
-            <View accessible role="img" aria-label={t('In reply')}>
+            <View accessible role="img" aria-label={t('In reply')} style={styles.replyMark}>
               <Icon name="return-down-forward" size={14} color="textMuted" />
             </View>
           )}
-          <Text bold size="secondary">
-            {authorHandle}
-          </Text>
-          <TimeAgo at={createdAt} />
-          {!!stance && (
-            <Badge tone="info" label={t('Chose {{option}}', { option: isolate(stance) })} />
-          )}
-          {status === 'hidden' && (
-            <Badge tone="warning" icon="eye-off-outline" label={t('Hidden')} />
-          )}
+          <CommentByline comment={comment} options={topic.options} />
         </View>
-        <Text selectable>{body}</Text>
+        <CommentBody text={body} />
         <CommentActions comment={comment} onReply={() => onReply(comment)} />
       </FullRow>
     </Indented>
@@ -97,24 +91,24 @@ export function MutedRow({ comment, onShow }: { comment: Comment; onShow: () => 
   );
 }
 
-interface MoreProps {
+export function MoreRepliesRow({
+  topicId,
+  more,
+}: {
   topicId: string;
-  threadId: string;
-  cursor: string;
-}
-
-export function MoreRepliesRow({ topicId, threadId, cursor }: MoreProps): ReactNode {
+  more: MoreReplies;
+}): ReactNode {
   const { t } = useTranslation();
-  const { run, busy, problem } = useMoreReplies(topicId, threadId);
+  const { run, busy, problem } = useMoreReplies(topicId);
   return (
     <Indented isReply>
       <FullRow>
         <Button
           small
           kind="plain"
-          label={t('More replies')}
+          label={more.direction === 'later' ? t('More replies') : t('Earlier replies')}
           busy={busy}
-          onPress={() => run(cursor)}
+          onPress={() => run(more)}
         />
         <InlineMessage message={problem} />
       </FullRow>
@@ -126,6 +120,9 @@ const useStyles = themedStyles((colors) => ({
   indent: { paddingLeft: space.lg, backgroundColor: colors.surface },
   threadLine: { borderLeftWidth: 2, borderLeftColor: colors.divider },
   comment: { gap: space.xs, paddingBottom: 0 },
+  marked: { backgroundColor: colors.tint },
+  byline: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  replyMark: { paddingTop: space.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   muted: { minHeight: touchTarget, justifyContent: 'space-between' },
   pressed: { backgroundColor: colors.sunken },

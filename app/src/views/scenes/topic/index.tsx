@@ -21,6 +21,7 @@ import { Actions } from './actions';
 import { CloseEarly } from './close-early';
 import { Insights } from './insights';
 import { TopicSkeleton } from './skeleton';
+import { TopComments } from './top-comments';
 
 function Loaded({ topic }: { topic: TopicOutline }): ReactNode {
   const styles = useStyles();
@@ -47,6 +48,7 @@ function Loaded({ topic }: { topic: TopicOutline }): ReactNode {
         <Poll topic={topic} />
       </Card>
       <Actions topic={topic} />
+      {topic.hasResults && <TopComments topic={topic} />}
       <Insights topic={topic} />
       <CloseEarly topic={topic} />
     </>

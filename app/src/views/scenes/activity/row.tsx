@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isolate } from '~/lib/i18n/isolate';
+import { space, themedStyles } from '~/lib/theme';
+import { Badge } from '~/views/components/badge';
+import { FullRow, PressableRow } from '~/views/components/full-row';
+import { Icon, type IconName } from '~/views/components/icon';
+import { Text } from '~/views/components/text';
+import { TimeAgo } from '~/views/components/time-ago';
+import { useCramped } from '~/views/components/use-cramped';
+
+export const pictureSize = 36;
+
+/** Stands where a member's avatar would, in a row that comes from no member. */
+export function KindIcon({ name }: { name: IconName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.disc}>
+      <Icon name={name} size={20} color="info" />
+    </View>
+  );
+}
+
+export function OnTopic({ title }: { title: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Text size="secondary" color="textMuted">
+      {t('On “{{title}}”', { title: isolate(title) })}
+    </Text>
+  );
+}
+
+interface Props {
+  picture: ReactNode;
+  headline: string;
+  /** Follows the headline. */
+  badge?: ReactNode;
+  at: string;
+  isNew: boolean;
+  /** Left out when there is nothing to open. */
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+/** What every kind of activity has in common. */
+export function ActivityRow(props: Props): ReactNode {
+  const { picture, headline, badge, at, isNew, onPress, children } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const cramped = useCramped();
+  const style = [styles.row, isNew && styles.unread];
+  const content = (
+    <>
+      {!cramped && picture}
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text size="secondary" bold>
+            {headline}
+          </Text>
+          {badge}
+          <TimeAgo at={at} />
+          {isNew && <Badge tone="accent" icon="ellipse" label={t('Unread')} />}
+        </View>
+        {children}
+      </View>
+    </>
+  );
+  return onPress ? (
+    <PressableRow onPress={onPress} style={style}>
+      {content}
+    </PressableRow>
+  ) : (
+    <FullRow role="article" style={style}>
+      {content}
+    </FullRow>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  unread: { backgroundColor: colors.tint },
+  disc: {
+    width: pictureSize,
+    height: pictureSize,
+    borderRadius: pictureSize / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.sunken,
+  },
+  words: { flex: 1, gap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+}));
