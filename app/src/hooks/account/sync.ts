@@ -6,6 +6,7 @@ import { api } from '~/lib/http/api';
 import { isSignedIn, refreshUser, useCredentials } from '~/store/credentials';
 import { adoptSettings, useUnsentSettings } from '~/store/settings';
 import { deletionKey } from './deletion';
+import { meQuery } from './queries';
 
 /** Whether the last try left changes unsent. They go with the next sync. */
 export const useSettingsStalled = create<boolean>(() => false);
@@ -37,12 +38,21 @@ export function syncSettings(session: Session): void {
     .then((reached) => useSettingsStalled.setState(!reached && hasUnsentSettings()));
 }
 
+const userReadsOf = perSession(() => ({ sent: 0, applied: 0 }));
+
 export function syncUser(session: Session): void {
   if (!canAsk(session)) return;
   const isDeleting = (): boolean =>
     session.queryClient.isMutating({ mutationKey: deletionKey }) > 0;
+  const reads = userReadsOf(session);
+  const place = ++reads.sent;
   api('GET /me', {}).then(
-    (user) => {
+    (me) => {
+      // A slow reply would bring back a suspension that has since been lifted.
+      if (place < reads.applied) return;
+      reads.applied = place;
+      const { suspension, ...user } = me;
+      session.queryClient.setQueryData(meQuery.key({}), me);
       refreshUser(user);
       // The account still answers, so a deletion whose reply was lost never arrived.
       if (useCredentials.getState().deletionAsked && !isDeleting())

@@ -10,6 +10,7 @@ import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { InlineMessage } from '~/views/components/inline-message';
+import { SuspensionNotice } from '~/views/components/suspension-notice';
 import { Text } from '~/views/components/text';
 import { useCramped } from '~/views/components/use-cramped';
 
@@ -41,11 +42,7 @@ function Member({ user }: { user: User }): ReactNode {
           {user.role === 'moderator' && <Badge tone="info" label={t('Moderator')} />}
         </View>
       </View>
-      {user.status === 'suspended' && (
-        <InlineMessage
-          message={t('Your account is suspended. You can browse and save, but not vote or post.')}
-        />
-      )}
+      <SuspensionNotice />
       {stalled && (
         <InlineMessage
           tone="note"
