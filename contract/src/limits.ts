@@ -43,6 +43,7 @@ export const limits = {
   /** The newest code for an address, and the two before it. */
   goodCodes: 3,
   signUpMinutes: 60,
+  challengeMinutes: 5,
   sessionDays: 180,
   sessions: 50,
   passkeys: 20,
@@ -62,7 +63,7 @@ export const limits = {
     // For a whole network. A school shares one address.
     unusedCodes: { most: 3000, minutes: 10 },
     accounts: { most: 5000, minutes: day },
-    // A passkey challenge lasts as long as it counts.
+    // Passkey challenges that are unanswered.
     networkChallenges: { most: 3000, minutes: 5 },
     memberChallenges: { most: 20, minutes: 5 },
   },

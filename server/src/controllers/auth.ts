@@ -1,10 +1,11 @@
 import type { authRoutes } from '@live-topic-voting/contract';
 import { clientNetwork } from '~/lib/client-network';
 import { bearerToken } from '~/middleware/authenticate';
-import { sendCode, verifyCode } from '~/services/accounts/email-codes';
 import { readMe } from '~/services/accounts/read-me';
+import { sendCode } from '~/services/accounts/send-code';
 import { endSession } from '~/services/accounts/sessions';
 import { signUp } from '~/services/accounts/sign-up';
+import { verifyCode } from '~/services/accounts/verify-code';
 import type { Controllers } from './controller';
 
 export const authControllers: Controllers<typeof authRoutes> = {

@@ -1,6 +1,7 @@
-import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { useOf } from '~/services/accounts/allowances';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { clientNetwork } from '~/lib/client-network';
+import { useOf } from '~/services/accounts/allowances';
+import { sendCode } from '~/services/accounts/send-code';
 import { startRealSignIn } from '../support/real-sign-in';
 import { days, outcome, outcomes, times } from '../support/replies';
 
@@ -98,6 +99,16 @@ test('a class signs up at once from one address', async () => {
   const school = newVisitor();
   const joining = times(120, (n) => school.signUp(`pupil${n}@example.com`, `pupil${n}`));
   expect(await outcomes(joining)).toEqual(times(120, () => '201'));
+});
+
+test('a crowd that is signing in shares a few transactions, and leaves the pool to the votes', async () => {
+  const [crowd, pool] = [newVisitor(), server.context.db.$client];
+  const connect = vi.spyOn(pool, 'connect');
+  onTestFinished(() => connect.mockRestore());
+  await Promise.all(times(200, (n) => sendCode(server.context, `crowd${n}@example.com`, 'crowd')));
+  // Four batches, and perhaps the minute's jobs.
+  expect(connect.mock.calls.length).toBeLessThan(50);
+  expect(await outcome(crowd.enter('crowd0@example.com'))).toBe('200');
 });
 
 test('a network may have 3,000 unused codes in any ten minutes', async () => {

@@ -1,9 +1,8 @@
 import { limits } from '@live-topic-voting/contract';
-import { eq, sql } from 'drizzle-orm';
+import { and, count, gt, inArray, min } from 'drizzle-orm';
 import { MINUTE, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import type { Tx } from '~/lib/db/database';
-import { lockNames } from '~/lib/db/locks';
 import { allowanceUses } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
 import { digest } from '~/lib/secrets';
@@ -13,61 +12,78 @@ export interface Use {
   key: string;
   most: number;
   minutes: number;
+  /** Lets it be refunded. */
   receipt?: string;
 }
 
-type AllowanceName = keyof typeof limits.signIn;
-
 /** `whose` is a mailbox, a network or a member, or several of them for what they do together. */
-export function useOf(name: AllowanceName, ...whose: string[]): Use {
+export function useOf(name: keyof typeof limits.signIn, ...whose: string[]): Use {
   return { key: digest(JSON.stringify([name, ...whose])), ...limits.signIn[name] };
 }
 
-/** How long until all these allowances have room, in milliseconds. 0 when they have it now. */
-export async function waitFor(context: Context, tx: Tx, uses: Use[]): Promise<number> {
-  if (!context.signInPolicy.throttled) return 0;
+/** Some allowances, for the length of one sign-in batch. */
+export interface Allowances {
+  /** The 429 for these uses, unless all of them have room. */
+  refusalOf: (uses: Use[]) => Refusal | undefined;
+  record: (uses: Use[]) => void;
+  /** Records the uses unless they are refused. */
+  spend: (uses: Use[]) => Refusal | undefined;
+  save: () => Promise<void>;
+}
+
+const unlimited: Allowances = {
+  refusalOf: () => undefined,
+  record: () => undefined,
+  spend: () => undefined,
+  save: () => Promise.resolve(),
+};
+
+export async function readAllowances(context: Context, tx: Tx, wanted: Use[]): Promise<Allowances> {
+  if (!context.signInPolicy.throttled) return unlimited;
   const now = context.clock.now();
-  const { rows } = await tx.execute<{ until: string | null }>(sql`
-    select max(oldest.expires_at) as until
-    from jsonb_to_recordset(${JSON.stringify(uses)}) as allowance(key text, most int),
-      lateral (
-        select expires_at from ${allowanceUses}
-        where key = allowance.key and expires_at > ${now}
-        order by expires_at desc offset allowance.most - 1 limit 1
-      ) as oldest`);
-  const until = rows[0]?.until;
-  return until ? new Date(until).getTime() - now.getTime() : 0;
+  const keys = wanted.map(({ key }) => key);
+  const rows = await tx
+    .select({ key: allowanceUses.key, used: count(), freesAt: min(allowanceUses.expiresAt) })
+    .from(allowanceUses)
+    .where(and(inArray(allowanceUses.key, keys), gt(allowanceUses.expiresAt, now)))
+    .groupBy(allowanceUses.key);
+  const tallies = new Map(rows.map(({ key, ...tally }) => [key, tally]));
+  const recorded: (typeof allowanceUses.$inferInsert)[] = [];
+
+  function waitMs({ key, most }: Use): number {
+    const { used = 0, freesAt } = tallies.get(key) ?? {};
+    return used >= most && freesAt ? freesAt.getTime() - now.getTime() : 0;
+  }
+
+  function refusalOf(uses: Use[]): Refusal | undefined {
+    const retryAfterMs = Math.max(0, ...uses.map(waitMs));
+    return retryAfterMs > 0 ? new Refusal('too_many_attempts', { retryAfterMs }) : undefined;
+  }
+
+  function record(uses: Use[]): void {
+    for (const { key, receipt, minutes } of uses) {
+      const expiresAt = shifted(now, minutes * MINUTE);
+      const { used = 0, freesAt = expiresAt } = tallies.get(key) ?? {};
+      tallies.set(key, { used: used + 1, freesAt });
+      recorded.push({ key, receipt, expiresAt });
+    }
+  }
+
+  return {
+    refusalOf,
+    record,
+    spend: (uses) => {
+      const refusal = refusalOf(uses);
+      if (!refusal) record(uses);
+      return refusal;
+    },
+    save: async () => {
+      if (recorded.length > 0) await tx.insert(allowanceUses).values(recorded);
+    },
+  };
 }
 
-/** Refuses unless all have room, and keeps it for this transaction, across all processes. */
-export async function reserve(context: Context, tx: Tx, uses: Use[]): Promise<void> {
-  if (!context.signInPolicy.throttled) return;
-  await lockNames(
-    tx,
-    uses.map(({ key }) => key),
-  );
-  const retryAfterMs = await waitFor(context, tx, uses);
-  if (retryAfterMs > 0) throw new Refusal('too_many_attempts', { retryAfterMs });
-}
-
-export async function record(context: Context, tx: Tx, uses: Use[]): Promise<void> {
-  if (!context.signInPolicy.throttled) return;
-  const now = context.clock.now();
-  await tx.insert(allowanceUses).values(
-    uses.map(({ key, receipt, minutes }) => ({
-      key,
-      receipt,
-      expiresAt: shifted(now, minutes * MINUTE),
-    })),
-  );
-}
-
-/** Counts against all the allowances or, refused, against none. */
-export async function spend(context: Context, tx: Tx, uses: Use[]): Promise<void> {
-  await reserve(context, tx, uses);
-  await record(context, tx, uses);
-}
-
-export async function refund(tx: Tx, receipt: string): Promise<void> {
-  await tx.delete(allowanceUses).where(eq(allowanceUses.receipt, receipt));
+export async function refund(tx: Tx, receipts: string[]): Promise<void> {
+  if (receipts.length > 0)
+    await tx.delete(allowanceUses).where(inArray(allowanceUses.receipt, receipts));
 }

@@ -12,43 +12,20 @@ import {
 } from '@simplewebauthn/server';
 import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/helpers';
 import { and, eq } from 'drizzle-orm';
-import { MINUTE } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { isOutage } from '~/lib/db/database';
 import { passkeys, users } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
-import { digest } from '~/lib/secrets';
-import { refund, spend, useOf, type Use } from './allowances';
+import { useOf } from './allowances';
 import { userColumns, withMemberLock } from './member';
+import { issueChallenge, redeemChallenge } from './passkey-challenges';
 import { startSession } from './sessions';
-import { signInStep } from './sign-in-queue';
-import { issueTicket, redeemTicket } from './tickets';
+import { ticketOf } from './tickets';
 
 const signingIn = 'passkey sign-in';
 const adding = (member: User): string => `passkey for ${member.id}`;
 
 const relyingPartyId = (context: Context): string => new URL(context.publicUrl()).hostname;
-
-/** A challenge counts against `use` until it is answered. */
-function issueChallenge(
-  context: Context,
-  purpose: string,
-  secret: string,
-  use: Use,
-): Promise<void> {
-  return signInStep(context, async (tx) => {
-    await spend(context, tx, [{ ...use, receipt: digest(secret) }]);
-    await issueTicket(context, tx, { purpose, secret }, use.minutes * MINUTE);
-  });
-}
-
-function redeemChallenge(context: Context, purpose: string, secret: string): Promise<boolean> {
-  return signInStep(context, async (tx) => {
-    const redeemed = await redeemTicket(tx, { purpose, secret }, context.clock.now());
-    if (redeemed) await refund(tx, digest(secret));
-    return redeemed;
-  });
-}
 
 interface Expectations {
   expectedRPID: string;
@@ -65,7 +42,7 @@ function expectations(context: Context, purpose: string): Expectations {
   return {
     expectedRPID: relyingPartyId(context),
     expectedOrigin: [context.publicUrl(), ...androidOrigins],
-    expectedChallenge: (secret) => redeemChallenge(context, purpose, secret),
+    expectedChallenge: (secret) => redeemChallenge(context, ticketOf(purpose, secret)),
   };
 }
 
@@ -116,12 +93,8 @@ export async function beginAddingPasskey(
     // Discoverable, so that signing in asks for no address and so reveals none.
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
-  await issueChallenge(
-    context,
-    adding(member),
-    options.challenge,
-    useOf('memberChallenges', member.id),
-  );
+  const ticket = ticketOf(adding(member), options.challenge);
+  await issueChallenge(context, { ticket, use: useOf('memberChallenges', member.id) });
   return options;
 }
 
@@ -190,7 +163,8 @@ export async function beginPasskeySignIn(
     rpID: relyingPartyId(context),
     userVerification: 'required',
   });
-  await issueChallenge(context, signingIn, options.challenge, useOf('networkChallenges', network));
+  const ticket = ticketOf(signingIn, options.challenge);
+  await issueChallenge(context, { ticket, use: useOf('networkChallenges', network) });
   return options;
 }
 

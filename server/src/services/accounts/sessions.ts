@@ -1,5 +1,5 @@
 import { limits, type SignedIn, type User } from '@live-topic-voting/contract';
-import { and, desc, eq, gt, inArray, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { batched } from '~/lib/batched';
 import { DAY, shifted } from '~/lib/clock';
 import type { Context, SignInPolicy } from '~/lib/context';
@@ -7,6 +7,7 @@ import { sessions, users } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
 import { digest, randomToken } from '~/lib/secrets';
 import { presentUser, userColumns, type UserRow } from './member';
+import { signInStep } from './sign-in-step';
 
 export const realSignInPolicy: SignInPolicy = {
   throttled: true,
@@ -35,20 +36,21 @@ export const memberOfSession = batched<string, User>((context) => {
   };
 });
 
-async function endOldestSessions(
-  { db, bus }: Context,
-  userId: string,
-  token: string,
-): Promise<void> {
-  const surplus = db
-    .select({ tokenDigest: sessions.tokenDigest })
-    .from(sessions)
-    .where(and(eq(sessions.userId, userId), ne(sessions.tokenDigest, digest(token))))
-    .orderBy(desc(sessions.createdAt))
-    .offset(limits.sessions - 1);
-  const { rowCount } = await db.delete(sessions).where(inArray(sessions.tokenDigest, surplus));
-  if (rowCount) bus.publish('sessions', userId);
-}
+/** Resolves to whether the member's oldest sign-in was ended to make room. */
+const storeSession = signInStep<typeof sessions.$inferInsert, boolean>(async (_, tx, started) => {
+  await tx.insert(sessions).values(started).onConflictDoNothing();
+  const digests = started.map(({ tokenDigest }) => tokenDigest);
+  const members = started.map(({ userId }) => userId);
+  const { rows } = await tx.execute<{ user_id: string }>(sql`
+    delete from ${sessions} where token_digest = any(array(
+      select token_digest from (
+        select token_digest, row_number() over (
+          partition by user_id order by token_digest in ${digests} desc, created_at desc) as place
+        from ${sessions} where user_id in ${members}
+      ) as ranked where place > ${limits.sessions}))
+    returning user_id`);
+  return members.map((id) => rows.some(({ user_id }) => user_id === id));
+});
 
 export async function startSession(context: Context, user: UserRow): Promise<SignedIn> {
   if (user.deletionRequestedAt) throw new Refusal('deletion_pending');
@@ -56,11 +58,8 @@ export async function startSession(context: Context, user: UserRow): Promise<Sig
   const token = newToken(user.email);
   const createdAt = context.clock.now();
   const expiresAt = sessionDays === 'forever' ? null : shifted(createdAt, sessionDays * DAY);
-  await context.db
-    .insert(sessions)
-    .values({ tokenDigest: digest(token), userId: user.id, createdAt, expiresAt })
-    .onConflictDoNothing();
-  await endOldestSessions(context, user.id, token);
+  const session = { tokenDigest: digest(token), userId: user.id, createdAt, expiresAt };
+  if (await storeSession(context, session)) context.bus.publish('sessions', user.id);
   return { token, user: presentUser(context, user) };
 }
 

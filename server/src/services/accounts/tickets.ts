@@ -1,33 +1,37 @@
-import { and, eq, gt } from 'drizzle-orm';
-import { shifted } from '~/lib/clock';
+import { and, gt, inArray } from 'drizzle-orm';
+import { MINUTE, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import type { Tx } from '~/lib/db/database';
 import { tickets } from '~/lib/db/schema';
 import { digest } from '~/lib/secrets';
 
-/** `purpose` keeps a secret from being redeemed for anything else. */
-interface Ticket {
-  purpose: string;
-  secret: string;
-}
+/** What is stored of a single-use secret. `purpose` keeps it from being redeemed for anything else. */
+export const ticketOf = (purpose: string, secret: string): string => digest(`${purpose} ${secret}`);
 
-const digestOf = ({ purpose, secret }: Ticket): string => digest(`${purpose} ${secret}`);
-
-export async function issueTicket(
+export async function issueTickets(
   { clock }: Context,
   tx: Tx,
-  ticket: Ticket,
-  validMs: number,
+  digests: string[],
+  minutes: number,
 ): Promise<void> {
-  await tx
-    .insert(tickets)
-    .values({ digest: digestOf(ticket), expiresAt: shifted(clock.now(), validMs) });
+  const expiresAt = shifted(clock.now(), minutes * MINUTE);
+  if (digests.length > 0)
+    await tx.insert(tickets).values(digests.map((digest) => ({ digest, expiresAt })));
 }
 
-/** True at most once for each ticket. */
-export async function redeemTicket(tx: Tx, ticket: Ticket, now: Date): Promise<boolean> {
-  const { rowCount } = await tx
-    .delete(tickets)
-    .where(and(eq(tickets.digest, digestOf(ticket)), gt(tickets.expiresAt, now)));
-  return rowCount === 1;
+/** Those of these tickets that are still good. */
+export async function goodTickets(
+  { clock }: Context,
+  tx: Tx,
+  digests: string[],
+): Promise<Set<string>> {
+  const rows = await tx
+    .select({ digest: tickets.digest })
+    .from(tickets)
+    .where(and(inArray(tickets.digest, digests), gt(tickets.expiresAt, clock.now())));
+  return new Set(rows.map((row) => row.digest));
+}
+
+export async function endTickets(tx: Tx, digests: string[]): Promise<void> {
+  if (digests.length > 0) await tx.delete(tickets).where(inArray(tickets.digest, digests));
 }
