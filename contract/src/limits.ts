@@ -22,7 +22,7 @@ export const limits = {
   reportsCollapsed: 1000,
   heldWords: 500,
   decisionReason: { min: 0, max: 300 },
-  decisionsAtOnce: 100,
+  decisionsAtOnce: 50,
   suspensionHours: 366 * 24,
   topicsPerDay: 5,
   commentsPerMinute: 10,

@@ -96,7 +96,10 @@ export const decisionSchema = z.object({
 });
 export type Decision = z.infer<typeof decisionSchema>;
 
-export const suspendedMemberSchema = userSchema.extend({ suspension: suspensionSchema });
+/** How many of a member's posts their latest suspension still hides. */
+const restorableCount = countSchema;
+
+export const suspendedMemberSchema = userSchema.extend({ suspension: suspensionSchema, restorableCount });
 export type SuspendedMember = z.infer<typeof suspendedMemberSchema>;
 
 /** Only what the member has published under their handle. */
@@ -104,8 +107,7 @@ export const memberRecordSchema = z.object({
   member: userSchema,
   joinedAt: timeSchema,
   suspension: suspensionSchema.nullable(),
-  /** How many posts their latest suspension still hides. */
-  restorableCount: countSchema,
+  restorableCount,
   topicCount: countSchema,
   commentCount: countSchema,
   /** The latest of each. */

@@ -80,7 +80,7 @@ test('hiding everything empties the queue of it, and restoring puts back exactly
   expect((await reporter.read(host)).commentCount).toBe(0);
   expect(await noticesTo(member)).toEqual([...told, 'hidden']);
   expect(await noticesTo(reporter)).toEqual(['report_actioned']);
-  expect((await recordOf(member)).restorableCount).toBe(6);
+  expect((await moderator.all('GET /moderation/suspended'))[0].restorableCount).toBe(6);
 
   await decide([{ action: 'hide', ...commentRef(hiddenAfter) }]);
   await lift(member, true);

@@ -1,6 +1,6 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
-import { only, type Db, type Tx } from '~/lib/db/database';
-import { decisions } from '~/lib/db/schema';
+import { sql } from 'drizzle-orm';
+import { only } from '~/lib/db/database';
+import { decisions, users } from '~/lib/db/schema';
 import type { Step } from './step';
 
 export type DecisionRow = typeof decisions.$inferSelect;
@@ -20,14 +20,7 @@ export async function logDecision(
   return only(await tx.insert(decisions).values(values).returning({ id: decisions.id })).id;
 }
 
-/** The sweep of the member's latest suspension, whether or not that is still in force. */
-export async function latestSweepId(db: Db | Tx, memberId: string): Promise<string | null> {
-  const { targetId, undoneAt, sweepId, sequence } = decisions;
-  const [latest] = await db
-    .select({ sweepId })
-    .from(decisions)
-    .where(and(eq(decisions.memberId, memberId), isNull(targetId), isNull(undoneAt)))
-    .orderBy(desc(sequence))
-    .limit(1);
-  return latest?.sweepId ?? null;
-}
+/** For a row of `users`: the sweep of their latest suspension, whether or not that is in force. */
+export const latestSweepId = sql<string | null>`(select sweep_id from ${decisions}
+  where member_id = ${users}.id and target_id is null and undone_at is null
+  order by sequence desc limit 1)`;

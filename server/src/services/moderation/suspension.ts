@@ -15,8 +15,12 @@ type Terms = Pick<typeof users.$inferSelect, keyof typeof termColumns>;
 
 const notSuspended: Terms = { suspendedAt: null, suspendedUntil: null, suspensionReason: null };
 
-async function readTerms({ tx }: Step, userId: string): Promise<Terms> {
-  return only(await tx.select(termColumns).from(users).where(eq(users.id, userId)));
+async function readStanding(
+  { tx }: Step,
+  userId: string,
+): Promise<Terms & { sweepId: string | null }> {
+  const columns = { ...termColumns, sweepId: latestSweepId };
+  return only(await tx.select(columns).from(users).where(eq(users.id, userId)));
 }
 
 async function setTerms({ tx, announce }: Step, userId: string, terms: Terms): Promise<void> {
@@ -50,14 +54,14 @@ export async function suspend(
   moderatorId: string,
   { action, userId, reason, hours, hideContent }: Extract<NewDecision, { action: 'suspend' }>,
 ): Promise<string | null> {
-  const before = await readTerms(step, userId);
+  const { sweepId, ...before } = await readStanding(step, userId);
   const inForce = isSuspended(before, step.now) ? before : undefined;
   const terms: Terms = {
     suspendedAt: inForce?.suspendedAt ?? step.now,
     suspendedUntil: hours ? shifted(step.now, hours * HOUR) : null,
     suspensionReason: reason || (inForce?.suspensionReason ?? null),
   };
-  const earlierSweepId = inForce ? await latestSweepId(step.tx, userId) : null;
+  const earlierSweepId = inForce ? sweepId : null;
   const withContent = hideContent === true && !earlierSweepId;
   if (inForce && !withContent && areAlike(inForce, terms)) return null;
 
@@ -84,8 +88,7 @@ export async function lift(
   moderatorId: string,
   { action, userId, reason, restoreContent }: Extract<NewDecision, { action: 'unsuspend' }>,
 ): Promise<string | null> {
-  const before = await readTerms(step, userId);
-  const sweepId = await latestSweepId(step.tx, userId);
+  const { sweepId, ...before } = await readStanding(step, userId);
   const withContent =
     restoreContent === true && sweepId !== null && (await startRestoring(step, userId, sweepId));
   if (!withContent && !isSuspended(before, step.now)) return null;

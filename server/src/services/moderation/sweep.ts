@@ -2,7 +2,7 @@
 // The work follows in slices, each a transaction that leaves enough stored for the next to go on.
 import { and, eq, inArray, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
-import type { Db, Tx } from '~/lib/db/database';
+import type { Tx } from '~/lib/db/database';
 import {
   comments,
   decisions,
@@ -25,10 +25,6 @@ async function changeSweep({ tx }: Step, id: string, change: Partial<Sweep>): Pr
   await tx.update(sweeps).set(change).where(eq(sweeps.decisionId, id));
 }
 
-export function countSweptPosts(db: Db | Tx, sweepId: string): Promise<number> {
-  return db.$count(sweptPosts, eq(sweptPosts.decisionId, sweepId));
-}
-
 /** One notice stands for all of the posts. */
 async function notifyAuthor(
   { tx, notify }: Step,
@@ -36,7 +32,7 @@ async function notifyAuthor(
   sweepId: string,
   event: 'hidden' | 'restored',
 ): Promise<void> {
-  if (await countSweptPosts(tx, sweepId)) await notify([{ userId, kind: 'moderation', event }]);
+  if (await tx.$count(sweptPosts, eq(sweptPosts.decisionId, sweepId))) await notify([{ userId, kind: 'moderation', event }]);
 }
 
 export async function startHiding({ tx }: Step, decisionId: string): Promise<void> {
