@@ -1,4 +1,4 @@
-import { limits, type Topic } from '@live-topic-voting/contract';
+import { limits, type PublishedTopic } from '@live-topic-voting/contract';
 import { readConfig } from '~/lib/config';
 import { startServer } from '~/server';
 import { standInParts } from '~/stand-ins/demo-server';
@@ -9,7 +9,7 @@ import { openStorage, type Storage } from './storage';
 
 export interface Community {
   members: { id: string; token: string | undefined }[];
-  topics: Topic[];
+  topics: PublishedTopic[];
 }
 
 /** Fills a throw-away database through the stand-ins, since real sign-in is throttled. */

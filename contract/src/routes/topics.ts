@@ -13,7 +13,12 @@ import {
   searchSchema,
 } from '../shapes/common';
 import { newTopicSchema } from '../shapes/new-topic';
-import { insightsSchema, listedTopicSchema, topicSchema } from '../shapes/topic';
+import {
+  insightsSchema,
+  listedTopicSchema,
+  publishedTopicSchema,
+  topicSchema,
+} from '../shapes/topic';
 import type { RouteTable } from './route';
 
 export const feedViews = ['new', 'live', 'trend', 'popular', 'debate', 'battle'] as const;
@@ -52,10 +57,10 @@ export const topicRoutes = {
     status: 200,
   },
   'POST /topics': {
-    summary: 'Publish a topic; honours Idempotency-Key',
+    summary: 'Publish a topic; honours Idempotency-Key. One that is held comes back hidden',
     access: 'active',
     input: newTopicSchema,
-    output: topicSchema,
+    output: publishedTopicSchema,
     status: 201,
   },
   'GET /topics/:id': {

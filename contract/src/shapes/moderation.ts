@@ -99,7 +99,10 @@ export type Decision = z.infer<typeof decisionSchema>;
 /** How many of a member's posts their latest suspension still hides. */
 const restorableCount = countSchema;
 
-export const suspendedMemberSchema = userSchema.extend({ suspension: suspensionSchema, restorableCount });
+export const suspendedMemberSchema = userSchema.extend({
+  suspension: suspensionSchema,
+  restorableCount,
+});
 export type SuspendedMember = z.infer<typeof suspendedMemberSchema>;
 
 /** Only what the member has published under their handle. */

@@ -43,6 +43,13 @@ export const topicSchema = z.object({
 });
 export type Topic = z.infer<typeof topicSchema>;
 
+/** The reply to its author. It is hidden if it holds a held word, until a moderator releases it. */
+export const publishedTopicSchema = z.discriminatedUnion('status', [
+  topicSchema,
+  topicSchema.extend({ status: z.literal('hidden') }),
+]);
+export type PublishedTopic = z.infer<typeof publishedTopicSchema>;
+
 const unavailableTopicSchema = z.object({ id: idSchema, status: z.literal('hidden') });
 export type UnavailableTopic = z.infer<typeof unavailableTopicSchema>;
 

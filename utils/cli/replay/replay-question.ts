@@ -1,4 +1,4 @@
-import { percentOf, type Tally, type Topic } from '@live-topic-voting/contract';
+import { percentOf, type PublishedTopic, type Tally } from '@live-topic-voting/contract';
 import { OperatorError } from '~/lib/operator-error';
 import { RefusedCall, type ApiClient } from '../../client/api-client';
 import { concurrently } from '../../client/concurrently';
@@ -13,7 +13,7 @@ export interface Outcome {
   tally: SurveyResult;
 }
 
-function resultOf({ participantCount, voteCount, options }: Topic | Tally): SurveyResult {
+function resultOf({ participantCount, voteCount, options }: PublishedTopic | Tally): SurveyResult {
   const counts = options.flatMap((option) => option.voteCount ?? []);
   const percents = counts.map((count) => percentOf(count, participantCount));
   return { participantCount, voteCount, counts, percents };

@@ -37,7 +37,11 @@ export async function listSuspended(
     .limit(pageProbe);
   return mapPage(
     cutPage(rows, (row) => [row.suspendedAt, row.id]),
-    (row) => ({ ...presentUser(context, row), suspension: presentSuspension(row), restorableCount: row.restorableCount }),
+    (row) => ({
+      ...presentUser(context, row),
+      suspension: presentSuspension(row),
+      restorableCount: row.restorableCount,
+    }),
   );
 }
 

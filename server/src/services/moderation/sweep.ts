@@ -32,7 +32,8 @@ async function notifyAuthor(
   sweepId: string,
   event: 'hidden' | 'restored',
 ): Promise<void> {
-  if (await tx.$count(sweptPosts, eq(sweptPosts.decisionId, sweepId))) await notify([{ userId, kind: 'moderation', event }]);
+  if (await tx.$count(sweptPosts, eq(sweptPosts.decisionId, sweepId)))
+    await notify([{ userId, kind: 'moderation', event }]);
 }
 
 export async function startHiding({ tx }: Step, decisionId: string): Promise<void> {

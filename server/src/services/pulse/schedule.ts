@@ -12,7 +12,7 @@ import { topics } from '~/lib/db/schema';
 import { cutPage, keyset, pageProbe } from '~/lib/paging';
 import { Refusal } from '~/lib/refusal';
 import { isOpen } from '../topics/closing';
-import { presentAvailablePage, presentOne } from '../topics/present-topic';
+import { available, presentAvailablePage, presentOne } from '../topics/present-topic';
 import { publishTopic } from '../topics/publish-topic';
 import { loadTopicRow, topicColumns } from '../topics/topic-row';
 
@@ -56,7 +56,7 @@ export async function publishPulse(
     pulseAt: openingTime(context, pulseAt),
   });
   context.bus.publish('pulse', topic.id);
-  return topic;
+  return available(topic);
 }
 
 export async function listScheduledPulse(

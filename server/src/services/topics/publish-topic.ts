@@ -2,8 +2,8 @@ import {
   limits,
   textLength,
   type NewTopic,
+  type PublishedTopic,
   type ReplyOf,
-  type Topic,
   type User,
 } from '@live-topic-voting/contract';
 import { and, eq, not, type SQL } from 'drizzle-orm';
@@ -14,6 +14,8 @@ import { only } from '~/lib/db/database';
 import { topics } from '~/lib/db/schema';
 import { withMemberLock } from '../accounts/member';
 import { enforceRate, limitedUntil, type RateLimit } from '../accounts/rate-limit';
+import { announceHeld, recordHeld, screenPost } from '../moderation/held-words';
+import { topicPost } from '../moderation/posts';
 import { addToSearch } from '../search/add-to-search';
 import { presentOne } from './present-topic';
 import { topicColumns } from './topic-row';
@@ -39,7 +41,7 @@ export async function readTopicLimit(
 
 interface Publication {
   idempotencyKey?: string;
-  /** Makes it a Pulse question, which is exempt from the daily limit. */
+  /** Makes it a Pulse question, which is exempt from the daily limit and from held words. */
   pulseAt?: Date;
 }
 
@@ -71,21 +73,30 @@ export async function publishTopic(
   author: User,
   draft: NewTopic,
   { idempotencyKey, pulseAt }: Publication = {},
-): Promise<Topic> {
-  const row = await withMemberLock(context, author, async (tx) => {
+): Promise<PublishedTopic> {
+  const { row, noticeIds = [] } = await withMemberLock(context, author, async (tx) => {
     if (idempotencyKey) {
       const [earlier] = await tx
         .select(topicColumns)
         .from(topics)
         .where(and(eq(topics.authorId, author.id), eq(topics.idempotencyKey, idempotencyKey)));
-      if (earlier) return earlier;
+      if (earlier) return { row: earlier };
     }
     const now = context.clock.now();
     if (!pulseAt) await enforceRate(tx, dailyTopics, countedTopics(author), now);
-    const values = { ...toRow(draft, now, pulseAt), authorId: author.id, idempotencyKey };
+    const parts = [draft.title, draft.description, ...draft.options];
+    const hiding = pulseAt ? {} : await screenPost(tx, author, parts, now);
+    const values = {
+      ...toRow(draft, now, pulseAt),
+      ...hiding,
+      authorId: author.id,
+      idempotencyKey,
+    };
     const published = only(await tx.insert(topics).values(values).returning(topicColumns));
     if (!pulseAt) await addToSearch(tx, published);
-    return published;
+    return { row: published, noticeIds: await recordHeld(tx, topicPost(published)) };
   });
-  return presentOne(context, row, author);
+  announceHeld(context, noticeIds);
+  if (row.hiddenBy !== 'held') return presentOne(context, row, author);
+  return { ...(await presentOne(context, { ...row, hiddenBy: null }, author)), status: 'hidden' };
 }

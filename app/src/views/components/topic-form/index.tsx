@@ -1,4 +1,4 @@
-import { limits, type NewTopic, type Topic } from '@live-topic-voting/contract';
+import { limits, type NewTopic, type PublishedTopic } from '@live-topic-voting/contract';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView, TextInput } from 'react-native';
@@ -24,7 +24,7 @@ interface Props {
   useDraft: DraftStore;
   publish: Publish;
   /** Runs once the draft has been cleared. */
-  onPublished: (topic: Topic) => void;
+  onPublished: (topic: PublishedTopic) => void;
   /** In place of "Publish". */
   submitLabel?: string;
   /** More cards above the button. `topic` is undefined while the form is not valid. */
