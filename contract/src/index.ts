@@ -24,6 +24,7 @@ export * from './routes/topics';
 export * from './rules/age';
 export * from './rules/debate';
 export * from './rules/characters';
+export * from './rules/display';
 export * from './rules/folding';
 export * from './rules/mutes';
 export * from './rules/results';

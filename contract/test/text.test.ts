@@ -7,7 +7,6 @@ import {
   cleanLine,
   cleanText,
   fieldMessages,
-  isolated,
   lineSchema,
   paragraphSchema,
   textLength,
@@ -98,9 +97,4 @@ test('an oversized string or array is refused before anything looks into it', ()
   expect(complaints(list, Array(30_000).fill('a'))).toEqual(['Too many']);
   expect(seen).toEqual([]);
   expect(list.parse(['a', 'b'])).toEqual(seen);
-});
-
-test('text that joins a sentence loses its overrides, and is isolated if it runs right to left', () => {
-  expect(`${isolated('Tea\u202E')} leads by 12`).toBe('Tea leads by 12');
-  expect(isolated('\u2069شاي\u202E\x1C')).toBe('\u2068شاي\u2069');
 });

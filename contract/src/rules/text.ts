@@ -4,8 +4,6 @@ import { clipMarks, hasVisibleCharacter } from './characters';
 const lineBreak = /\r\n|[\n-\r\x85\u2028\u2029]/;
 /** Control characters but the tab, and those that embed, override or isolate a direction. */
 const controls = /[^\P{Cc}\t]|[\u202A-\u202E\u2066-\u2069]/gu;
-const rightToLeft =
-  /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
 
 /** Text as it is stored: composed and trimmed, with no controls and no two blank lines in a row. */
 export function cleanText(text: string): string {
@@ -21,15 +19,6 @@ export function cleanText(text: string): string {
 /** As `cleanText`, for a one-line field: a pasted line break or tab becomes a space. */
 export function cleanLine(text: string): string {
   return cleanText(text).replace(/\s+/g, (gap) => (/[\t\n]/.test(gap) ? ' ' : gap));
-}
-
-/**
- * A member's text, to be put into a sentence that runs left to right. It is cleaned because
- * release 1.0.0 stored overrides, and isolated if its own letters could reorder their neighbours.
- */
-export function isolated(text: string): string {
-  const line = cleanLine(text);
-  return rightToLeft.test(line) ? `\u2068${line}\u2069` : line;
 }
 
 /** Length as a reader counts it. Text with nothing visible in it counts as empty. */

@@ -134,7 +134,7 @@ test('text that 1.0.0 stored is served as it is, can be muted, and is made safe 
   const { text } = await send(`${server.url}/t/${id}`);
   expect(text).not.toMatch(/\u202E|\p{M}{11}|\n{3}/u);
   expect(text).toContain('<bdi>Tea</bdi><b>100% (1)</b>');
-  expect(text).toContain('content="Tea · \u2068شاي\u2069 · 12"');
+  expect(text).toContain('content="Tea · \u200E\u2068شاي\u2069 · 12"');
 
   await author.ok('POST /mutes', { kind: 'keyword', value: 'kale' });
   expect(idsOf(await author.all('GET /topics'))).not.toContain(id);

@@ -1,6 +1,5 @@
 import { leadingPositions, percentOf, type Topic } from '@live-topic-voting/contract';
 import type { TFunction } from 'i18next';
-import { isolate } from '~/lib/i18n/isolate';
 import type { Phase } from './deadline';
 
 export interface OptionResult {
@@ -40,7 +39,7 @@ export function leadLabel(t: TFunction, results: OptionResult[], phase: Phase): 
   const [first, second] = [...results].sort((a, b) => b.count - a.count);
   if (!first?.leading || !second) return t('No votes yet');
   if (second.leading) return t('Tied');
-  const words = { option: isolate(first.label), margin: first.count - second.count };
+  const words = { option: first.label, margin: first.count - second.count };
   return phase === 'final'
     ? t('{{option}} won by {{margin, number}}', words)
     : t('{{option}} leads by {{margin, number}}', words);

@@ -1,4 +1,4 @@
-import { languages, type Language } from '@live-topic-voting/contract';
+import { isolated, languages, type Language } from '@live-topic-voting/contract';
 import { createInstance } from 'i18next';
 import moment from 'moment';
 import 'moment/locale/es';
@@ -14,7 +14,8 @@ export const i18n = createInstance({
   initAsync: false,
   keySeparator: false,
   nsSeparator: false,
-  interpolation: { escapeValue: false },
+  // Any value may be a member's text, which must not reorder the sentence that it is put into.
+  interpolation: { escape: isolated },
 }).use(initReactI18next);
 
 /** Sets the language of sentences, dates and the web page. Nothing is translated before the first call. */

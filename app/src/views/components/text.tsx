@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { displayable, hasTallStack } from '@live-topic-voting/contract';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontSizes, useTheme, type ColorName } from '~/lib/theme';
 
@@ -19,7 +20,10 @@ const wrapping = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
 
 const headingProps = { role: 'heading', 'aria-level': 2 } as const;
 
-/** All text goes through here, so that "larger text" is applied in one place. */
+/**
+ * All text goes through here, so that "larger text" is applied in one place, and no member's text
+ * reverses or draws over what is around it.
+ */
 export function Text({
   size = 'body',
   color = 'text',
@@ -28,10 +32,15 @@ export function Text({
   tabular,
   heading,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const { colors, textScale } = useTheme();
   const fontSize = Math.round(fontSizes[size] * textScale);
+  const parts = Children.toArray(children).map((part) =>
+    typeof part === 'string' ? displayable(part) : part,
+  );
+  const isTall = parts.some((part) => typeof part === 'string' && hasTallStack(part));
   return (
     <NativeText
       {...(heading && headingProps)}
@@ -42,8 +51,11 @@ export function Text({
         bold && { fontWeight: '700' },
         center && { textAlign: 'center' },
         tabular && { fontVariant: ['tabular-nums'] },
+        isTall && { overflow: 'hidden' },
         style,
       ]}
-    />
+    >
+      {parts}
+    </NativeText>
   );
 }

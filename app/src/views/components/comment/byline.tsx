@@ -1,7 +1,6 @@
 import type { Comment, TopicOption } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isolate } from '~/lib/i18n/isolate';
 import { Badge } from '../badge';
 import { Byline } from '../byline';
 import { TimeAgo } from '../time-ago';
@@ -18,7 +17,7 @@ export function CommentByline({ comment, options }: Props): ReactNode {
   return (
     <Byline handle={comment.authorHandle} isModerator={comment.authorIsModerator}>
       <TimeAgo at={comment.createdAt} />
-      {side && <Badge tone="info" label={t('Chose {{option}}', { option: isolate(side.label) })} />}
+      {side && <Badge tone="info" label={t('Chose {{option}}', { option: side.label })} />}
       {comment.status === 'hidden' && (
         <Badge tone="warning" icon="eye-off-outline" label={t('Hidden')} />
       )}

@@ -1,4 +1,4 @@
-import type { Topic } from '@live-topic-voting/contract';
+import { displayable, type Topic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serverUrl } from '~/lib/server-url';
@@ -10,7 +10,7 @@ export function ShareButton({ topic }: { topic: Pick<Topic, 'id' | 'title'> }): 
   const { t } = useTranslation();
   const share = (): void => {
     const link = `${serverUrl()}/t/${topic.id}`;
-    shareLink(topic.title, link).catch(() =>
+    shareLink(displayable(topic.title), link).catch(() =>
       showToast(t('Could not share. The link is {{link}}', { link })),
     );
   };

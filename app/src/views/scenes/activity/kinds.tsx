@@ -2,7 +2,6 @@ import type { Activity, CommentActivity, ResultActivity } from '@live-topic-voti
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isolate } from '~/lib/i18n/isolate';
 import { Avatar } from '~/views/components/avatar';
 import { ModeratorBadge } from '~/views/components/byline';
 import { folded } from '~/views/components/comment/body';
@@ -20,7 +19,7 @@ function CommentRow({ item, isNew }: Props<CommentActivity>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { topicId, commentId } = item;
-  const handle = isolate(item.authorHandle);
+  const handle = item.authorHandle;
   return (
     <ActivityRow
       picture={<Avatar handle={item.authorHandle} size={pictureSize} />}

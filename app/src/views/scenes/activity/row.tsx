@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isolate } from '~/lib/i18n/isolate';
 import { space, themedStyles } from '~/lib/theme';
 import { Badge } from '~/views/components/badge';
 import { FullRow, PressableRow } from '~/views/components/full-row';
@@ -26,7 +25,7 @@ export function OnTopic({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Text size="secondary" color="textMuted">
-      {t('On “{{title}}”', { title: isolate(title) })}
+      {t('On “{{title}}”', { title: title })}
     </Text>
   );
 }

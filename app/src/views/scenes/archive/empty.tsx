@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ArchiveView } from '~/hooks/archive/view';
-import { isolate } from '~/lib/i18n/isolate';
 import { EmptyState } from '~/views/components/empty-state';
 import type { Filters } from './filter-bar';
 
@@ -34,7 +33,7 @@ export function EmptyArchive({
         icon="search-outline"
         title={t('No matches')}
         hint={t('Nothing here holds “{{search}}”. Try fewer or shorter words.', {
-          search: isolate(q),
+          search: q,
         })}
         action={{ ...(range === 'all' ? clear : allTime), kind: 'secondary' }}
       />

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { usePostComment } from '~/hooks/comments';
 import type { TopicOutline } from '~/hooks/topics';
-import { isolate } from '~/lib/i18n/isolate';
 import { space, themedStyles } from '~/lib/theme';
 import { editCommentDraft, useCommentDraft } from '~/store/comment-drafts';
 import { useUser } from '~/store/credentials';
@@ -26,7 +25,7 @@ function DebateWarning({ topic }: { topic: TopicOutline }): ReactNode {
     <Text size="secondary" color="info">
       {choice
         ? t('Everyone will see your choice on your comment: {{option}}', {
-            option: isolate(choice.label),
+            option: choice.label,
           })
         : t('In a Debate, a comment written after voting shows its writer’s choice.')}
     </Text>
@@ -78,7 +77,7 @@ export function CommentBox({ topic, wantsFocus, onFocused, onGuest, onPosted }: 
         {replyTo && (
           <View style={styles.replyTo}>
             <Text bold size="secondary">
-              {t('Replying to {{handle}}', { handle: isolate(replyTo.handle) })}
+              {t('Replying to {{handle}}', { handle: replyTo.handle })}
             </Text>
             <IconButton
               icon="close"

@@ -1,7 +1,6 @@
 import type { Comment } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isolate } from '~/lib/i18n/isolate';
 import { useUser } from '~/store/credentials';
 import { useActionSheet, type SheetAction } from '~/views/components/action-sheet';
 import { useAskToDeleteComment } from '~/views/components/comment/use-ask-to-delete';
@@ -20,7 +19,7 @@ export function CommentMenu({ comment }: { comment: Comment }): ReactNode {
     ? [{ label: t('Delete'), destructive: true, onPress: askToDelete }]
     : [{ label: t('Report'), onPress: report }];
 
-  const title = t('Comment by {{handle}}', { handle: isolate(comment.authorHandle ?? '') });
+  const title = t('Comment by {{handle}}', { handle: comment.authorHandle ?? '' });
   return (
     <IconButton
       icon="ellipsis-horizontal"

@@ -1,9 +1,8 @@
-import type { QueueItem } from '@live-topic-voting/contract';
+import { isolated, type QueueItem } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDecide, type Decision } from '~/hooks/moderation';
-import { isolate } from '~/lib/i18n/isolate';
 import { space } from '~/lib/theme';
 import { Badge } from '~/views/components/badge';
 import { Button } from '~/views/components/button';
@@ -20,7 +19,7 @@ function TargetText({ item: { targetType, target } }: { item: QueueItem }): Reac
       <>
         <Text>{target.status === 'deleted' ? t('[deleted]') : target.body}</Text>
         <Text size="secondary" color="textMuted">
-          {t('On “{{title}}”', { title: isolate(target.title) })}
+          {t('On “{{title}}”', { title: target.title })}
         </Text>
       </>
     );
@@ -30,7 +29,7 @@ function TargetText({ item: { targetType, target } }: { item: QueueItem }): Reac
       <Text bold>{target.title}</Text>
       {!!target.body && <Text>{target.body}</Text>}
       <Text size="secondary" color="textMuted">
-        {target.optionLabels.map(isolate).join(' · ')}
+        {target.optionLabels.map(isolated).join(' · ')}
       </Text>
     </>
   );
@@ -40,7 +39,7 @@ export function TargetRow({ item }: { item: QueueItem }): ReactNode {
   const { t } = useTranslation();
   const { run, busy, sending, problem } = useDecide(item);
   const { author, hiddenBy } = item.target;
-  const handle = isolate(author?.handle ?? t('[deleted]'));
+  const handle = author?.handle ?? t('[deleted]');
   const labels = { hide: t('Hide'), unhide: t('Unhide'), dismiss: t('Dismiss') };
   const decisions: Decision[] = [hiddenBy === 'moderator' ? 'unhide' : 'hide'];
   if (item.reports.length > 0) decisions.push('dismiss');

@@ -1,10 +1,9 @@
-import type { Topic } from '@live-topic-voting/contract';
+import { isolated, type Topic } from '@live-topic-voting/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMovePulse, useWithdrawPulse } from '~/hooks/pulse-schedule';
 import { serverNow, useClock } from '~/lib/clock';
-import { isolate } from '~/lib/i18n/isolate';
 import { dayAndTimeLabel } from '~/lib/calendar';
 import { space } from '~/lib/theme';
 import { showToast } from '~/lib/toast';
@@ -84,7 +83,7 @@ export function ScheduledCard({ topic, moving, onMoving }: Props): ReactNode {
         </Text>
         <Text size="title">{topic.title}</Text>
         <Text size="secondary" color="textMuted">
-          {topic.options.map(({ label }) => isolate(label)).join(' · ')}
+          {topic.options.map(({ label }) => isolated(label)).join(' · ')}
         </Text>
         <TopicBadges topic={topic} />
       </View>

@@ -5,7 +5,6 @@ import { Pressable, View } from 'react-native';
 import { useTopic } from '~/hooks/topics';
 import { useLiveCard, useLiveTopic, usePhase } from '~/hooks/topics/live';
 import { useClock } from '~/lib/clock';
-import { isolate } from '~/lib/i18n/isolate';
 import { dayLabel } from '~/lib/calendar';
 import { space, themedStyles } from '~/lib/theme';
 import { leadLabel, resultsOf } from '~/hooks/topics/standing';
@@ -36,7 +35,7 @@ function Summary({ topic }: { topic: Topic }): ReactNode {
         .map(({ id, label, percent }) => (
           <View key={id} style={styles.pick}>
             <View style={styles.line}>
-              <Text style={styles.grow}>{t('You picked {{pick}}', { pick: isolate(label) })}</Text>
+              <Text style={styles.grow}>{t('You picked {{pick}}', { pick: label })}</Text>
               <Text bold tabular style={styles.percent}>{`${percent}%`}</Text>
             </View>
             <View style={styles.track}>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TopicOutline } from '~/hooks/topics';
-import { isolate } from '~/lib/i18n/isolate';
 import { space, themedStyles } from '~/lib/theme';
 import { topPairings } from '~/hooks/insights/figures';
 import { Card } from '~/views/components/card';
@@ -21,7 +20,7 @@ export function ChosenTogether({ topic: { options, myOptionIds }, together }: Pr
   const mine = options
     .filter(({ id }) => myOptionIds?.includes(id))
     .map(({ position }) => position);
-  const nameOf = (position: number): string => isolate(options[position]?.label ?? '');
+  const nameOf = (position: number): string => options[position]?.label ?? '';
   const average = Math.round((together.voteCount * 10) / together.participantCount) / 10;
 
   return (

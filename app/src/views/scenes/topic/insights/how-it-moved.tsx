@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TopicOutline } from '~/hooks/topics';
-import { isolate } from '~/lib/i18n/isolate';
 import { space } from '~/lib/theme';
 import { sharesOver } from '~/hooks/insights/figures';
 import { Card } from '~/views/components/card';
@@ -63,7 +62,7 @@ export function HowItMoved({ topic, history }: Props): ReactNode {
       />
       <View style={styles.legend}>
         {lines.map(({ label, shares }, position) => {
-          const words = { option: isolate(label), from: shares[0], to: shares.at(-1) };
+          const words = { option: label, from: shares[0], to: shares.at(-1) };
           return (
             <View key={position} style={styles.entry}>
               <OptionDisc position={position} />
