@@ -1,4 +1,4 @@
-import type { Topic } from '@live-topic-voting/contract';
+import type { PublishedTopic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { publishPulse } from '~/hooks/pulse-schedule';
@@ -45,7 +45,7 @@ export function PulseComposerScene({ navigation }: SceneProps<'PulseComposer'>):
   const pulseAt = usePulseDraftTime((draft) => draft.pulseAt);
   const isLater = useClock((now) => pulseAt !== null && pulseAt > now);
 
-  const finish = ({ opensAt }: Topic): void => {
+  const finish = ({ opensAt }: PublishedTopic): void => {
     const when = dayAndTimeLabel(t, opensAt, serverNow());
     showToast(isLater ? t('Scheduled: {{when}}', { when }) : t('The question is now in Pulse'));
     navigation.popTo('PulseSchedule');
