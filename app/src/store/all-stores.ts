@@ -10,6 +10,7 @@ import { useLedger } from './notifications';
 import { useOnboarding } from './onboarding';
 import { usePulseDraft, usePulseDraftTime } from './pulse-draft';
 import { usePulsePosition } from './pulse-position';
+import { useRecentSearches } from './recent-searches';
 import { useSeenOutcomes } from './seen-outcomes';
 import { useSelections } from './selections';
 import { useSetAside } from './set-aside';
@@ -37,6 +38,7 @@ export const memberStores: AnyStore[] = [
   usePulseDraft,
   usePulseDraftTime,
   usePulsePosition,
+  useRecentSearches,
   useSeenOutcomes,
   useSelections,
   useTopicDraft,

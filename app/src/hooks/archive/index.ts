@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useList, type PagedQuery } from '~/hooks/cache/use-list';
+import type { TopicList } from '~/hooks/next-question';
 import { useSession } from '~/hooks/session';
 import { serverNow } from '~/lib/clock';
 import { useOnline } from '~/lib/connectivity';
@@ -23,6 +24,7 @@ function useArchiveList(view: ArchiveView): PagedQuery<ListedTopic> {
 }
 
 interface ArchiveListing {
+  list: TopicList;
   query: PagedQuery<ListedTopic>;
   rows: ArchiveRow[];
   /** The segment has nothing in it, whatever the filters. */
@@ -50,7 +52,10 @@ export function useArchive(view: ArchiveView): ArchiveListing {
     return rowsByDay(fromDevice ? narrow(topics, view, serverNow()) : topics, view);
   }, [source, fromDevice, view]);
 
+  const list = useMemo(() => archiveList.options(view), [view]);
+
   return {
+    list,
     query: fromDevice && !online ? whole : asked,
     rows,
     segmentIsEmpty: !!whole.data && itemsOf(whole.data).length === 0,

@@ -72,10 +72,13 @@ type QueryOptions<Reply> = Pick<UseQueryOptions<Reply>, 'queryKey' | 'gcTime'> &
   queryFn: (context: Call) => Promise<Reply>;
 };
 
-type ListOptions<Reply> = Pick<
+export type ListOptions<Reply> = Pick<
   UseInfiniteQueryOptions<Reply, Error, unknown, QueryKey, string | undefined>,
-  'queryKey' | 'gcTime' | 'initialPageParam' | 'getNextPageParam'
-> & { queryFn: (context: Call & { pageParam: string | undefined }) => Promise<Reply> };
+  'queryKey' | 'gcTime' | 'initialPageParam'
+> & {
+  queryFn: (context: Call & { pageParam: string | undefined }) => Promise<Reply>;
+  getNextPageParam: (page: Page<unknown>) => string | null;
+};
 
 interface Call {
   client: QueryClient;

@@ -1,24 +1,36 @@
-import type { MuteFilter, Topic } from '@live-topic-voting/contract';
+import type { Topic } from '@live-topic-voting/contract';
 import type { Session, Subject } from '~/hooks/session';
 import { mapPages, type Pages } from '~/lib/http/paging';
 import { feedList } from './queries';
+import { lastVote } from './watch-top';
 
-/** Muted cards go at once, even if the connection then drops. Only a reload brings any back. */
-function filterFeeds(session: Session, { hidesTopic }: MuteFilter): void {
-  session.queryClient.setQueriesData<Pages<Topic>>(
+/** The cards go at once, even if the connection then drops. Only a fresh list brings any back. */
+function dropCards({ queryClient }: Session, drops: (topic: Topic) => boolean): void {
+  queryClient.setQueriesData<Pages<Topic>>(
     { queryKey: feedList.prefix },
-    (feed) => feed && mapPages(feed, (topics) => topics.filter((topic) => !hidesTopic(topic))),
+    (feed) => feed && mapPages(feed, (topics) => topics.filter((topic) => !drops(topic))),
   );
-  void feedList.reload(session);
 }
 
+/** So that its author sees it without waiting for the server. */
+function putFirstInNew({ queryClient }: Session, topic: Topic): void {
+  queryClient.setQueryData(
+    feedList.key({ view: 'new' }),
+    (feed) =>
+      feed &&
+      mapPages(feed, (topics, page) => {
+        const others = topics.filter(({ id }) => id !== topic.id);
+        return page === 0 ? [topic, ...others] : others;
+      }),
+  );
+}
+
+/** Nothing here reloads a list. One that comes into focus checks its own top. */
 export const feedSubject: Subject = {
   cached: [feedList],
   effects: (session) => [
-    session.events.on('mutesChanged', (filter) => filterFeeds(session, filter)),
-    session.events.on('topicPublished', () => void feedList.reload(session)),
-    session.events.on('targetModerated', ({ targetType }) => {
-      if (targetType === 'topic') void feedList.reload(session);
-    }),
+    session.events.on('mutesChanged', ({ hidesTopic }) => dropCards(session, hidesTopic)),
+    session.events.on('topicPublished', (topic) => putFirstInNew(session, topic)),
+    session.events.on('voted', () => (lastVote(session).at = performance.now())),
   ],
 };

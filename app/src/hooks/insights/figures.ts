@@ -1,4 +1,4 @@
-import { percentOf, type Insights } from '@live-topic-voting/contract';
+import { percentOf, type Insights, type Topic } from '@live-topic-voting/contract';
 
 interface Pairing {
   /** Positions: `percent` of those who chose `first` also chose `second`. */
@@ -24,6 +24,18 @@ export function topPairings(pairs: number[][], myPositions: readonly number[]): 
       const [first, second] = pair.sort(tellsFirst);
       return { first, second, percent: percentOf(both(first, second), both(first, first)) };
     });
+}
+
+/** The history with its last point moved up to the topic's counts, if those are later. */
+export function endingOn(
+  history: Insights['history'],
+  topic: Topic,
+  now: number,
+): Insights['history'] {
+  const { participantCount, options } = topic;
+  if (participantCount <= (history.at(-1)?.participantCount ?? Infinity)) return history;
+  const counts = options.map(({ voteCount }) => voteCount ?? 0);
+  return [...history.slice(0, -1), { at: new Date(now).toISOString(), participantCount, counts }];
 }
 
 /** One option's percent at each point of the history. */

@@ -3,6 +3,7 @@ import enActivity from '../../../assets/locales/en/activity.json';
 import enArchive from '../../../assets/locales/en/archive.json';
 import enCommon from '../../../assets/locales/en/common.json';
 import enDiscussion from '../../../assets/locales/en/discussion.json';
+import enHome from '../../../assets/locales/en/home.json';
 import enProfile from '../../../assets/locales/en/profile.json';
 import enPulse from '../../../assets/locales/en/pulse.json';
 import enVoting from '../../../assets/locales/en/voting.json';
@@ -10,6 +11,7 @@ import esActivity from '../../../assets/locales/es/activity.json';
 import esArchive from '../../../assets/locales/es/archive.json';
 import esCommon from '../../../assets/locales/es/common.json';
 import esDiscussion from '../../../assets/locales/es/discussion.json';
+import esHome from '../../../assets/locales/es/home.json';
 import esProfile from '../../../assets/locales/es/profile.json';
 import esPulse from '../../../assets/locales/es/pulse.json';
 import esVoting from '../../../assets/locales/es/voting.json';
@@ -17,6 +19,7 @@ import jaActivity from '../../../assets/locales/ja/activity.json';
 import jaArchive from '../../../assets/locales/ja/archive.json';
 import jaCommon from '../../../assets/locales/ja/common.json';
 import jaDiscussion from '../../../assets/locales/ja/discussion.json';
+import jaHome from '../../../assets/locales/ja/home.json';
 import jaProfile from '../../../assets/locales/ja/profile.json';
 import jaPulse from '../../../assets/locales/ja/pulse.json';
 import jaVoting from '../../../assets/locales/ja/voting.json';
@@ -28,6 +31,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...enVoting,
     ...enPulse,
     ...enActivity,
+    ...enHome,
     ...enArchive,
     ...enDiscussion,
     ...enProfile,
@@ -37,6 +41,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...esVoting,
     ...esPulse,
     ...esActivity,
+    ...esHome,
     ...esArchive,
     ...esDiscussion,
     ...esProfile,
@@ -46,6 +51,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...jaVoting,
     ...jaPulse,
     ...jaActivity,
+    ...jaHome,
     ...jaArchive,
     ...jaDiscussion,
     ...jaProfile,

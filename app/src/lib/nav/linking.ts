@@ -15,6 +15,7 @@ export function linkingOptions(): LinkingOptions<StackRoutes> {
       screens: {
         Onboarding: 'welcome',
         Tabs: { screens: { Home: '', Pulse: 'pulse', Archive: 'archive', Profile: 'profile' } },
+        Search: 'search',
         Topic: { path: 'topic/:id', alias: ['t/:id'] },
         Comments: 'topic/:topicId/comments',
         Activity: 'activity',

@@ -13,6 +13,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Search: undefined;
   Topic: { id: string };
   Comments: { topicId: string; commentId?: string };
   Activity: undefined;

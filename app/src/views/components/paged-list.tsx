@@ -41,6 +41,9 @@ interface Props<Item, Row> extends ListOptions<Row> {
   flush?: boolean;
   /** Room after the last row, for a floating button. */
   endSpace?: number;
+  /** What pulling down does, in place of reloading every page. */
+  onRefresh?: () => Promise<unknown>;
+  onScrolled?: (offset: number) => void;
 }
 
 function ListEnd({ query }: { query: PagedQuery<unknown> }): ReactNode {
@@ -89,6 +92,8 @@ export function PagedList<Item, Row = Item>({
   header,
   flush,
   endSpace = 0,
+  onRefresh = () => query.refetch({ throwOnError: true }),
+  onScrolled,
   ...options
 }: Props<Item, Row>): ReactNode {
   const ownRef = useRef<FlashListRef<Row>>(null);
@@ -107,15 +112,17 @@ export function PagedList<Item, Row = Item>({
   const refresh = async (): Promise<void> => {
     if (!online) return recheckConnectivity();
     setRefreshing(true);
-    const { error } = await query.refetch();
+    await onRefresh().catch((error: unknown) => showToast(errorMessage(error)));
     setRefreshing(false);
-    if (error) showToast(errorMessage(error));
   };
 
   return (
     <FlashList
       {...options}
-      onScroll={sticky.onScroll}
+      onScroll={(event) => {
+        sticky.onScroll?.(event);
+        onScrolled?.(event.nativeEvent.contentOffset.y);
+      }}
       ref={list}
       data={data}
       keyExtractor={keyOf}

@@ -21,6 +21,7 @@ import { PasskeysScene } from '~/views/scenes/passkeys';
 import { PulseComposerScene } from '~/views/scenes/pulse-composer';
 import { PulseScheduleScene } from '~/views/scenes/pulse-schedule';
 import { ReportScene } from '~/views/scenes/report';
+import { SearchScene } from '~/views/scenes/search';
 import { SignInScene } from '~/views/scenes/sign-in';
 import { TopicScene } from '~/views/scenes/topic';
 import { useHeaderOptions } from './header-options';
@@ -80,6 +81,7 @@ export function Router({ atHome }: Props): ReactNode {
               component={Tabs}
               options={{ headerShown: false, title: t('Home') }}
             />
+            <Stack.Screen name="Search" component={SearchScene} options={{ title: t('Search') }} />
             <Stack.Screen name="Topic" component={TopicScene} options={{ title: t('Topic') }} />
             <Stack.Screen
               name="Comments"

@@ -8,6 +8,7 @@ import { fontSizes, useTheme } from '~/lib/theme';
 import { Icon } from '~/views/components/icon';
 import { ArchiveScene } from '~/views/scenes/archive';
 import { HomeScene } from '~/views/scenes/home';
+import { homeHeader } from '~/views/scenes/home/header';
 import { ProfileScene } from '~/views/scenes/profile';
 import { PulseScene } from '~/views/scenes/pulse';
 import { useHeaderOptions } from './header-options';
@@ -53,7 +54,7 @@ export function Tabs(): ReactNode {
         ),
       })}
     >
-      <Tab.Screen name="Home" component={HomeScene} options={{ title: t('Home') }} />
+      <Tab.Screen name="Home" component={HomeScene} options={{ ...homeHeader, title: t('Home') }} />
       <Tab.Screen
         name="Pulse"
         component={PulseScene}

@@ -2,24 +2,24 @@ import type { Topic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { categoryLabel, formatLabel } from '~/hooks/topics/labels';
+import { formatLabel } from '~/hooks/topics/labels';
 import { questionTypes } from '~/hooks/topics/question-types';
 import { space } from '~/lib/theme';
 import { Badge } from '../badge';
-import { Text } from '../text';
+import { Category } from './category';
 
 /** A topic's category, type and, unless it is standard, format. */
 export function TopicBadges({
   topic,
+  onCategory,
 }: {
   topic: Pick<Topic, 'categoryId' | 'type' | 'format'>;
+  onCategory?: (id: string) => void;
 }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <Text size="secondary" color="info" style={styles.category}>
-        {categoryLabel(t, topic.categoryId)}
-      </Text>
+      <Category id={topic.categoryId} onPress={onCategory} />
       <Badge label={questionTypes[topic.type].label(t)} />
       {topic.format !== 'standard' && <Badge tone="info" label={formatLabel(t, topic.format)} />}
     </View>
@@ -34,5 +34,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  category: { marginEnd: space.xs },
 });

@@ -1,66 +1,93 @@
 import type { Topic } from '@live-topic-voting/contract';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useToggleSaved } from '~/hooks/archive/saving';
+import { useOpeningFromList } from '~/hooks/next-question';
 import { useLiveCard, usePhase } from '~/hooks/topics/live';
+import { hasResults } from '~/hooks/topics/merge';
 import { space, themedStyles, touchTarget } from '~/lib/theme';
 import { Badge } from '../badge';
+import { Byline } from '../byline';
 import { Card } from '../card';
 import { Skeleton } from '../skeleton';
 import { Text } from '../text';
 import { TopicBadges } from './badges';
 import { Fact, Facts } from './fact';
+import { OptionsLine } from './options-line';
+import { Outcome } from './outcome';
 import { Bookmark } from './save-button';
 import { TimeLeft } from './time-left';
 
 interface Props {
   topic: Topic;
-  /** More lines under the facts, inside the tappable area. */
-  footer?: ReactNode;
-  /** A control for the top corner, in place of Save. */
-  action?: ReactNode;
-  /** In place of opening the topic. */
-  onPress?: () => void;
+  /** Stands above the outcome once that is final. */
+  finalMark?: ReactNode;
+  /** Makes the category a button. */
+  onCategory?: (id: string) => void;
+  /** Hears that the topic is about to open, and stops it by returning false. */
+  onOpen?: () => unknown;
 }
 
 export const TopicCard = memo(function TopicCard({
   topic,
-  footer,
-  action,
-  onPress,
+  finalMark,
+  onCategory,
+  onOpen,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const toggleSaved = useToggleSaved();
+  const noteOpening = useOpeningFromList();
+  const [pressed, setPressed] = useState(false);
   useLiveCard(topic);
   usePhase(topic);
-  const corner =
-    action ??
-    (!topic.isPulse && <Bookmark saved={topic.saved} onPress={() => toggleSaved(topic)} />);
+  const opens = {
+    onPressIn: () => setPressed(true),
+    onPressOut: () => setPressed(false),
+    onPress() {
+      if (onOpen?.() === false) return;
+      noteOpening(topic.id);
+      navigation.navigate('Topic', { id: topic.id });
+    },
+  };
+
   return (
-    <Card flush>
-      <Pressable
-        role="button"
-        onPress={onPress ?? (() => navigation.navigate('Topic', { id: topic.id }))}
-        style={({ pressed }) => [styles.body, pressed && styles.pressed]}
-      >
-        <View style={!!corner && styles.besideAction}>
-          <TopicBadges topic={topic} />
-        </View>
+    <Card flush style={pressed && styles.pressed}>
+      {/* Apart from the card's button, which may hold no other. A tap beside the category opens too. */}
+      <Pressable {...opens} accessible={false} tabIndex={-1} style={styles.top}>
+        <TopicBadges topic={topic} onCategory={onCategory} />
+      </Pressable>
+      <Pressable {...opens} role="button" style={styles.body}>
         <Text size="title">{topic.title}</Text>
+        {hasResults(topic) ? (
+          <Outcome topic={topic} finalMark={finalMark} />
+        ) : (
+          <OptionsLine topic={topic} />
+        )}
         <Facts>
           <Fact icon="stats-chart-outline">
             {t('{{count, number}} votes', { count: topic.voteCount })}
           </Fact>
+          {topic.commentCount > 0 && (
+            <Fact icon="chatbubble-outline">
+              {t('{{count, number}} comments', { count: topic.commentCount })}
+            </Fact>
+          )}
           <TimeLeft topic={topic} />
-          {topic.myOptionIds && <Badge tone="accent" icon="checkmark" label={t('Voted')} />}
         </Facts>
-        {footer}
+        {(!!topic.authorHandle || topic.myOptionIds) && (
+          <View style={styles.foot}>
+            <Byline handle={topic.authorHandle} isModerator={topic.authorIsModerator} />
+            {topic.myOptionIds && <Badge tone="accent" icon="checkmark" label={t('Voted')} />}
+          </View>
+        )}
       </Pressable>
-      {!!corner && <View style={styles.action}>{corner}</View>}
+      <View style={styles.save}>
+        <Bookmark saved={topic.saved} onPress={() => toggleSaved(topic)} />
+      </View>
     </Card>
   );
 });
@@ -77,8 +104,14 @@ export function TopicCardsSkeleton(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  body: { padding: space.lg, gap: space.sm },
   pressed: { backgroundColor: colors.sunken },
-  besideAction: { paddingEnd: touchTarget - space.md },
-  action: { position: 'absolute', top: space.xs, end: space.xs },
+  top: {
+    paddingTop: space.md,
+    paddingBottom: 10,
+    paddingStart: space.lg,
+    paddingEnd: touchTarget + space.xs,
+  },
+  body: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  save: { position: 'absolute', top: 2, end: space.xs },
 }));

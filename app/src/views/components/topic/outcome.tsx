@@ -78,13 +78,7 @@ export function Outcome({ topic, finalMark }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  outcome: {
-    gap: space.sm,
-    marginTop: space.xs,
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
+  outcome: { gap: space.sm, marginBottom: space.xs },
   line: { gap: space.xs },
   top: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
   words: { flex: 1 },

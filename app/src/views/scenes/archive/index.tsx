@@ -1,32 +1,27 @@
-import { cleanLine } from '@live-topic-voting/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 import type { ArchiveView } from '~/hooks/archive/view';
 import { useTheme } from '~/lib/theme';
 import { useUser } from '~/store/credentials';
 import { Screen, ScrollScreen } from '~/views/components/screen';
+import { SearchBand, useTypedSearch } from '~/views/components/search-band';
 import { SignInInvitation } from '~/views/components/sign-in-invitation';
 import { FilterBar, type Filters } from './filter-bar';
 import { ArchiveList } from './list';
 import { useMarksClearOnLeaving } from './new-outcome-mark';
-import { SearchBand } from './search-band';
-
-const typingPauseMs = 300;
 
 function MemberArchive(): ReactNode {
+  const { t } = useTranslation();
   const [filters, setFilters] = useState<Filters>({
     segment: 'joined',
     range: 'all',
     unvoted: false,
   });
-  const [search, setSearch] = useState('');
-  const [pausedOn] = useDebounce(cleanLine(search), typingPauseMs);
+  const { typed, q, type } = useTypedSearch();
   const { stacked } = useTheme();
   useMarksClearOnLeaving();
 
   const { segment, range, unvoted } = filters;
-  const q = search === '' ? '' : pausedOn;
   const view = useMemo<ArchiveView>(
     () => ({ segment, range, q, filter: segment === 'saved' && unvoted ? 'unvoted' : undefined }),
     [segment, range, q, unvoted],
@@ -36,7 +31,7 @@ function MemberArchive(): ReactNode {
 
   return (
     <>
-      <SearchBand value={search} onChange={setSearch} />
+      <SearchBand label={t('Search the archive')} value={typed} onChange={type} />
       <Screen>
         {!stacked && filterBar}
         <ArchiveList
@@ -46,7 +41,7 @@ function MemberArchive(): ReactNode {
           top={stacked && filterBar}
           view={view}
           onChangeFilters={change}
-          onClearSearch={() => setSearch('')}
+          onClearSearch={() => type('')}
         />
       </Screen>
     </>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useArchive } from '~/hooks/archive';
 import { isNarrowed, type ArchiveView } from '~/hooks/archive/view';
 import type { ArchiveRow } from '~/hooks/archive/rows';
+import { TopicListContext } from '~/hooks/next-question';
 import { useOnline } from '~/lib/connectivity';
 import { space } from '~/lib/theme';
 import { Chip } from '~/views/components/chip';
@@ -30,7 +31,7 @@ function typeOf(row: ArchiveRow): string {
 export function ArchiveList({ view, top, ...remedies }: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const { query, rows, segmentIsEmpty } = useArchive(view);
+  const { list, query, rows, segmentIsEmpty } = useArchive(view);
   const dayIndices = useMemo(
     () => rows.flatMap(({ kind }, index) => (kind === 'day' ? [index] : [])),
     [rows],
@@ -61,28 +62,30 @@ export function ArchiveList({ view, top, ...remedies }: Props): ReactNode {
   );
 
   return (
-    <PagedList
-      flush
-      query={query}
-      rows={rows}
-      keyOf={({ key }) => key}
-      getItemType={typeOf}
-      stickyHeaderIndices={dayIndices}
-      renderRow={(row) =>
-        row.kind === 'day' ? (
-          <DayStrip startsAt={row.startsAt} closing={unvoted} />
-        ) : (
-          <TopicRow topic={row.topic} segment={view.segment} />
-        )
-      }
-      header={header}
-      skeleton={
-        <View style={styles.inset}>
-          <TopicCardsSkeleton />
-        </View>
-      }
-      empty={<EmptyArchive view={view} segmentIsEmpty={segmentIsEmpty} {...remedies} />}
-    />
+    <TopicListContext value={list}>
+      <PagedList
+        flush
+        query={query}
+        rows={rows}
+        keyOf={({ key }) => key}
+        getItemType={typeOf}
+        stickyHeaderIndices={dayIndices}
+        renderRow={(row) =>
+          row.kind === 'day' ? (
+            <DayStrip startsAt={row.startsAt} closing={unvoted} />
+          ) : (
+            <TopicRow topic={row.topic} segment={view.segment} />
+          )
+        }
+        header={header}
+        skeleton={
+          <View style={styles.inset}>
+            <TopicCardsSkeleton />
+          </View>
+        }
+        empty={<EmptyArchive view={view} segmentIsEmpty={segmentIsEmpty} {...remedies} />}
+      />
+    </TopicListContext>
   );
 }
 

@@ -1,17 +1,14 @@
 import type { ArchiveSegment, ListedTopic } from '@live-topic-voting/contract';
-import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToggleSaved, useUnsaveHidden } from '~/hooks/archive/saving';
 import { space, touchTarget } from '~/lib/theme';
-import { hasResults } from '~/hooks/topics/merge';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
 import { Text } from '~/views/components/text';
 import { TopicCard } from '~/views/components/topic/card';
 import { Bookmark } from '~/views/components/topic/save-button';
-import { Outcome } from '~/views/components/topic/outcome';
 import { NewOutcomeMark } from './new-outcome-mark';
 import { SwipeToUnsave } from './swipe-to-unsave';
 
@@ -34,13 +31,10 @@ interface Props {
 }
 
 export const TopicRow = memo(function TopicRow({ topic, segment }: Props): ReactNode {
-  const navigation = useNavigation();
   const swiping = useRef(false);
   const noteSwiping = useCallback((now: boolean) => void (swiping.current = now), []);
-  const open = (): void => {
-    // A browser ends a swipe by mouse with a click.
-    if (!swiping.current) navigation.navigate('Topic', { id: topic.id });
-  };
+  // A browser ends a swipe by mouse with a click.
+  const mayOpen = (): boolean => !swiping.current;
 
   const toggleSaved = useToggleSaved();
   const unsaveHidden = useUnsaveHidden(topic.id);
@@ -52,13 +46,8 @@ export const TopicRow = memo(function TopicRow({ topic, segment }: Props): React
     ) : (
       <TopicCard
         topic={topic}
-        onPress={open}
-        footer={
-          topic.myOptionIds &&
-          hasResults(topic) && (
-            <Outcome topic={topic} finalMark={<NewOutcomeMark topic={topic} />} />
-          )
-        }
+        onOpen={mayOpen}
+        finalMark={topic.myOptionIds && <NewOutcomeMark topic={topic} />}
       />
     );
 

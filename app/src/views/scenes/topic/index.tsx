@@ -7,6 +7,7 @@ import { useLiveTopic } from '~/hooks/topics/live';
 import type { SceneProps } from '~/lib/nav/routes';
 import { space, themedStyles } from '~/lib/theme';
 import { markOutcomesSeen } from '~/store/seen-outcomes';
+import { Byline } from '~/views/components/byline';
 import { Card } from '~/views/components/card';
 import { LoadState } from '~/views/components/load-state';
 import { Poll } from '~/views/components/poll';
@@ -20,6 +21,7 @@ import { TopicUnavailable } from '~/views/components/topic/unavailable';
 import { Actions } from './actions';
 import { CloseEarly } from './close-early';
 import { Insights } from './insights';
+import { NextQuestion } from './next-question';
 import { TopicSkeleton } from './skeleton';
 import { TopComments } from './top-comments';
 
@@ -40,6 +42,7 @@ function Loaded({ topic }: { topic: TopicOutline }): ReactNode {
             {topic.title}
           </Text>
           {!!topic.description && <Text color="textMuted">{topic.description}</Text>}
+          <Byline handle={topic.authorHandle} isModerator={topic.authorIsModerator} />
           <Facts>
             <TimeLeft topic={topic} />
             <CloseTime topic={topic} />
@@ -47,6 +50,7 @@ function Loaded({ topic }: { topic: TopicOutline }): ReactNode {
         </View>
         <Poll topic={topic} />
       </Card>
+      <NextQuestion topic={topic} />
       <Actions topic={topic} />
       {topic.hasResults && <TopComments topic={topic} />}
       <Insights topic={topic} />

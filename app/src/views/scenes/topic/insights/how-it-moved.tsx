@@ -1,16 +1,16 @@
-import { leadingPositions, type Insights } from '@live-topic-voting/contract';
+import type { Insights } from '@live-topic-voting/contract';
 import moment from 'moment';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCurrentHistory } from '~/hooks/insights';
 import type { TopicOutline } from '~/hooks/topics';
 import { space } from '~/lib/theme';
 import { sharesOver } from '~/hooks/insights/figures';
 import { Card } from '~/views/components/card';
-import { barColor } from '~/views/components/poll/bar';
-import { sideColor } from '~/views/components/poll/battle-sides';
 import { OptionDisc } from '~/views/components/poll/option-disc';
 import { Text } from '~/views/components/text';
+import { LineSample, lineStyle } from './line-style';
 import { ShareChart } from './share-chart';
 
 interface Props {
@@ -18,26 +18,18 @@ interface Props {
   history: Insights['history'];
 }
 
-/** The chart of each option's share, and the same in words. */
-export function HowItMoved({ topic, history }: Props): ReactNode {
+const ChartCard = memo(function ChartCard({ topic, history }: Props): ReactNode {
   const { t } = useTranslation();
   const [first] = history;
   const last = history.at(-1);
   if (!first || !last || first === last) return null;
 
-  const leaders = leadingPositions(last.counts);
-  const lines = topic.options.map(({ id, label, position }) => ({
+  const isBattle = topic.format === 'battle';
+  const lines = topic.options.map(({ label, position }) => ({
     label,
     shares: sharesOver(history, position),
-    color:
-      topic.format === 'battle'
-        ? sideColor(position)
-        : barColor({
-            mine: topic.myOptionIds?.includes(id) ?? false,
-            leading: leaders.includes(position),
-          }),
+    style: lineStyle(topic.format, position),
   }));
-  const timeFormat = moment(first.at).isSame(last.at, 'day') ? 'LT' : 'll';
 
   return (
     <Card>
@@ -58,14 +50,16 @@ export function HowItMoved({ topic, history }: Props): ReactNode {
       <ShareChart
         lines={lines}
         steps={history.map(({ participantCount }) => participantCount)}
-        ends={[first, last].map(({ at }) => moment(at).format(timeFormat))}
+        ends={[first, last].map(({ at }) => moment(at).format('ll[\n]LT'))}
+        named={isBattle}
       />
       <View style={styles.legend}>
-        {lines.map(({ label, shares }, position) => {
+        {lines.map(({ label, shares, style }, position) => {
           const words = { option: label, from: shares[0], to: shares.at(-1) };
           return (
             <View key={position} style={styles.entry}>
-              <OptionDisc position={position} />
+              {!isBattle && <OptionDisc position={position} />}
+              <LineSample {...style} />
               <Text size="secondary" style={styles.sentence}>
                 {words.from === words.to
                   ? t('{{option}}: {{to}}%, as at the start', words)
@@ -77,10 +71,15 @@ export function HowItMoved({ topic, history }: Props): ReactNode {
       </View>
     </Card>
   );
+});
+
+/** The chart of each option's share, and the same in words. */
+export function HowItMoved({ topic, history }: Props): ReactNode {
+  return <ChartCard topic={topic} history={useCurrentHistory(topic.id, history)} />;
 }
 
 const styles = StyleSheet.create({
   legend: { gap: space.sm },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   sentence: { writingDirection: 'ltr' },
 });

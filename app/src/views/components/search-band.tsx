@@ -1,21 +1,53 @@
-import { limits } from '@live-topic-voting/contract';
-import type { ReactNode } from 'react';
+import { cleanLine, limits } from '@live-topic-voting/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebouncedCallback } from 'use-debounce';
 import { space, themedStyles, touchTarget } from '~/lib/theme';
-import { Column } from '~/views/components/column';
-import { Icon } from '~/views/components/icon';
-import { IconButton } from '~/views/components/icon-button';
-import { Input } from '~/views/components/input';
+import { Column } from './column';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { Input } from './input';
+
+const typingPauseMs = 300;
+
+interface TypedSearch {
+  typed: string;
+  /** What to search for: the text as it stood at the last pause in typing. */
+  q: string;
+  type: (text: string) => void;
+  /** Skips the pause, and returns what is searched for. */
+  searchNow: (text: string) => string;
+}
+
+export function useTypedSearch(): TypedSearch {
+  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState('');
+  const setAfterPause = useDebouncedCallback(setQ, typingPauseMs);
+  const type = (text: string): void => {
+    setTyped(text);
+    setAfterPause(cleanLine(text));
+    if (text === '') setAfterPause.flush();
+  };
+  const searchNow = (text: string): string => {
+    type(text);
+    setAfterPause.flush();
+    return cleanLine(text);
+  };
+  return { typed, q, type, searchNow };
+}
 
 interface Props {
+  label: string;
   value: string;
   onChange: (search: string) => void;
+  onSubmit?: () => void;
+  autoFocus?: boolean;
 }
 
 /** A white field on a band that continues the header. */
-export function SearchBand({ value, onChange }: Props): ReactNode {
+export function SearchBand({ label, value, onChange, onSubmit, autoFocus }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
@@ -25,7 +57,9 @@ export function SearchBand({ value, onChange }: Props): ReactNode {
         <View>
           <Input
             hideLabel
-            label={t('Search the archive')}
+            label={label}
+            autoFocus={autoFocus}
+            onSubmitEditing={onSubmit}
             placeholder={t('Search')}
             value={value}
             onChangeText={(text) => onChange([...text].slice(0, limits.search.max).join(''))}

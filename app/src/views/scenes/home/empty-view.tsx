@@ -1,18 +1,14 @@
 import type { FeedView } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFeed } from '~/hooks/feed';
 import { EmptyState } from '~/views/components/empty-state';
-import { PagedList } from '~/views/components/paged-list';
-import { TopicCard, TopicCardsSkeleton } from '~/views/components/topic/card';
-import { createButtonRoom } from './create-button';
 
 interface Props {
   view: FeedView;
   onCreate: () => void;
 }
 
-function EmptyFeed({ view, onCreate }: Props): ReactNode {
+export function EmptyView({ view, onCreate }: Props): ReactNode {
   const { t } = useTranslation();
   const words = {
     new: { title: t('No topics yet'), hint: t('Ask the first question.') },
@@ -36,20 +32,6 @@ function EmptyFeed({ view, onCreate }: Props): ReactNode {
       icon="stats-chart-outline"
       {...words[view]}
       action={{ label: t('Create'), onPress: onCreate }}
-    />
-  );
-}
-
-export function Feed({ view, onCreate }: Props): ReactNode {
-  const query = useFeed(view);
-  return (
-    <PagedList
-      query={query}
-      keyOf={({ id }) => id}
-      renderRow={(topic) => <TopicCard topic={topic} />}
-      skeleton={<TopicCardsSkeleton />}
-      empty={<EmptyFeed view={view} onCreate={onCreate} />}
-      endSpace={createButtonRoom}
     />
   );
 }
