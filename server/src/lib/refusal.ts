@@ -16,7 +16,8 @@ export class Refusal extends Error {
     readonly code: RefusalCode,
     readonly details: Details = {},
   ) {
-    super(Object.values(details.fields ?? {})[0] ?? refusals[code].message);
+    // A field's message may quote the request, as the one for an unknown key does.
+    super(Object.values(details.fields ?? {})[0]?.slice(0, 300) ?? refusals[code].message);
   }
 
   get body(): RefusalBody {

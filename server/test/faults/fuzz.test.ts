@@ -1,7 +1,6 @@
-import { decisionActions, refusalSchema, routes } from '@live-topic-voting/contract';
+import { limits, refusalSchema, routes } from '@live-topic-voting/contract';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { z } from 'zod';
 import { send, topicInput } from '../support/api-client';
 import {
   asCursor,
@@ -10,9 +9,11 @@ import {
   fuzzing,
   hostileValue,
   nearlyValid,
+  oversizedValues,
 } from '../support/arbitraries';
 import { connectLive } from '../support/live-client';
 import { liveALittle } from '../support/lively-community';
+import { fieldValues } from '../support/schema-values';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
@@ -26,7 +27,10 @@ const { signupToken } = await server.guest.ok('POST /auth/verify', {
   code: '000000',
 });
 const anyId = fc.constantFrom(topic.id, comment.id, pulse.id, mute.id, reader.user.id, ranking.id);
-const anyTime = fc.constantFrom(server.timeIn(-60), server.timeIn(60), ...edgeTimes);
+const anyTime = fc.oneof(
+  fc.constantFrom(server.timeIn(-60), server.timeIn(60)),
+  fc.constantFrom(...edgeTimes),
+);
 const anyNumber = fc.constantFrom(...edgeNumbers);
 
 /** The shapes that real cursors have, with edge values in them, and then any shape. */
@@ -43,48 +47,27 @@ const cursor = fc
 const constants = (object) =>
   Object.fromEntries(Object.entries(object).map(([name, value]) => [name, fc.constant(value)]));
 
+/** By field name, where a value made from the schema would not get past validation or find anything. */
 const likelyValues = {
   ...constants({ ...topicInput(), signupToken, email: 'fuzz@example.com', code: '000000' }),
-  ...constants({ handle: 'fuzzer', birthYear: 2000, body: 'Hello', value: 'food', q: 'drink' }),
-  ...constants({ credential: { id: 'AAAA', response: {} } }),
+  ...constants({ handle: 'fuzzer', birthYear: 2000, value: 'food', q: 'drink' }),
   id: fc.oneof(fc.constantFrom(topic.id, comment.id, pulse.id), anyId),
   topicId: fc.oneof(fc.constant(topic.id), anyId),
   targetId: fc.oneof(fc.constantFrom(topic.id, comment.id), anyId),
   userId: fc.oneof(fc.constant(reader.user.id), anyId),
-  parentId: fc.option(anyId, { freq: 2 }),
   optionIds: fc.subarray(topic.options.map(({ id }) => id)),
-  decisions: fc.array(
-    fc.record({
-      action: fc.constantFrom(...decisionActions),
-      targetType: fc.constant('comment'),
-      targetId: fc.oneof(fc.constant(comment.id), anyId),
-      userId: fc.constant(reader.user.id),
-      hideContent: fc.boolean(),
-    }),
-    { maxLength: 3 },
-  ),
-  decisionIds: fc.array(anyId, { maxLength: 3 }),
-  heldWords: fc.array(fc.string({ unit: 'binary' }), { maxLength: 3 }),
-  savedAt: anyTime,
-  pulseAt: fc.oneof(fc.constant(server.timeIn(60)), anyTime),
   cursor: fc.option(cursor, { nil: undefined }),
 };
 
-/** Any choice that the schema lists, or else a likely value. A field with neither is only spoiled. */
-function fieldsOf({ input }) {
-  const { properties } = z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' });
-  const arbitraryOf = (name, { anyOf, enum: choices = anyOf?.[0].enum }) =>
-    choices ? fc.constantFrom(...choices) : (likelyValues[name] ?? fc.constant(undefined));
-  return Object.fromEntries(
-    Object.entries(properties).map(([name, field]) => [name, arbitraryOf(name, field)]),
-  );
-}
+const fieldsOf = ({ input }) => fieldValues(input, { byName: likelyValues, anyId, anyTime });
 
-/** A URL carries only well-formed text. */
+/** A URL carries only well-formed text, and Node itself refuses one of more than 16 KB. */
 function fitForUrl(name, input) {
   const inUrl = (field) => /^(GET|DELETE)/.test(name) || name.includes(`:${field}`);
   const asText = (value) =>
-    Buffer.from(typeof value === 'object' ? JSON.stringify(value) : String(value)).toString();
+    Buffer.from(
+      (typeof value === 'object' ? JSON.stringify(value) : String(value)).slice(0, 1200),
+    ).toString();
   return Object.fromEntries(
     Object.entries(input).map(([field, value]) => [
       field,
@@ -98,6 +81,7 @@ function expectOrderly({ status, body, text }) {
   if (status >= 400) {
     expect(status).not.toBe(400);
     refusalSchema.parse(body);
+    expect(Buffer.byteLength(text)).toBeLessThanOrEqual(limits.refusalBytes);
   }
 }
 
@@ -113,6 +97,11 @@ test.each(names)('%s answers any input in good order', async (name) => {
   const fields = fieldsOf(route);
   let member = route.access === 'moderator' || endsSignIn(name) ? await newCaller() : author;
   let pastValidation = 0;
+  const [valid] = fc.sample(fc.record(fields), { seed: fuzzing.seed, numRuns: 1 });
+  const oversized = Object.keys(fields).flatMap((field) =>
+    oversizedValues.map((value) => [{ ...valid, [field]: value }]),
+  );
+  const randomRuns = Object.keys(fields).length > 0 ? fuzzing.numRuns : 3;
 
   await fc.assert(
     fc.asyncProperty(nearlyValid(fields), async (input) => {
@@ -127,7 +116,7 @@ test.each(names)('%s answers any input in good order', async (name) => {
       if ([401, 409, 429].includes(reply.status) && route.access !== 'public')
         member = await newCaller();
     }),
-    { ...fuzzing, numRuns: Object.keys(fields).length > 0 ? fuzzing.numRuns : 3 },
+    { ...fuzzing, examples: oversized, numRuns: oversized.length + randomRuns },
   );
   expect(pastValidation, 'A required field needs a likely value').toBeGreaterThan(0);
 });

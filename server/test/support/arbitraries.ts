@@ -55,10 +55,21 @@ export const hostileValue = fc.oneof(
   fc.jsonValue({ maxDepth: 3 }),
 );
 
+const markRun = `a${'\u0316\u0301'.repeat(15_000)}`;
+
+/** Each nearly fills a request's body. */
+export const oversizedValues = [
+  markRun,
+  [markRun],
+  Array(30_000).fill(0),
+  Object.fromEntries(Array.from({ length: 5000 }, (_, key) => [`k${key}`, 0])),
+];
+
 /** A valid object with up to two fields spoiled, so that most get past the first check. */
 export function nearlyValid(validFields) {
   const names = Object.keys(validFields);
-  const spoiled = fc.dictionary(fc.constantFrom('unknown', ...names), hostileValue, { maxKeys: 2 });
+  const name = fc.constantFrom('unknown'.repeat(700), ...names);
+  const spoiled = fc.dictionary(name, hostileValue, { maxKeys: 2 });
   return fc.tuple(fc.record(validFields), spoiled).map(([valid, bad]) => ({ ...valid, ...bad }));
 }
 
