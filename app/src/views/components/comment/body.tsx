@@ -1,3 +1,4 @@
+import { hasTallStack } from '@live-topic-voting/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, type GestureResponderEvent } from 'react-native';
@@ -40,7 +41,8 @@ export function CommentBody({ text }: { text: string }): ReactNode {
   const shown = unfolded ? text : start;
   return (
     <>
-      <Text selectable>
+      {/* Clipped here too, because a link inside it cannot clip its own marks. */}
+      <Text selectable style={hasTallStack(shown) && styles.clipped}>
         {splitLinks(shown).map(({ text, href }, place) =>
           href ? <Link key={place} text={text} href={href} /> : text,
         )}
@@ -59,6 +61,7 @@ export function CommentBody({ text }: { text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
   link: { textDecorationLine: 'underline' },
   more: { alignSelf: 'flex-start', marginLeft: -space.md },
 });
