@@ -33,6 +33,10 @@ export const limits = {
   pageSize: 20,
   bodyBytes: 64 * 1024,
   refusalBytes: 4000,
+  /** How long a client may take to send a request, to read on in a stream, or to answer a ping. */
+  stalledSeconds: 30,
+  /** With PostgreSQL. Callers hear 503 before the app gives up at 15 s, even when it has frozen. */
+  databaseSeconds: { connection: 4, query: 9 },
   /** In each server process. A member's ballots are not counted. */
   callsInFlight: { member: 64, connection: 64, ballotsOnConnection: 1000 },
   /** No chart point or pairing rests on fewer ballots, so that none gives a voter away. */

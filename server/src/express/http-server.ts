@@ -65,7 +65,9 @@ export function createHttpServer(context: Context, extraRouting: Routing = {}): 
     {
       IncomingMessage: AppRequest,
       ServerResponse: AppResponse,
-      requestTimeout: 30 * SECOND,
+      requestTimeout: limits.stalledSeconds * SECOND,
+      // How late that may be noticed. Node's default would double it.
+      connectionsCheckingInterval: 5 * SECOND,
       // Longer than a proxy keeps an idle connection, so it never reuses one that is closing.
       keepAliveTimeout: 125 * SECOND,
     },

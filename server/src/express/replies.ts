@@ -1,4 +1,4 @@
-import { fieldErrors, refusals, serverTimeHeader } from '@live-topic-voting/contract';
+import { fieldErrors, limits, refusals, serverTimeHeader } from '@live-topic-voting/contract';
 import type { Request, Response } from 'express';
 import { InputValidationError } from 'express-zod-api';
 import createHttpError from 'http-errors';
@@ -58,7 +58,7 @@ export function sendJsonStream(
   json: Readable,
 ): void {
   response.writeHead(status, { ...apiHeaders(context), 'content-type': jsonType });
-  response.setTimeout(30 * SECOND, () => response.destroy());
+  response.setTimeout(limits.stalledSeconds * SECOND, () => response.destroy());
   pipeline(json, response, (err) => {
     if (err) context.log.warn({ err }, 'A streamed reply was cut short');
   });

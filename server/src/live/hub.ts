@@ -1,4 +1,9 @@
-import { clientMessageSchema, closeCodes, type ClientMessage } from '@live-topic-voting/contract';
+import {
+  clientMessageSchema,
+  closeCodes,
+  limits,
+  type ClientMessage,
+} from '@live-topic-voting/contract';
 import type { Server } from 'node:http';
 import { SECOND } from '~/lib/clock';
 import type { Context } from '~/lib/context';
@@ -93,7 +98,7 @@ export function startLive(context: Context, server: Server): () => void {
     setInterval(checkSessions, 45 * SECOND),
     setInterval(
       coalesced(() => forEachYielding(peers, heartbeat)),
-      30 * SECOND,
+      limits.stalledSeconds * SECOND,
     ),
   ];
 

@@ -1,3 +1,4 @@
+import { limits } from '@live-topic-voting/contract';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { parse } from 'pg-connection-string';
@@ -10,10 +11,10 @@ import { sessionSettings } from './session-settings';
 
 const migrationLock = 0x17_70_01;
 
-/** Callers hear 503 before the app gives up at 15 s, even when the database has frozen. */
+/** The database gives up on a query first, unless it has frozen. */
 const timeLimits: pg.PoolConfig = {
-  statement_timeout: 8 * SECOND,
-  query_timeout: 9 * SECOND,
+  statement_timeout: (limits.databaseSeconds.query - 1) * SECOND,
+  query_timeout: limits.databaseSeconds.query * SECOND,
   idle_in_transaction_session_timeout: 30 * SECOND,
 };
 
@@ -23,7 +24,7 @@ export function connectionTo(url: string, defaults: pg.ClientConfig = {}): pg.Cl
   const { options = process.env.PGOPTIONS ?? '', ...named } = parse(url);
   return {
     application_name: 'live-topic-voting',
-    connectionTimeoutMillis: 4 * SECOND,
+    connectionTimeoutMillis: limits.databaseSeconds.connection * SECOND,
     keepAlive: true,
     ...defaults,
     ...(named as pg.ClientConfig),
