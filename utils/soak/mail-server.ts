@@ -23,7 +23,7 @@ export async function startMailServer({
   ...options
 }: MailServerOptions = {}): Promise<MailServer> {
   const codes = new Map<string, string>();
-  const arrivals = new EventEmitter();
+  const arrivals = new EventEmitter().setMaxListeners(0);
 
   async function take(email: string, mail: string): Promise<void> {
     await inspect?.(email);

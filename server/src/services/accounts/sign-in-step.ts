@@ -1,4 +1,5 @@
 import { limits } from '@live-topic-voting/contract';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { SECOND } from '~/lib/clock';
 import { perServer, type Context } from '~/lib/context';
@@ -7,6 +8,7 @@ import { Refusal } from '~/lib/refusal';
 
 /** Small, because on the embedded database a vote may have to wait for one batch. */
 const batchSize = 50;
+const longestRestMs = 100;
 const signInLock = 0x17_70_02;
 
 /** Reads what a batch needs, decides its requests in order, and writes. One outcome for each. */
@@ -35,9 +37,9 @@ export function signInStep<Request, Result>(
   const waitingOf = perServer((): Waiting<Request, Result>[] => []);
 
   async function runBatch(context: Context): Promise<void> {
-    const waiting = waitingOf(context);
+    const [turn, waiting, began] = [turnOf(context), waitingOf(context), performance.now()];
     const batch = waiting.splice(0, batchSize);
-    if (waiting.length > 0) void turnOf(context)(runBatch, context);
+    if (waiting.length > 0) void turn(runBatch, context);
     try {
       const outcomes = await context.db.transaction(async (tx) => {
         await tx.execute(`select pg_advisory_xact_lock(${signInLock})`);
@@ -50,6 +52,8 @@ export function signInStep<Request, Result>(
     } catch (error) {
       for (const { reject } of batch) reject(error);
     }
+    // In a crowd, rest for as long as the batch took, which leaves the votes half the connection.
+    if (turn.pendingCount > 0) await sleep(Math.min(performance.now() - began, longestRestMs));
   }
 
   return (context, request) =>
