@@ -15,6 +15,7 @@ import { useSeenOutcomes } from './seen-outcomes';
 import { useSelections } from './selections';
 import { useSetAside } from './set-aside';
 import { useSettings, useUnsentSettings } from './settings';
+import { useSignInProgress, useSignUpPause } from './sign-in-progress';
 import { useTopicDraft } from './topic-draft';
 
 export type AnyStore = StoreApi<object> & { onDevice?: OnDevice };
@@ -30,6 +31,8 @@ export const deviceStores: AnyStore[] = [
   useOnboarding,
   useSetAside,
   useSettings,
+  useSignInProgress,
+  useSignUpPause,
 ];
 
 /** These hold one member's things. What a guest put in them passes to whoever they sign in as. */

@@ -13,6 +13,8 @@ export function usePasskeys(): UseQueryResult<Page<Passkey>> {
 
 export function useAddPasskey(): Write {
   return useWrite({
+    // Removing one ends the cause of "too many", and of "this device has one".
+    entered: [usePasskeys().data?.items.length],
     send: (_, session) => addPasskey().then(() => passkeysQuery.reload(session)),
     describe: passkeyErrorMessage,
   });

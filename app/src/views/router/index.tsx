@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignInWatch } from '~/hooks/session/sign-in-gate';
+import { resumeSignIn } from '~/hooks/sign-in/progress';
 import { linkingOptions } from '~/lib/nav/linking';
 import { navigationRef } from '~/lib/nav/navigation-ref';
 import type { StackRoutes } from '~/lib/nav/routes';
@@ -61,7 +62,10 @@ export function Router({ atHome }: Props): ReactNode {
       ref={navigationRef}
       linking={linking}
       initialState={initialState}
-      onReady={checkSignIn}
+      onReady={() => {
+        if (!atHome) resumeSignIn();
+        checkSignIn();
+      }}
       onStateChange={checkSignIn}
       theme={containerTheme}
     >

@@ -1,34 +1,29 @@
-import type { ReplyOf } from '@live-topic-voting/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignInStep } from '~/hooks/sign-in';
+import { useSendCode, useVerifyCode } from '~/hooks/sign-in';
+import { hasCode } from '~/lib/http/api-error';
 import { showToast } from '~/lib/toast';
+import { forgetSignInProgress } from '~/store/sign-in-progress';
 import { Button } from '~/views/components/button';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Input } from '~/views/components/input';
 import { Text } from '~/views/components/text';
+import { MailboxTaken } from './turned-away';
 
-interface Props {
-  email: string;
-  onVerified: (reply: ReplyOf<'POST /auth/verify'>) => void;
-  onBack: () => void;
-}
-
-export function CodeStep({ email, onVerified, onBack }: Props): ReactNode {
+export function CodeStep({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
-  const form = useSignInStep('POST /auth/verify', {
-    once: true,
+  const form = useVerifyCode({ entered: [code] });
+  const resend = useSendCode({
     entered: [code],
-    onDone: onVerified,
-  });
-  const resend = useSignInStep('POST /auth/code', {
     onDone() {
       form.clear();
       showToast(t('A new code is on its way'));
     },
   });
   const verify = (): void => form.run({ email, code });
+
+  if (hasCode(form.error, 'mailbox_taken')) return <MailboxTaken />;
   return (
     <>
       <Text heading size="heading">
@@ -39,6 +34,7 @@ export function CodeStep({ email, onVerified, onBack }: Props): ReactNode {
       </Text>
       <Input
         label={t('Code')}
+        hint={t('It can take a minute to arrive. Check your spam folder too.')}
         value={code}
         onChangeText={setCode}
         onSubmitEditing={verify}
@@ -52,10 +48,10 @@ export function CodeStep({ email, onVerified, onBack }: Props): ReactNode {
         kind="plain"
         label={t('Send a new code')}
         busy={resend.busy}
-        onPress={() => resend.run({ email })}
+        onPress={() => resend.run(email)}
       />
       <InlineMessage message={resend.problem} />
-      <Button kind="plain" label={t('Use another address')} onPress={onBack} />
+      <Button kind="plain" label={t('Use another address')} onPress={forgetSignInProgress} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignInStep } from '~/hooks/sign-in';
+import { useOffersSignUp, useSendCode } from '~/hooks/sign-in';
 import { Button } from '~/views/components/button';
 import { Input } from '~/views/components/input';
 import { Text } from '~/views/components/text';
@@ -8,20 +8,22 @@ import { Text } from '~/views/components/text';
 interface Props {
   email: string;
   onChange: (email: string) => void;
-  onSent: () => void;
 }
 
-export function EmailStep({ email, onChange, onSent }: Props): ReactNode {
+export function EmailStep({ email, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const form = useSignInStep('POST /auth/code', { once: true, entered: [email], onDone: onSent });
-  const send = (): void => form.run({ email });
+  const offersSignUp = useOffersSignUp();
+  const form = useSendCode({ entered: [email] });
+  const send = (): void => form.run(email);
   return (
     <>
       <Text heading size="heading">
         {t('Have your say')}
       </Text>
       <Text color="textMuted">
-        {t('Sign in or create an account with a code sent to your email.')}
+        {offersSignUp
+          ? t('Sign in or create an account with a code sent to your email.')
+          : t('Sign in with a code sent to your email.')}
       </Text>
       <Input
         label={t('Email')}
