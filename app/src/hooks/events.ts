@@ -8,6 +8,8 @@ export interface Events {
   /** My ballot is now known to be counted, whether it was cast here or on another device. */
   voted: [topic: Topic];
   topicPublished: [topic: Topic];
+  /** I have deleted it here. */
+  topicDeleted: [topicId: string];
   /** The server's final counts have replaced an open copy. */
   topicClosed: [topic: Topic];
   /** The server has confirmed a save or an unsave. */
@@ -16,6 +18,7 @@ export interface Events {
   commentDeleted: [commentId: string];
   /** Carries the filter as it now stands. */
   mutesChanged: [filter: MuteFilter];
+  blocksChanged: [];
   /** My report or decision may have hidden the target, or brought it back. */
   targetModerated: [target: TargetRef];
   /** A Pulse question was published, moved or withdrawn, here or elsewhere. */

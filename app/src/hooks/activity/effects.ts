@@ -19,7 +19,9 @@ export const activitySubject: Subject = {
       onForeground(reload),
       events.on('topicClosed', () => void unreadQuery.reload(session)),
       events.on('mutesChanged', reload),
+      events.on('blocksChanged', reload),
       events.on('commentDeleted', reload),
+      events.on('topicDeleted', reload),
     ];
   },
 };

@@ -1,6 +1,7 @@
 import { accountSubject } from '~/hooks/account/effects';
 import { activitySubject } from '~/hooks/activity/effects';
 import { archiveSubject } from '~/hooks/archive/effects';
+import { blocksSubject } from '~/hooks/blocks/effects';
 import { commentsSubject } from '~/hooks/comments/effects';
 import { feedSubject } from '~/hooks/feed/effects';
 import { mutesSubject } from '~/hooks/mutes/effects';
@@ -8,6 +9,7 @@ import { myTopicsSubject } from '~/hooks/my-topics/effects';
 import { notificationsSubject } from '~/hooks/notifications/effects';
 import { pulseScheduleSubject } from '~/hooks/pulse-schedule/effects';
 import { pulseSubject } from '~/hooks/pulse/effects';
+import { reportsSubject } from '~/hooks/reports/effects';
 import type { Subject } from '~/hooks/session';
 import { topicsSubject } from '~/hooks/topics/effects';
 import { votingSubject } from '~/hooks/voting/effects';
@@ -16,6 +18,7 @@ export const subjects: Subject[] = [
   accountSubject,
   activitySubject,
   archiveSubject,
+  blocksSubject,
   commentsSubject,
   feedSubject,
   mutesSubject,
@@ -23,6 +26,7 @@ export const subjects: Subject[] = [
   notificationsSubject,
   pulseScheduleSubject,
   pulseSubject,
+  reportsSubject,
   topicsSubject,
   votingSubject,
 ];

@@ -8,5 +8,6 @@ export const commentsSubject: Subject = {
       for (const kind of [commentList, linkedThread, topComments]) void kind.reload(session);
     }),
     session.events.on('mutesChanged', () => void topComments.reload(session)),
+    session.events.on('blocksChanged', () => void topComments.reload(session)),
   ],
 };

@@ -1,4 +1,5 @@
 import type { Topic } from '@live-topic-voting/contract';
+import { hasBlockedAuthor } from '~/hooks/blocks';
 import type { Session, Subject } from '~/hooks/session';
 import { mapPages, type Pages } from '~/lib/http/paging';
 import { feedList } from './queries';
@@ -30,6 +31,9 @@ export const feedSubject: Subject = {
   cached: [feedList],
   effects: (session) => [
     session.events.on('mutesChanged', ({ hidesTopic }) => dropCards(session, hidesTopic)),
+    session.events.on('blocksChanged', () =>
+      dropCards(session, (topic) => hasBlockedAuthor(session, topic)),
+    ),
     session.events.on('topicPublished', (topic) => putFirstInNew(session, topic)),
     session.events.on('voted', () => (lastVote(session).at = performance.now())),
   ],

@@ -1,6 +1,7 @@
 import { muteFilter, type Mute, type MuteFilter, type Page } from '@live-topic-voting/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { changeWholeList } from '~/hooks/cache/whole-list';
 import type { Session } from '~/hooks/session';
 import { useWrite, type FormOptions, type Write } from '~/hooks/write';
 import { checkedCall } from '~/hooks/write/checked-call';
@@ -28,10 +29,7 @@ export async function loadMuteFilter({ queryClient }: Session): Promise<MuteFilt
 }
 
 function changeMutes(session: Session, change: (mutes: Mute[]) => Mute[]): void {
-  const key = mutesQuery.key({});
-  const items = change(session.queryClient.getQueryData(key)?.items ?? []);
-  session.queryClient.setQueryData(key, { items, nextCursor: null });
-  void mutesQuery.reload(session);
+  const items = changeWholeList(session, mutesQuery, change);
   session.events.emit('mutesChanged', muteFilter(items));
 }
 

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState } from 'react';
 import type { ListOptions } from '~/hooks/cache/define';
+import { isUnwanted } from '~/hooks/collapsing';
 import { perSession, useSession, type Session } from '~/hooks/session';
 import { isClosed } from '~/hooks/topics/deadline';
 import { serverNow } from '~/lib/clock';
@@ -48,9 +49,16 @@ const awaitsMyVote = (topic: ListedTopic): topic is Topic =>
   topic.status === 'open' && !topic.myOptionIds && !isClosed(topic, serverNow());
 
 /** A list that has dropped the topic, as "Not voted yet" in Saved does, is read from its start. */
-function questionAfter(topics: ListedTopic[], topicId: string): Topic | undefined {
+function questionAfter(
+  session: Session,
+  topics: ListedTopic[],
+  topicId: string,
+): Topic | undefined {
   const place = topics.findIndex(({ id }) => id === topicId);
-  return topics.slice(place + 1).find(awaitsMyVote);
+  return topics
+    .slice(place + 1)
+    .filter(awaitsMyVote)
+    .find((topic) => !isUnwanted(session, topic));
 }
 
 /** The open topics of a long list end well before the list does. */
@@ -63,13 +71,14 @@ interface NextQuestion {
 
 /** The list's next open topic that I have not answered. It loads further pages to find one. */
 export function useNextQuestion(list: TopicList, topicId: string): NextQuestion {
+  const session = useSession();
   const focused = useIsFocused();
   const online = useOnline();
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = useInfiniteQuery({
     ...list,
     enabled: false,
     select(pages) {
-      const next = questionAfter(itemsOf(pages), topicId);
+      const next = questionAfter(session, itemsOf(pages), topicId);
       return {
         pageCount: pages.pages.length,
         next: next && { id: next.id, title: next.title, status: next.status },

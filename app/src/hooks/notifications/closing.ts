@@ -1,4 +1,5 @@
 import { closingNotice, type Topic } from '@live-topic-voting/contract';
+import { hasBlockedAuthor } from '~/hooks/blocks';
 import { loadMuteFilter } from '~/hooks/mutes';
 import type { Session } from '~/hooks/session';
 import { adding } from './plan';
@@ -9,5 +10,6 @@ export async function scheduleClosing(session: Session, topic: Topic): Promise<v
   const notice = closingNotice(topic.id, topic.title, Date.parse(topic.closesAt));
   // Someone who voted within the last hour has just seen the deadline.
   if (topic.status !== 'open' || !topic.votedAt || topic.votedAt >= notice.dueAt) return;
+  if (hasBlockedAuthor(session, topic)) return;
   if (!(await loadMuteFilter(session)).hidesTopic(topic)) await reviseSchedule(adding(notice));
 }

@@ -60,6 +60,8 @@ function runNotifications(session: Session): Stop[] {
     events.on('pulseChanged', soon),
     events.on('saveChanged', soon),
     events.on('mutesChanged', soon),
+    events.on('blocksChanged', soon),
+    events.on('topicDeleted', soon),
     events.on('settingsSaved', soon),
     usePushPermission.subscribe(soon),
     useSettings.subscribe((settings, before) => {

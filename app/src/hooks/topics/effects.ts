@@ -1,7 +1,7 @@
 import { onQueryLoaded } from '~/hooks/cache/query-client';
 import type { Subject } from '~/hooks/session';
 import { onLiveMessage } from '~/lib/live';
-import { reloadTopic, topicQuery } from './queries';
+import { reloadTopic, setTopic, topicQuery } from './queries';
 import { applyTally } from './tallies';
 
 export const topicsSubject: Subject = {
@@ -13,6 +13,7 @@ export const topicsSubject: Subject = {
       if (topicId && code === 'not_found') reloadTopic(session, topicId);
     }),
     session.events.on('commentPosted', ({ topicId }) => reloadTopic(session, topicId)),
+    session.events.on('topicDeleted', (id) => setTopic(session, { id, status: 'hidden' })),
     session.events.on('targetModerated', ({ targetType, targetId }) => {
       if (targetType === 'topic') reloadTopic(session, targetId);
     }),

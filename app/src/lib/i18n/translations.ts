@@ -6,6 +6,7 @@ import enDiscussion from '../../../assets/locales/en/discussion.json';
 import enHome from '../../../assets/locales/en/home.json';
 import enProfile from '../../../assets/locales/en/profile.json';
 import enPulse from '../../../assets/locales/en/pulse.json';
+import enSafety from '../../../assets/locales/en/safety.json';
 import enVoting from '../../../assets/locales/en/voting.json';
 import esActivity from '../../../assets/locales/es/activity.json';
 import esArchive from '../../../assets/locales/es/archive.json';
@@ -14,6 +15,7 @@ import esDiscussion from '../../../assets/locales/es/discussion.json';
 import esHome from '../../../assets/locales/es/home.json';
 import esProfile from '../../../assets/locales/es/profile.json';
 import esPulse from '../../../assets/locales/es/pulse.json';
+import esSafety from '../../../assets/locales/es/safety.json';
 import esVoting from '../../../assets/locales/es/voting.json';
 import jaActivity from '../../../assets/locales/ja/activity.json';
 import jaArchive from '../../../assets/locales/ja/archive.json';
@@ -22,6 +24,7 @@ import jaDiscussion from '../../../assets/locales/ja/discussion.json';
 import jaHome from '../../../assets/locales/ja/home.json';
 import jaProfile from '../../../assets/locales/ja/profile.json';
 import jaPulse from '../../../assets/locales/ja/pulse.json';
+import jaSafety from '../../../assets/locales/ja/safety.json';
 import jaVoting from '../../../assets/locales/ja/voting.json';
 
 /** English sentences are the keys, so `en` holds only plural forms. */
@@ -35,6 +38,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...enArchive,
     ...enDiscussion,
     ...enProfile,
+    ...enSafety,
   },
   es: {
     ...esCommon,
@@ -45,6 +49,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...esArchive,
     ...esDiscussion,
     ...esProfile,
+    ...esSafety,
   },
   ja: {
     ...jaCommon,
@@ -55,5 +60,6 @@ export const translations: Record<Language, Record<string, string>> = {
     ...jaArchive,
     ...jaDiscussion,
     ...jaProfile,
+    ...jaSafety,
   },
 };

@@ -27,6 +27,7 @@ export function linkingOptions(): LinkingOptions<StackRoutes> {
         PulseSchedule: 'moderation/pulse',
         PulseComposer: 'moderation/pulse/new',
         Mutes: 'mutes',
+        Blocks: 'blocks',
         MyTopics: 'my-topics',
         Passkeys: 'passkeys',
         Language: 'language',

@@ -1,4 +1,4 @@
-import type { FeedView, TargetRef } from '@live-topic-voting/contract';
+import type { Block, FeedView, ReportReason, TargetRef } from '@live-topic-voting/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -20,11 +20,13 @@ export type StackRoutes = {
   HiddenPosts: undefined;
   Create: undefined;
   SignIn: undefined;
-  Report: TargetRef;
+  /** With the target's author if they can be blocked, and the reason if it has been chosen. */
+  Report: TargetRef & Partial<Block> & { reason?: ReportReason };
   Moderation: undefined;
   PulseSchedule: undefined;
   PulseComposer: undefined;
   Mutes: undefined;
+  Blocks: undefined;
   MyTopics: undefined;
   Passkeys: undefined;
   Language: undefined;

@@ -11,6 +11,7 @@ import { useTheme } from '~/lib/theme';
 import { useOnboarding } from '~/store/onboarding';
 import { IconButton } from '~/views/components/icon-button';
 import { ActivityScene, HiddenPostsScene } from '~/views/scenes/activity';
+import { BlocksScene } from '~/views/scenes/blocks';
 import { CommentsScene } from '~/views/scenes/comments';
 import { CreateScene } from '~/views/scenes/create';
 import { LanguageScene } from '~/views/scenes/language';
@@ -123,6 +124,11 @@ export function Router({ atHome }: Props): ReactNode {
               options={{ title: t('New Pulse question') }}
             />
             <Stack.Screen name="Mutes" component={MutesScene} options={{ title: t('Mutes') }} />
+            <Stack.Screen
+              name="Blocks"
+              component={BlocksScene}
+              options={{ title: t('Blocked members') }}
+            />
             <Stack.Screen
               name="MyTopics"
               component={MyTopicsScene}

@@ -2,6 +2,6 @@
 export interface Question {
   title: string;
   message: string;
-  /** The verb on the button that goes ahead. */
-  action: string;
+  /** The verbs on the buttons that go ahead. Android's alert has room for two. */
+  actions: [string] | [string, string];
 }

@@ -1,4 +1,3 @@
-import { refusals } from '@live-topic-voting/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { setSelection, useSelection } from '~/store/selections';
 import { useUser } from '~/store/credentials';
 import { Button } from '../button';
 import { InlineMessage } from '../inline-message';
+import { SuspensionNotice } from '../suspension-notice';
 import { Text } from '../text';
 import { BallotOptions } from './ballot-options';
 import { LiveStatus } from './live-status';
@@ -48,6 +48,7 @@ export function Ballot({ topic, voting: { cast, stage, problem }, large }: Props
 
   return (
     <View style={styles.ballot}>
+      <SuspensionNotice />
       <View style={styles.top}>
         <Text bold size="secondary" tabular aria-live="polite">
           {prompt(t, { chosen: chosen.length, max })}
@@ -72,9 +73,7 @@ export function Ballot({ topic, voting: { cast, stage, problem }, large }: Props
         busy={busy}
         onPress={vote}
       />
-      <InlineMessage
-        message={problem ?? (user?.status === 'suspended' ? t(refusals.suspended.message) : null)}
-      />
+      <InlineMessage message={problem} />
       <LiveTotals topicId={id} />
     </View>
   );

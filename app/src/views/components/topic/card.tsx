@@ -4,6 +4,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useToggleSaved } from '~/hooks/archive/saving';
+import { useCollapse } from '~/hooks/collapsing';
 import { useOpeningFromList } from '~/hooks/next-question';
 import { useLiveCard, usePhase } from '~/hooks/topics/live';
 import { hasResults } from '~/hooks/topics/merge';
@@ -11,6 +12,7 @@ import { space, themedStyles, touchTarget } from '~/lib/theme';
 import { Badge } from '../badge';
 import { Byline } from '../byline';
 import { Card } from '../card';
+import { CollapsedCard } from '../collapsed';
 import { Skeleton } from '../skeleton';
 import { Text } from '../text';
 import { TopicBadges } from './badges';
@@ -24,6 +26,8 @@ interface Props {
   topic: Topic;
   /** Stands above the outcome once that is final. */
   finalMark?: ReactNode;
+  /** In place of the bookmark. */
+  corner?: ReactNode;
   /** Makes the category a button. */
   onCategory?: (id: string) => void;
   /** Hears that the topic is about to open, and stops it by returning false. */
@@ -33,6 +37,7 @@ interface Props {
 export const TopicCard = memo(function TopicCard({
   topic,
   finalMark,
+  corner,
   onCategory,
   onOpen,
 }: Props): ReactNode {
@@ -44,6 +49,9 @@ export const TopicCard = memo(function TopicCard({
   const [pressed, setPressed] = useState(false);
   useLiveCard(topic);
   usePhase(topic);
+  const collapse = useCollapse(topic);
+  if (collapse) return <CollapsedCard {...collapse} />;
+
   const opens = {
     onPressIn: () => setPressed(true),
     onPressOut: () => setPressed(false),
@@ -86,7 +94,7 @@ export const TopicCard = memo(function TopicCard({
         )}
       </Pressable>
       <View style={styles.save}>
-        <Bookmark saved={topic.saved} onPress={() => toggleSaved(topic)} />
+        {corner ?? <Bookmark saved={topic.saved} onPress={() => toggleSaved(topic)} />}
       </View>
     </Card>
   );

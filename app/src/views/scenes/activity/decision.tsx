@@ -8,6 +8,7 @@ import { Button } from '~/views/components/button';
 import { CommentBody, folded } from '~/views/components/comment/body';
 import { useAskToDeleteComment } from '~/views/components/comment/use-ask-to-delete';
 import { Text } from '~/views/components/text';
+import { useAskToDeleteTopic } from '~/views/components/topic/use-ask-to-delete';
 import { ActivityRow, KindIcon, OnTopic } from './row';
 
 function headlineOf(t: TFunction, { event, topicId, commentId }: ModerationActivity): string {
@@ -42,6 +43,10 @@ function DeleteButton({ onPress }: { onPress: () => void }): ReactNode {
 
 function DeleteComment({ id, topicId }: { id: string; topicId: string }): ReactNode {
   return <DeleteButton onPress={useAskToDeleteComment({ id, topicId })} />;
+}
+
+function DeleteTopic(topic: { id: string; participantCount?: number }): ReactNode {
+  return <DeleteButton onPress={useAskToDeleteTopic(topic)} />;
 }
 
 interface Props {
@@ -83,6 +88,9 @@ export function DecisionRow({ item, isNew }: Props): ReactNode {
       {hidden ? <CommentBody text={text} /> : <Text>{folded(text)}</Text>}
       {commentId && title && <OnTopic title={title} />}
       {hidden && commentId && <DeleteComment id={commentId} topicId={topicId} />}
+      {hidden && !commentId && (
+        <DeleteTopic id={topicId} participantCount={content.participantCount ?? undefined} />
+      )}
     </ActivityRow>
   );
 }

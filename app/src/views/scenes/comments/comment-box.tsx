@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
+import { useIsSuspended } from '~/hooks/account/suspension';
 import { usePostComment } from '~/hooks/comments';
 import type { TopicOutline } from '~/hooks/topics';
 import { space, themedStyles } from '~/lib/theme';
@@ -14,6 +15,7 @@ import { IconButton } from '~/views/components/icon-button';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Input } from '~/views/components/input';
 import { useBottomInset } from '~/views/components/screen';
+import { SuspensionNotice } from '~/views/components/suspension-notice';
 import { Text } from '~/views/components/text';
 import { useCramped } from '~/views/components/use-cramped';
 
@@ -45,6 +47,7 @@ export function CommentBox({ topic, wantsFocus, onFocused, onGuest, onPosted }: 
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
+  const suspended = useIsSuspended();
   const cramped = useCramped();
   const inFront = useIsFocused();
   const paddingBottom = useBottomInset() + space.sm;
@@ -66,9 +69,19 @@ export function CommentBox({ topic, wantsFocus, onFocused, onGuest, onPosted }: 
     if (!invalid) run();
   };
 
-  const suspension = user?.status === 'suspended' ? t('Your account is suspended') : null;
   // Where the warning would crowd out the thread, it waits for the first letter.
   const warns = topic.format === 'debate' && (!cramped || body !== '');
+
+  // The draft is kept, for when the suspension ends.
+  if (suspended) {
+    return (
+      <ScrollView style={[styles.bar, styles.noticeBar]}>
+        <Column style={[styles.content, { paddingBottom }]}>
+          <SuspensionNotice />
+        </Column>
+      </ScrollView>
+    );
+  }
 
   return (
     // With large text and the keyboard up, the box can be taller than the room that is left.
@@ -87,7 +100,7 @@ export function CommentBox({ topic, wantsFocus, onFocused, onGuest, onPosted }: 
           </View>
         )}
         {warns && <DebateWarning topic={topic} />}
-        <InlineMessage message={problem ?? suspension} />
+        <InlineMessage message={problem} />
         <View style={styles.form}>
           <View style={styles.field}>
             <Input
@@ -118,6 +131,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  noticeBar: { maxHeight: '40%' },
   content: { padding: space.sm, gap: space.sm },
   replyTo: {
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { useActionSheet, type SheetAction } from '~/views/components/action-shee
 import { useAskToDeleteComment } from '~/views/components/comment/use-ask-to-delete';
 import { IconButton } from '~/views/components/icon-button';
 import { useReport } from '~/views/components/report/use-report';
+import { useBlockActions } from '~/views/components/use-block-actions';
 
 /** The button that opens a comment's sheet: all that can be done with it but Like and Reply. */
 export function CommentMenu({ comment }: { comment: Comment }): ReactNode {
@@ -13,11 +14,12 @@ export function CommentMenu({ comment }: { comment: Comment }): ReactNode {
   const showSheet = useActionSheet();
   const isMine = useUser()?.id === comment.authorId;
   const askToDelete = useAskToDeleteComment(comment);
-  const report = useReport({ targetType: 'comment', targetId: comment.id });
+  const report = useReport('comment', comment);
+  const blockActions = useBlockActions(comment);
 
   const actions: SheetAction[] = isMine
     ? [{ label: t('Delete'), destructive: true, onPress: askToDelete }]
-    : [{ label: t('Report'), onPress: report }];
+    : [{ label: t('Report'), onPress: report }, ...blockActions];
 
   const title = t('Comment by {{handle}}', { handle: comment.authorHandle ?? '' });
   return (

@@ -1,12 +1,14 @@
 import type { Comment } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { useCollapse } from '~/hooks/collapsing';
 import { useMoreReplies } from '~/hooks/comments/reading';
 import type { MoreReplies } from '~/hooks/comments/threads';
 import type { TopicOutline } from '~/hooks/topics';
-import { space, themedStyles, touchTarget } from '~/lib/theme';
+import { space, themedStyles } from '~/lib/theme';
 import { Button } from '~/views/components/button';
+import { CollapsedRow } from '~/views/components/collapsed';
 import { CommentBody } from '~/views/components/comment/body';
 import { CommentByline } from '~/views/components/comment/byline';
 import { FullRow } from '~/views/components/full-row';
@@ -31,15 +33,18 @@ interface CommentProps {
   topic: TopicOutline;
   /** It is the one that a link led to, or one that has just been added. */
   marked: boolean;
+  /** It holds a keyword that I have muted. */
+  muted: boolean;
   onReply: (comment: Comment) => void;
 }
 
-export function CommentRow({ comment, topic, marked, onReply }: CommentProps): ReactNode {
+export function CommentRow({ comment, topic, marked, muted, onReply }: CommentProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { status, body, parentId } = comment;
   const isReply = parentId !== null;
   const mark = marked && styles.marked;
+  const collapse = useCollapse(comment, muted);
 
   // A moderator is sent the text of a hidden comment, and anyone else an empty one.
   if (status === 'deleted' || body === '') {
@@ -50,6 +55,14 @@ export function CommentRow({ comment, topic, marked, onReply }: CommentProps): R
             {status === 'deleted' ? t('[deleted]') : t('This comment is hidden')}
           </Text>
         </FullRow>
+      </Indented>
+    );
+  }
+
+  if (collapse) {
+    return (
+      <Indented isReply={isReply}>
+        <CollapsedRow {...collapse} />
       </Indented>
     );
   }
@@ -68,25 +81,6 @@ export function CommentRow({ comment, topic, marked, onReply }: CommentProps): R
         <CommentBody text={body} />
         <CommentActions comment={comment} onReply={() => onReply(comment)} />
       </FullRow>
-    </Indented>
-  );
-}
-
-export function MutedRow({ comment, onShow }: { comment: Comment; onShow: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Indented isReply={comment.parentId !== null}>
-      <Pressable role="button" onPress={onShow}>
-        {({ pressed }) => (
-          <FullRow style={[styles.line, styles.muted, pressed && styles.pressed]}>
-            <Text color="textMuted">{t('Hidden by your filters')}</Text>
-            <Text bold size="secondary" color="primaryText">
-              {t('Show')}
-            </Text>
-          </FullRow>
-        )}
-      </Pressable>
     </Indented>
   );
 }
@@ -123,7 +117,4 @@ const useStyles = themedStyles((colors) => ({
   marked: { backgroundColor: colors.tint },
   byline: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   replyMark: { paddingTop: space.xs },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  muted: { minHeight: touchTarget, justifyContent: 'space-between' },
-  pressed: { backgroundColor: colors.sunken },
 }));

@@ -1,6 +1,6 @@
 import type { Comment } from '@live-topic-voting/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactNode, type RefObject } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PagedQuery } from '~/hooks/cache/use-list';
 import type { ThreadRow } from '~/hooks/comments/threads';
@@ -9,7 +9,7 @@ import type { TopicOutline } from '~/hooks/topics';
 import { EmptyState } from '~/views/components/empty-state';
 import { FullRowsSkeleton } from '~/views/components/full-row';
 import { PagedList } from '~/views/components/paged-list';
-import { CommentRow, MoreRepliesRow, MutedRow } from './rows';
+import { CommentRow, MoreRepliesRow } from './rows';
 
 interface Props {
   ref: RefObject<FlashListRef<ThreadRow> | null>;
@@ -25,19 +25,21 @@ interface Props {
 
 export function Threads({ topic, markedIds, filtered, onReply, ...list }: Props): ReactNode {
   const { t } = useTranslation();
-  const [revealedIds, setRevealedIds] = useState<string[]>([]);
   const { hidesText } = useMuteFilter();
 
   // Keyed, because the list reuses a row's components for other rows.
   const renderRow = (row: ThreadRow): ReactNode => {
     if (row.kind === 'more') return <MoreRepliesRow key={row.key} topicId={topic.id} more={row} />;
     const { comment } = row;
-    const { id, status, body } = comment;
-    if (status !== 'deleted' && hidesText(body) && !revealedIds.includes(id))
-      return <MutedRow comment={comment} onShow={() => setRevealedIds((ids) => [...ids, id])} />;
-    const marked = markedIds.includes(id);
     return (
-      <CommentRow key={id} topic={topic} comment={comment} marked={marked} onReply={onReply} />
+      <CommentRow
+        key={row.key}
+        topic={topic}
+        comment={comment}
+        marked={markedIds.includes(comment.id)}
+        muted={hidesText(comment.body)}
+        onReply={onReply}
+      />
     );
   };
 

@@ -1,9 +1,11 @@
 import type { ListedTopic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useMyTopics } from '~/hooks/my-topics';
 import type { SceneProps } from '~/lib/nav/routes';
 import { useUser } from '~/store/credentials';
+import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { EmptyState } from '~/views/components/empty-state';
 import { PagedList } from '~/views/components/paged-list';
@@ -11,20 +13,35 @@ import { Screen } from '~/views/components/screen';
 import { SignInInvitation } from '~/views/components/sign-in-invitation';
 import { Text } from '~/views/components/text';
 import { TopicCard, TopicCardsSkeleton } from '~/views/components/topic/card';
+import { TopicMenu } from '~/views/components/topic/menu';
+import { useAskToDeleteTopic } from '~/views/components/topic/use-ask-to-delete';
 
-function Row({ topic }: { topic: ListedTopic }): ReactNode {
+function HiddenTopic({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  if (topic.status !== 'hidden') return <TopicCard topic={topic} />;
+  const askToDelete = useAskToDeleteTopic({ id });
   return (
     <Card>
       <Text size="title" color="textMuted">
         {t('Topic unavailable')}
       </Text>
       <Text size="secondary" color="textMuted">
-        {t('It was hidden after reports or by a moderator.')}
+        {t('It is hidden from everyone. You can still read it in Activity.')}
       </Text>
+      <Button
+        small
+        writes
+        kind="destructive"
+        label={t('Delete topic')}
+        onPress={askToDelete}
+        style={styles.delete}
+      />
     </Card>
   );
+}
+
+function Row({ topic }: { topic: ListedTopic }): ReactNode {
+  if (topic.status === 'hidden') return <HiddenTopic id={topic.id} />;
+  return <TopicCard topic={topic} corner={<TopicMenu topic={topic} />} />;
 }
 
 function MyTopics({ onCreate }: { onCreate: () => void }): ReactNode {
@@ -59,3 +76,5 @@ export function MyTopicsScene({ navigation }: SceneProps<'MyTopics'>): ReactNode
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ delete: { alignSelf: 'flex-start' } });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteAccount, useExport } from '~/hooks/account';
 import { requireConnection } from '~/hooks/session/sign-in-gate';
 import { signOut } from '~/store/change-account';
-import { confirm } from '~/views/components/confirm';
+import { ask } from '~/views/components/confirm';
 import { ListRow, SectionLabel } from '~/views/components/list-row';
 
 function ExportRow(): ReactNode {
@@ -24,15 +24,16 @@ function ExportRow(): ReactNode {
 function DeleteRow(): ReactNode {
   const { t } = useTranslation();
   const { run, busy } = useDeleteAccount();
-  const ask = async (): Promise<void> => {
-    const sure = await confirm({
+  const askFirst = async (): Promise<void> => {
+    const withTopics = t('Delete account and topics');
+    const action = await ask({
       title: t('Delete your account?'),
       message: t(
-        'You are signed out everywhere and your comments are erased at once. Your personal data is removed within 30 days. Your votes and topics stay, no longer linked to you. This cannot be undone.',
+        'You are signed out everywhere and your comments are erased at once. Your personal data is removed within 30 days. Your votes stay, no longer linked to you, and so do your topics unless you delete them too. This cannot be undone.',
       ),
-      action: t('Delete my account'),
+      actions: [t('Delete my account'), withTopics],
     });
-    if (sure) run({});
+    if (action) run({ topics: action === withTopics ? 'delete' : 'keep' });
   };
   return (
     <ListRow
@@ -41,7 +42,7 @@ function DeleteRow(): ReactNode {
       icon="trash-outline"
       label={t('Delete account')}
       detail={busy ? t('Sending your request…') : undefined}
-      onPress={() => busy || requireConnection(() => void ask())}
+      onPress={() => busy || requireConnection(() => void askFirst())}
     />
   );
 }

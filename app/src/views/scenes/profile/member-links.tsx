@@ -23,6 +23,11 @@ export function MemberLinks({ user }: { user: User }): ReactNode {
         detail={t('Categories and keywords')}
         onPress={() => navigation.navigate('Mutes')}
       />
+      <ListRow
+        icon="ban-outline"
+        label={t('Blocked members')}
+        onPress={() => navigation.navigate('Blocks')}
+      />
       {user.role === 'moderator' && (
         <ListRow
           icon="shield-checkmark-outline"

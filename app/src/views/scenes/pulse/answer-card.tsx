@@ -2,6 +2,7 @@ import type { ListedTopic, Topic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useCollapse } from '~/hooks/collapsing';
 import { useTopic } from '~/hooks/topics';
 import { useLiveCard, useLiveTopic, usePhase } from '~/hooks/topics/live';
 import { useClock } from '~/lib/clock';
@@ -9,6 +10,7 @@ import { dayLabel } from '~/lib/calendar';
 import { space, themedStyles } from '~/lib/theme';
 import { leadLabel, resultsOf } from '~/hooks/topics/standing';
 import { Card } from '~/views/components/card';
+import { CollapsedCard } from '~/views/components/collapsed';
 import { Icon } from '~/views/components/icon';
 import { Poll } from '~/views/components/poll';
 import { Bar } from '~/views/components/poll/bar';
@@ -84,6 +86,8 @@ interface Props {
 export function AnswerCard({ topic, unfolded, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const collapse = useCollapse(topic.status === 'hidden' ? undefined : topic);
+  if (collapse) return <CollapsedCard {...collapse} />;
   if (topic.status === 'hidden') {
     return (
       <Card style={styles.line}>

@@ -4,20 +4,17 @@ import type { TopicOutline } from '~/hooks/topics';
 import { isClosed } from '~/hooks/topics/deadline';
 import { useVotedHere } from '~/hooks/voting';
 import { useClock } from '~/lib/clock';
-import { useUser } from '~/store/credentials';
 import { InlineMessage } from '~/views/components/inline-message';
 
 /** Says why a question cannot be answered. After a vote from here, the poll has its own words. */
 export function QuestionNote({ topic }: { topic: TopicOutline }): ReactNode {
   const { t } = useTranslation();
   const closed = useClock((now) => isClosed(topic, now));
-  const suspended = useUser()?.status === 'suspended';
   const votedHere = useVotedHere(topic.id);
 
   const note = (): string | null => {
     if (topic.myOptionIds) return votedHere ? null : t('You answered this on another device');
-    if (closed) return t('This question closed before you answered');
-    return suspended ? t('While suspended, you can read questions but not answer them') : null;
+    return closed ? t('This question closed before you answered') : null;
   };
   return <InlineMessage tone="note" message={note()} />;
 }

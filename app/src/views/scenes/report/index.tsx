@@ -1,10 +1,10 @@
 import { limits, reportReasons, textLength } from '@live-topic-voting/contract';
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsSuspended } from '~/hooks/account/suspension';
 import { useSendReport } from '~/hooks/reports';
 import type { SceneProps } from '~/lib/nav/routes';
-import { showToast } from '~/lib/toast';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { confirm } from '~/views/components/confirm';
@@ -13,25 +13,19 @@ import { Input } from '~/views/components/input';
 import { ListRow } from '~/views/components/list-row';
 import { reasonLabel, useAskReason } from '~/views/components/report/reasons';
 import { ScrollScreen } from '~/views/components/screen';
+import { SuspensionNotice } from '~/views/components/suspension-notice';
+import { ReportSent } from './sent';
 
 export function ReportScene({ navigation, route: { params } }: SceneProps<'Report'>): ReactNode {
   const { t } = useTranslation();
   const askReason = useAskReason();
-  const { targetType, targetId } = params;
+  const { targetType, targetId, userId, handle } = params;
   // The parameters can come from a link, so they may name no reason.
-  const [reason, setReason] = useState(
-    reportReasons.find((known) => 'reason' in params && known === params.reason),
-  );
+  const [reason, setReason] = useState(reportReasons.find((known) => known === params.reason));
   const [note, setNote] = useState('');
   const [sent, setSent] = useState(false);
-
-  const form = useSendReport({
-    entered: [reason, note],
-    onDone() {
-      setSent(true);
-      showToast(t('Thank you. A moderator will review your report'));
-    },
-  });
+  const suspended = useIsSuspended();
+  const form = useSendReport({ entered: [reason, note], onDone: () => setSent(true) });
 
   usePreventRemove(textLength(note) > 0 && !sent, ({ data }) => {
     const question = {
@@ -42,10 +36,14 @@ export function ReportScene({ navigation, route: { params } }: SceneProps<'Repor
     void confirm(question).then((discard) => discard && navigation.dispatch(data.action));
   });
 
-  // In an effect, so that the guard above has been lifted first.
-  useEffect(() => {
-    if (sent) navigation.goBack();
-  }, [sent, navigation]);
+  if (sent) {
+    const author = userId && handle ? { userId, handle } : undefined;
+    return (
+      <ScrollScreen>
+        <ReportSent author={author} onDone={() => navigation.goBack()} />
+      </ScrollScreen>
+    );
+  }
 
   const send = (): void => {
     if (!reason) askReason(setReason);
@@ -55,6 +53,7 @@ export function ReportScene({ navigation, route: { params } }: SceneProps<'Repor
 
   return (
     <ScrollScreen>
+      <SuspensionNotice />
       <Card flush>
         <ListRow
           icon="flag-outline"
@@ -76,7 +75,13 @@ export function ReportScene({ navigation, route: { params } }: SceneProps<'Repor
         />
       </Card>
       <InlineMessage message={brokenLink ? t('Not found') : form.problem} />
-      <Button writes label={t('Send report')} busy={form.busy} onPress={send} />
+      <Button
+        writes
+        label={t('Send report')}
+        busy={form.busy}
+        disabled={suspended}
+        onPress={send}
+      />
     </ScrollScreen>
   );
 }

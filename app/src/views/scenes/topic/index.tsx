@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCollapse } from '~/hooks/collapsing';
 import { useTopic, type TopicOutline } from '~/hooks/topics';
 import { useLiveTopic } from '~/hooks/topics/live';
 import type { SceneProps } from '~/lib/nav/routes';
@@ -9,6 +10,7 @@ import { space, themedStyles } from '~/lib/theme';
 import { markOutcomesSeen } from '~/store/seen-outcomes';
 import { Byline } from '~/views/components/byline';
 import { Card } from '~/views/components/card';
+import { CollapsedTopic } from '~/views/components/collapsed';
 import { LoadState } from '~/views/components/load-state';
 import { Poll } from '~/views/components/poll';
 import { CountdownStrip } from '~/views/components/poll/countdown-strip';
@@ -24,6 +26,7 @@ import { Insights } from './insights';
 import { NextQuestion } from './next-question';
 import { TopicSkeleton } from './skeleton';
 import { TopComments } from './top-comments';
+import { useHeaderMenu } from './use-header-menu';
 
 function Loaded({ topic }: { topic: TopicOutline }): ReactNode {
   const styles = useStyles();
@@ -70,10 +73,13 @@ export function TopicScene({ navigation, route }: SceneProps<'Topic'>): ReactNod
   useLiveTopic(id);
   const topic = query.data;
   const available = topic && topic.status !== 'hidden' && !topic.isPulse;
+  const collapse = useCollapse(available ? topic : undefined);
+  useHeaderMenu(id, available ? topic : undefined);
 
   return (
     <ScrollScreen top={available && <CountdownStrip topicId={id} />}>
-      {available && <Loaded key={id} topic={topic} />}
+      {collapse && <CollapsedTopic {...collapse} />}
+      {available && !collapse && <Loaded key={id} topic={topic} />}
       {topic && !available && (
         <Unavailable onLeave={() => navigation.popTo('Tabs', { screen: 'Home' })} />
       )}

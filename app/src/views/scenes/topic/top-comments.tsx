@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isUnwanted } from '~/hooks/collapsing';
 import { useTopComments } from '~/hooks/comments/reading';
+import { useSession } from '~/hooks/session';
 import type { TopicOutline } from '~/hooks/topics';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
@@ -15,7 +17,8 @@ import { Text } from '~/views/components/text';
 export function TopComments({ topic }: { topic: TopicOutline }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const comments = useTopComments(topic);
+  const session = useSession();
+  const comments = useTopComments(topic).filter((comment) => !isUnwanted(session, comment));
   if (comments.length === 0) return null;
   return (
     <Card flush>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { space, themedStyles } from '~/lib/theme';
 import { Button } from '../button';
@@ -8,13 +8,15 @@ import { Card } from '../card';
 import { Text } from '../text';
 import type { Question } from './question';
 
-const useAsking = create<{ question?: Question & { answer: (yes: boolean) => void } }>(() => ({}));
+const useAsking = create<{ question?: Question & { answer: (action: string | null) => void } }>(
+  () => ({}),
+);
 
-export function confirm(question: Question): Promise<boolean> {
+export function ask(question: Question): Promise<string | null> {
   return new Promise((resolve) => {
-    const answer = (yes: boolean): void => {
+    const answer = (action: string | null): void => {
       useAsking.setState({ question: undefined });
-      resolve(yes);
+      resolve(action);
     };
     useAsking.setState({ question: { ...question, answer } });
   });
@@ -27,33 +29,42 @@ export function ConfirmHost(): ReactNode {
   const { question } = useAsking();
   if (!question) return null;
 
-  const { title, message, action, answer } = question;
+  const { title, message, actions, answer } = question;
   return (
-    <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
-      <View style={styles.scrim}>
+    <Modal transparent aria-label={title} onRequestClose={() => answer(null)}>
+      <ScrollView contentContainerStyle={styles.scrim}>
         <Card style={styles.dialog}>
           <Text heading size="title">
             {title}
           </Text>
           <Text color="textMuted">{message}</Text>
           <View style={styles.buttons}>
-            <Button kind="plain" label={t('Cancel')} onPress={() => answer(false)} />
-            <Button kind="destructive" label={action} onPress={() => answer(true)} />
+            <Button kind="plain" label={t('Cancel')} onPress={() => answer(null)} />
+            {actions.map((action) => (
+              <Button
+                key={action}
+                kind="destructive"
+                label={action}
+                style={styles.button}
+                onPress={() => answer(action)}
+              />
+            ))}
           </View>
         </Card>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   scrim: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.xl,
     backgroundColor: colors.scrim,
   },
   dialog: { width: '100%', maxWidth: 400, padding: space.xl },
+  button: { maxWidth: '100%' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
 }));

@@ -1,0 +1,7 @@
+import { defineQuery, fromRoute } from '~/hooks/cache/define';
+
+export const blocksQuery = defineQuery({
+  prefix: ['blocks'],
+  source: fromRoute('GET /blocks'),
+  stored: {},
+});
