@@ -85,7 +85,7 @@ test('a feed that fails says so, and is not mistaken for an empty one', async ({
   const unreadable = async (route) =>
     route.fulfill({ response: await route.fetch(), json: { items: [{}] } });
   const page = await device({ before: (fresh) => fresh.route(/topics\?/, unreadable) });
-  await expect(shown(page, 'a reply that this app cannot read')).toBeVisible();
+  await expect(shown(page, 'Could not load this')).toBeVisible();
   await expect(shown(page, 'No topics yet')).toHaveCount(0);
 
   await page.unrouteAll();

@@ -1,0 +1,33 @@
+import type { Locator, Page } from '@playwright/test';
+import { cards, scrollList } from './archive';
+import { expect } from './fixtures';
+import { topicCard } from './steps';
+
+export function filter(page: Page, name: string): Locator {
+  return page.getByRole('checkbox', { name, exact: true });
+}
+
+/** The numbers of `publishMany`'s cards that are mounted, from top to bottom. */
+export async function mountedNumbers(page: Page): Promise<number[]> {
+  const texts = await cards(page).evaluateAll((found) =>
+    found
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((card) => card.textContent),
+  );
+  return texts.map((text) => Number(/number (\d+)/.exec(text)?.[1]));
+}
+
+export const numberedCard = (page: Page, number: number): Locator =>
+  topicCard(page, `Question number ${number}?`);
+
+/** Scrolls down until the target is in view, and returns the numbers of the cards that it passed. */
+export async function scrollTo(page: Page, target: Locator): Promise<number[]> {
+  const passed = new Set(await mountedNumbers(page));
+  await expect(async () => {
+    await scrollList(page, 500);
+    const mounted = await mountedNumbers(page);
+    for (const number of mounted) passed.add(number);
+    await expect(target).toBeInViewport({ timeout: 150 });
+  }).toPass({ intervals: [0] });
+  return [...passed];
+}
