@@ -1,4 +1,11 @@
-import { comment, commentsPath, pickFromSheet, row, rowButton } from './support/discussion';
+import {
+  comment,
+  commentsPath,
+  fromRowMenu,
+  pickFromSheet,
+  row,
+  rowButton,
+} from './support/discussion';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, tab } from './support/steps';
 
@@ -39,7 +46,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await rowButton(page, 'Tea wakes me', 'Reply').click();
     await expectAccessible(page);
 
-    await rowButton(page, 'Tea wakes me', 'Report').click();
+    await fromRowMenu(page, 'Tea wakes me', 'Report');
     await pickFromSheet(page, 'Spam');
     await expect(button(page, 'Send report')).toBeVisible();
     await expectAccessible(page);

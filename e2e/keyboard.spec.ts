@@ -86,7 +86,14 @@ test('a topic is created, discussed and moderated by keyboard alone', async ({
     await expect(commentBox(page)).toBeFocused();
     await pressOn(button(page, 'Cancel reply'), 'Shift+Tab');
     await expect(commentBox(page)).toBeFocused();
-    await pressOn(rowButton(page, 'Spring, really', 'Delete'), 'Shift+Tab');
+    await pressOn(rowButton(page, 'Spring, really', 'More actions'), 'Shift+Tab');
+    const sheet = page.getByRole('dialog', { name: /^Comment by/ });
+    await expect(sheet.getByRole('button', { name: 'Delete' })).toBeFocused();
+    // The sheet ignores a choice until it has slid in.
+    await expect(async () => {
+      if (await sheet.isVisible()) await page.keyboard.press('Enter');
+      await expect(sheet).toBeHidden({ timeout: 1000 });
+    }).toPass();
     await pressOn(page.getByRole('dialog').getByRole('button', { name: 'Delete' }));
     await expect(commentBox(page)).toBeFocused();
   });

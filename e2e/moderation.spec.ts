@@ -1,6 +1,13 @@
 import { limits } from '@live-topic-voting/contract';
 import { topicInput } from '../server/test/support/api-client';
-import { comment, commentsPath, pickFromSheet, row, rowButton } from './support/discussion';
+import {
+  comment,
+  commentsPath,
+  fromRowMenu,
+  pickFromSheet,
+  row,
+  rowButton,
+} from './support/discussion';
 import { expect, test } from './support/fixtures';
 import { button, field, shown, signInOnScreen, tab, topicCard } from './support/steps';
 
@@ -15,7 +22,7 @@ test('check 8: a comment that five members report is hidden, and is in the queue
     await (await member()).ok('POST /reports', { targetType: 'comment', targetId, reason: 'spam' });
 
   const fifth = await device({ as: await member(), path: commentsPath(topic) });
-  await rowButton(fifth, 'Buy cheap watches', 'Report').click();
+  await fromRowMenu(fifth, 'Buy cheap watches', 'Report');
   await pickFromSheet(fifth, 'Other');
   await fifth.getByRole('textbox', { name: 'Note' }).fill('Posted everywhere');
   await button(fifth, 'Send report').click();

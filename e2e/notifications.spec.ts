@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { advanceClock } from '../server/test/support/api-client';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { askPulse, question, withPermission } from './support/pulse';
 import { button, shown, voteOnScreen } from './support/steps';
@@ -24,6 +25,21 @@ test('a Pulse notification opens Pulse, and is not repeated by a restart or a se
   const waiting = () => page.evaluate(() => JSON.parse(localStorage['local-push']).state.waiting);
   await expect.poll(waiting).toHaveLength(1);
   expect(await shown(page, 'Time for Pulse').count()).toBe(0);
+});
+
+test('three notices that are due at launch are shown one after another', async ({
+  member,
+  device,
+  server,
+}) => {
+  const [me, ben] = [await member(), await member()];
+  const topic = await me.vote(await me.publish(), 0);
+  await ben.comment(topic, 'Never', await me.comment(topic));
+  await advanceClock(server.url, 23.5 * 60);
+  await askPulse(await member('moderator'), title);
+  const page = await device({ as: me, before: withPermission('granted') });
+  for (const notice of ['Someone replied', 'Final results within the hour', 'Time for Pulse'])
+    await expect(shown(page, notice)).toBeVisible();
 });
 
 test('the fake token is saved after the first answer', async ({ member, device }) => {

@@ -1,32 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ActionSheetIOS, Alert, Platform } from 'react-native';
-import { launch, press, withServer } from './support/app';
+import { Alert } from 'react-native';
+import { launch, press, type, withServer } from './support/app';
+import { pickFromSheets } from './support/sheet';
 
 const server = withServer();
 
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-/** iOS draws the sheet of reasons itself. On Android it ignores taps until it has slid in. */
-async function reportAs(reason: string): Promise<void> {
-  if (Platform.OS === 'ios') {
-    jest
-      .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
-      .mockImplementation(({ options }, choose) => choose(options.indexOf(reason)));
-    return press('button', 'Report');
-  }
-  await press('button', 'Report');
-  await screen.findByLabelText(reason);
-  await waitFor(
-    () => {
-      const option = screen.queryByLabelText(reason);
-      if (!option) return;
-      fireEvent.press(option);
-      throw new Error('The sheet is still open');
-    },
-    { interval: 500 },
-  );
-}
+const openMenu = (row: number) => () =>
+  fireEvent.press(screen.getAllByRole('button', { name: 'More actions' })[row]);
 
 test('a guest signs in to reply, then likes, deletes the reply and reports', async () => {
   const [ada, moderator] = [await server.member('ada'), await server.member('moderator')];
@@ -52,14 +32,15 @@ test('a guest signs in to reply, then likes, deletes the reply and reports', asy
   expect(await screen.findByText('Coffee, surely')).toBeOnTheScreen();
 
   const alert = jest.spyOn(Alert, 'alert');
-  await press('button', 'Delete');
+  await pickFromSheets(openMenu(1), 'Delete');
+  await waitFor(() => expect(alert).toHaveBeenCalled());
   await act(async () =>
     alert.mock.lastCall?.[2]?.find(({ text }) => text === 'Delete')?.onPress?.(),
   );
   expect(await screen.findByText('[deleted]')).toBeOnTheScreen();
   expect(await threads()).toMatchObject([{ likeCount: 1, replies: [{ status: 'deleted' }] }]);
 
-  await reportAs('Spam');
+  await pickFromSheets(openMenu(0), 'Report', 'Spam');
   await type('Note', 'Sells tea');
   await press('button', 'Send report');
   expect(await screen.findByText(/A moderator will review/)).toBeOnTheScreen();

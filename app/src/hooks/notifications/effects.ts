@@ -11,7 +11,13 @@ import { isOnScreen, openDestination } from './destination';
 import { kindLabels, toggleOf } from './kinds';
 import { askPermissionOnce, readPermission, usePushPermission } from './permission';
 import { adding, removing } from './plan';
-import { cancelTurnedOff, clearSchedule, noteArrival, reviseSchedule } from './schedule';
+import {
+  cancelTurnedOff,
+  clearSchedule,
+  forgetList,
+  noteArrival,
+  reviseSchedule,
+} from './schedule';
 import { startSyncing } from './syncing';
 
 const settingsThatMatter = [...Object.values(toggleOf), 'language'] as const;
@@ -70,6 +76,7 @@ function runNotifications(session: Session): Stop[] {
       soon();
     }),
     stop,
+    forgetList,
   ];
   refresh();
   return stops;

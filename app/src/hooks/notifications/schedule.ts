@@ -65,7 +65,7 @@ async function saveToken(push: PushService, member: string): Promise<void> {
 /** Rejects if the server cannot be asked, and the schedule then stays as it was. */
 export async function syncSchedule(): Promise<void> {
   const push = await pushService();
-  if ((await push.getPermission()) !== 'granted') return forgetList();
+  if ((await push.getPermission()) !== 'granted') return cancelAll();
   const member = memberId();
   if (!member) return;
 
@@ -102,8 +102,13 @@ function cancelWaiting(isUnwanted: (entry: { kind: PushKind }) => boolean): Prom
   });
 }
 
-function forgetList(): Promise<void> {
+/** For when the member's sign-in ends. What is scheduled stays, in case they sign in again. */
+export function forgetList(): void {
   listed = syncing = undefined;
+}
+
+function cancelAll(): Promise<void> {
+  forgetList();
   return cancelWaiting(() => true);
 }
 
@@ -115,7 +120,7 @@ export function cancelTurnedOff(): Promise<void> {
 /** The ids of what was shown stay, so that signing in again repeats nothing. */
 export function clearSchedule(): Promise<void> {
   useInstallation.setState({ tokenSavedFor: null });
-  void forgetList();
+  void cancelAll();
   return enqueue((push) => {
     scheduledSinceLaunch.clear();
     return push.clear();
