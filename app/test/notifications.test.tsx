@@ -224,7 +224,7 @@ test('a member who only comments is asked for permission', async () => {
 });
 
 test('each of two accounts on a phone gets a topic’s closing notice, once', async () => {
-  const [ada, ben] = [await server.member(), await server.member()];
+  const [ada, ben] = [await server.member('ada'), await server.member('ben')];
   const topic = await ada.publish();
   await Promise.all([ada.vote(topic, 0), ben.vote(topic, 1)]);
   await advanceClock(server.url(), 23.5 * hour);
@@ -232,12 +232,13 @@ test('each of two accounts on a phone gets a topic’s closing notice, once', as
   await launch({ as: ada });
   await waitFor(() => expect(centre.shown).toHaveLength(1));
 
-  for (const [member, notices] of [
-    [ben, 1],
-    [ada, 0],
+  for (const [handle, notices] of [
+    ['ben', 1],
+    ['ada', 0],
   ]) {
     act(() => signOut());
     await waitFor(() => expect(centre.shown).toEqual([]));
+    const member = await server.member(handle);
     act(() => signIn(member));
     await settled();
     await syncSchedule();

@@ -11,5 +11,6 @@ export async function scheduleClosing(session: Session, topic: Topic): Promise<v
   // Someone who voted within the last hour has just seen the deadline.
   if (topic.status !== 'open' || !topic.votedAt || topic.votedAt >= notice.dueAt) return;
   if (hasBlockedAuthor(session, topic)) return;
-  if (!(await loadMuteFilter(session)).hidesTopic(topic)) await reviseSchedule(adding(notice));
+  const mutes = await loadMuteFilter(session);
+  if (!session.ended && !mutes.hidesTopic(topic)) await reviseSchedule(adding(notice));
 }

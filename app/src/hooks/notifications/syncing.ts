@@ -20,6 +20,7 @@ export function startSyncing(): Syncing {
   let waiting: { timer: ReturnType<typeof setTimeout>; dueAt: number } | undefined;
   /** One was due and could not be made. Only then does reconnecting lead to one at once. */
   let owed = false;
+  let stopped = false;
 
   const now = (): void => {
     clearTimeout(waiting?.timer);
@@ -29,7 +30,7 @@ export function startSyncing(): Syncing {
   };
   const within = (delayMs: number): void => {
     const dueAt = Date.now() + delayMs;
-    if (waiting && waiting.dueAt <= dueAt) return;
+    if (stopped || (waiting && waiting.dueAt <= dueAt)) return;
     clearTimeout(waiting?.timer);
     waiting = { timer: setTimeout(now, delayMs), dueAt };
   };
@@ -41,7 +42,10 @@ export function startSyncing(): Syncing {
       onReconnect(() => owed && within(settleMs)),
       // Timers stop in the background, so a sync that is waiting goes now.
       onBackground(() => waiting && now()),
-      () => clearTimeout(waiting?.timer),
+      () => {
+        stopped = true;
+        clearTimeout(waiting?.timer);
+      },
     ]),
   };
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useTopic } from '~/hooks/topics';
 import { useLiveTopic } from '~/hooks/topics/live';
 import type { SceneProps } from '~/lib/nav/routes';
@@ -9,15 +10,24 @@ import { TopicUnavailable } from '~/views/components/topic/unavailable';
 import { Discussion } from './discussion';
 
 export function CommentsScene({ navigation, route }: SceneProps<'Comments'>): ReactNode {
+  const { t } = useTranslation();
   const { topicId } = route.params;
   const query = useTopic(topicId);
   useLiveTopic(topicId);
   const topic = query.data;
 
   if (!topic || topic.status === 'hidden' || topic.isPulse) {
+    const leave = {
+      label: t('Browse topics'),
+      onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+    };
     return (
       <ScrollScreen flush>
-        {topic ? <TopicUnavailable /> : <LoadState query={query} skeleton={<FullRowsSkeleton />} />}
+        {topic ? (
+          <TopicUnavailable action={leave} />
+        ) : (
+          <LoadState query={query} skeleton={<FullRowsSkeleton />} />
+        )}
       </ScrollScreen>
     );
   }
