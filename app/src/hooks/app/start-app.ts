@@ -29,12 +29,14 @@ function show(session: Session): void {
 
 /** One session after another: a new one whenever a member leaves. */
 function runSessions(): Stop {
+  let ownerId = useCredentials.getState().user?.id;
   let running = startSession({ restore: true });
   void running.ready.then(show);
   return stopAll([
-    // This subscribes before any session does, so one that ends here never sees the change.
-    useCredentials.subscribe(({ user }, before) => {
-      if (!before.user || before.user.id === user?.id) return;
+    useCredentials.subscribe(({ user }) => {
+      const hasLeft = ownerId !== undefined && ownerId !== user?.id;
+      ownerId = user?.id;
+      if (!hasLeft) return;
       running.session.events.emit('memberLeft');
       running.end();
       running = startSession({ restore: false });

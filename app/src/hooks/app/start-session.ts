@@ -38,17 +38,17 @@ async function reloadEverything({ queryClient }: Session): Promise<void> {
 
 /** Signing in, as a guest or after the token was refused, keeps the session and its screens. */
 function followSignIn(session: Session): Stop {
-  const connectedAs = useCredentials.getState();
+  let connectedAs = useCredentials.getState();
   let disconnect = connectAccount(session);
   const reconnect = (): void => {
+    connectedAs = useCredentials.getState();
     disconnect();
     disconnect = connectAccount(session);
   };
   return stopAll([
     useOnboarding.subscribe(reconnect),
-    useCredentials.subscribe((now, before) => {
-      // Zustand also calls a listener that was added during the change, which began this session.
-      if (now === connectedAs || (now.token === before.token && now.ended === before.ended)) return;
+    useCredentials.subscribe((now) => {
+      if (now.token === connectedAs.token && now.ended === connectedAs.ended) return;
       reconnect();
       if (isSignedIn(now)) void reloadEverything(session);
     }),

@@ -26,7 +26,7 @@ interface WriteOptions<Input, Reply> extends FormOptions<Input, Reply> {
   forGuests?: boolean;
   /** After Sign-in it is sent without another tap. Otherwise the member comes back to it unsent. */
   resumes?: boolean;
-  /** It sets a state, as a like does, so every run is sent: with a `key`, in order. */
+  /** It sets a state, as a like does, so a run with another input is sent too: with a `key`, in order. */
   overlaps?: boolean;
   /** Its screen closes after a success, and must not send again while it does. */
   once?: boolean;
@@ -119,7 +119,8 @@ export function useWrite<Input = void, Reply = unknown>(
   const start = (input: Input): void => {
     const { queryClient } = session;
     if (session.ended || life.current.finished) return;
-    if (!overlaps && queryClient.isMutating(filters) > 0) return;
+    const last = queryClient.getMutationCache().findAll(filters).at(-1);
+    if (last && (!overlaps || shallow(last.state.variables, input))) return;
     if (!forGuests && !isSignedIn()) return signInFirst(input);
     setOutcome(undefined);
     queryClient
