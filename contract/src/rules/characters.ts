@@ -18,9 +18,9 @@ export const hasVisibleCharacter = (text: string): boolean => visibleCharacter.t
 
 export const collapseBlanks = (text: string): string => text.replace(blankRun, ' ');
 
-/** Makes a function that removes invisible characters, except within a match of one of `kept`. */
-export function invisibleRemover(...kept: RegExp[]): (text: string) => string {
-  const keptSource = kept.map(({ source }) => source).join('|') || '(?!)';
+/** Makes a function that removes invisible characters, except within a match of a `kept` pattern. */
+export function invisibleRemover(...kept: string[]): (text: string) => string {
+  const keptSource = kept.join('|') || '(?!)';
   const keptOrInvisible = new RegExp(`(${keptSource})|[${invisible}]`, 'gu');
   return (text) => (invisibleCharacter.test(text) ? text.replace(keptOrInvisible, '$1') : text);
 }

@@ -5,9 +5,10 @@ import { cleanLine } from './text';
 const rightToLeft =
   /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
 /** An isolate that nothing inside it can break out of, such as `isolated` makes. */
-const closedIsolate = /\u200E\u2068[^\u202A-\u202E\u2066-\u2069\p{Cc}\u2029]*\u2069/gu;
+const closedIsolate = String.raw`\u200E\u2068[^\u202A-\u202E\u2066-\u2069\p{Cc}\u2029]*\u2069`;
+const closedIsolates = new RegExp(closedIsolate, 'gu');
 const otherDirectionControls = new RegExp(
-  String.raw`(${closedIsolate.source})|[\u202A-\u202E\u2066-\u2069]`,
+  String.raw`(${closedIsolate})|[\u202A-\u202E\u2066-\u2069]`,
   'gu',
 );
 
@@ -18,7 +19,7 @@ export function displayable(text: string): string {
 
 /** A member's text, to be put into a sentence that runs left to right. */
 export function isolated(text: string): string {
-  if (!rightToLeft.test(text.replace(closedIsolate, ''))) return displayable(text);
+  if (!rightToLeft.test(text.replace(closedIsolates, ''))) return displayable(text);
   // The first mark keeps the sentence's direction: browsers look inside an isolate to choose it.
   return `\u200E\u2068${cleanLine(text)}\u2069`;
 }

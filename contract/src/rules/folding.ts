@@ -2,12 +2,10 @@
 import { clipMarks, collapseBlanks, invisibleRemover } from './characters';
 
 /** The invisible tags are all that tells the flag of Scotland from that of Wales. */
-const regionFlag = /\u{1F3F4}[\u{E0030}-\u{E007A}]{3,6}\u{E007F}/u;
-const emojiJoiner =
-  /\u200D(?<=[\p{Extended_Pictographic}\p{Emoji_Modifier}]\uFE0F?.)(?=\p{Extended_Pictographic})/u;
+const regionFlag = String.raw`\u{1F3F4}[\u{E0030}-\u{E007A}]{3,6}\u{E007F}`;
+const emojiJoiner = String.raw`\u200D(?<=[\p{Extended_Pictographic}\p{Emoji_Modifier}]\uFE0F?.)(?=\p{Extended_Pictographic})`;
 /** In Arabic and Indic scripts a joiner changes the shape of the letters beside it. */
-const spellingJoiner =
-  /\p{Join_Control}(?<=[\u0900-\u0DFF\u0600-\u06FF].)(?=[\u0900-\u0DFF\u0600-\u06FF])/u;
+const spellingJoiner = String.raw`\p{Join_Control}(?<=[\u0900-\u0DFF\u0600-\u06FF].)(?=[\u0900-\u0DFF\u0600-\u06FF])`;
 
 const keepingEmoji = invisibleRemover(regionFlag, emojiJoiner);
 const keepingEmojiAndSpelling = invisibleRemover(regionFlag, emojiJoiner, spellingJoiner);
