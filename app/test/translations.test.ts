@@ -6,6 +6,7 @@ import {
   languages,
   refusals,
   resultsNotice,
+  sheetMessages,
 } from '@live-topic-voting/contract';
 import ts from 'typescript';
 import { ApiError } from '~/lib/http/api-error';
@@ -53,6 +54,7 @@ const sentences = [
   ...written,
   ...Object.values(refusals).map(({ message }) => message),
   ...Object.values(fieldMessages),
+  ...Object.values(sheetMessages),
   ...Object.values(categoryNames),
   ...(['offline', 'timeout', 'bad_reply'] as const).map((mishap) => ApiError.from(mishap).message),
   resultsNotice,

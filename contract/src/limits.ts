@@ -32,6 +32,8 @@ export const limits = {
   reportsPerDay: 20,
   pageSize: 20,
   bodyBytes: 64 * 1024,
+  /** A file of Pulse questions. Three years hold its rows at one a day. */
+  sheet: { bytes: 2 ** 20, unpackedBytes: 10 * 2 ** 20, rows: 1000, yearsAhead: 3 },
   refusalBytes: 4000,
   /** How long a client may take to send a request, to read on in a stream, or to answer a ping. */
   stalledSeconds: 30,

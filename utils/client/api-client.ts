@@ -30,17 +30,19 @@ export class ApiClient {
 
   /** Resolves to the reply once the contract's schema has checked it, and throws a refusal. */
   async call<Name extends RouteName>(name: Name, input: RequestOf<Name>): Promise<ReplyOf<Name>> {
-    const { method, path, body } = toHttpRequest(name, input);
+    const { method, path, body, file } = toHttpRequest(name, input);
     const response = await fetch(new URL(path, this.url), {
       method,
       headers: {
         ...(body && { 'content-type': 'application/json' }),
         ...(this.token && { authorization: `Bearer ${this.token}` }),
       },
-      body: body && JSON.stringify(body),
+      body: file ?? (body && JSON.stringify(body)),
       signal: AbortSignal.timeout(patienceMs),
     });
-    const reply: unknown = await response.json().catch(() => undefined);
+    const reply: unknown = response.headers.get('content-type')?.includes('json')
+      ? await response.json()
+      : await response.text();
     if (!response.ok)
       throw new RefusedCall(name, response.status, refusalSchema.safeParse(reply).data?.error);
     const { output }: Route = routes[name];

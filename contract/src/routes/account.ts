@@ -54,7 +54,7 @@ export const accountRoutes = {
     access: 'member',
     input: emptySchema,
     output: z.looseObject({ exportedAt: timeSchema }),
-    streamed: true,
+    streamed: 'application/json',
     status: 200,
   },
   'DELETE /me': {

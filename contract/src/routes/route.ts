@@ -11,11 +11,15 @@ export interface Route {
   access: Access;
   /** Path parameters together with the query (GET, DELETE) or the body (POST, PUT). */
   input: z.ZodObject;
+  /** The body is a file's bytes, which callers give as `file`. The rest of the input is the query. */
+  upload?: { maxBytes: number; tooLarge: string };
   /** Left out when the reply has no body. */
   output?: z.ZodType;
-  /** The server sends the reply's JSON as it reads it, because it can be large. */
-  streamed?: true;
+  /** The server sends a reply of this type as it reads it, because it can be large. */
+  streamed?: 'application/json' | 'text/csv';
   status: 200 | 201 | 202 | 204;
+  /** In place of `status` when the input's `dryRun` is set. */
+  dryRunStatus?: 200;
 }
 
 export type RouteTable = Record<`${'GET' | 'POST' | 'PUT' | 'DELETE'} /${string}`, Route>;

@@ -7,6 +7,7 @@ import {
   byIdSchema,
   cursorSchema,
   emptySchema,
+  flagSchema,
   idSchema,
   pageOf,
   timeSchema,
@@ -47,10 +48,7 @@ export const topicRoutes = {
         .transform((ids) => ids.split(',').filter(Boolean))
         .optional(),
       /** Only the open topics that the caller has not voted on. */
-      unvoted: z
-        .enum(['true', 'false'])
-        .transform((flag) => flag === 'true')
-        .optional(),
+      unvoted: flagSchema.optional(),
       cursor: cursorSchema,
     }),
     output: pageOf(topicSchema),

@@ -35,6 +35,8 @@ export const idSchema = z.guid().toLowerCase();
 export const timeSchema = z.iso.datetime();
 export const countSchema = z.int().nonnegative();
 export const cursorSchema = boundedString(512).optional();
+/** A yes or no in a query. */
+export const flagSchema = z.enum(['true', 'false']).transform((flag) => flag === 'true');
 export const emptySchema = z.object({});
 export const byIdSchema = z.object({ id: idSchema });
 

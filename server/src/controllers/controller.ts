@@ -12,8 +12,8 @@ export interface Call<Name extends RouteName> {
   request: Request;
 }
 
-type Reply<Name extends RouteName> = Routes[Name] extends { streamed: true }
-  ? Readable
+type Reply<Name extends RouteName> = Routes[Name] extends { streamed: string }
+  ? Readable | Promise<Readable>
   : ReplyOf<Name> extends undefined
     ? Promise<void>
     : Promise<ReplyOf<Name>>;

@@ -13,6 +13,7 @@ import { notificationControllers } from './notifications';
 import { passkeyControllers } from './passkeys';
 import { pulseControllers } from './pulse';
 import { safetyControllers } from './safety';
+import { sheetControllers } from './sheets';
 import { topicControllers } from './topics';
 
 export const controllers: Controllers<Routes> = {
@@ -29,5 +30,6 @@ export const controllers: Controllers<Routes> = {
   ...passkeyControllers,
   ...pulseControllers,
   ...safetyControllers,
+  ...sheetControllers,
   ...topicControllers,
 };

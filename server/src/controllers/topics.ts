@@ -1,5 +1,6 @@
-import { categoryNames, type topicRoutes } from '@live-topic-voting/contract';
+import type { topicRoutes } from '@live-topic-voting/contract';
 import { idempotencyKeyOf } from '~/middleware/idempotency';
+import { listCategories } from '~/services/categories/list-categories';
 import { readFeed } from '~/services/feeds/read-feed';
 import { closeTopic } from '~/services/topics/close-topic';
 import { publishTopic, readTopicLimit } from '~/services/topics/publish-topic';
@@ -20,6 +21,5 @@ export const topicControllers: Controllers<typeof topicRoutes> = {
     readInsights(context, input.id, caller),
   'GET /me/topics': ({ context, caller, input }) => listMyTopics(context, caller, input.cursor),
   'GET /me/topic-limit': ({ context, caller }) => readTopicLimit(context, caller),
-  'GET /categories': () =>
-    wholeList(Object.entries(categoryNames).map(([id, name]) => ({ id, name }))),
+  'GET /categories': ({ context }) => wholeList(listCategories(context)),
 };

@@ -11,10 +11,12 @@ import { oneCallAtATime } from './pipelining';
 import { sendRefusal } from './replies';
 import { apiRouting } from './routing';
 import { sharedPage } from './shared-page';
+import { acceptUploads, describeUploads } from './uploads';
 import { pageSecurity, webApp } from './web-app';
 
 function createApp(context: Context, extraRouting: Routing): Express {
   const app = express().disable('x-powered-by').set('trust proxy', context.config.TRUST_PROXY);
+  acceptUploads(context, app);
   // Any content type, so that a forgotten header is not mistaken for an empty body.
   app.use(express.json({ limit: limits.bodyBytes, type: () => true }));
 
@@ -31,14 +33,16 @@ function createApp(context: Context, extraRouting: Routing): Express {
 
   let openApi: string | undefined;
   app.get('/openapi.json', (_, response) => {
-    openApi ??= new Documentation({
-      routing,
-      config,
-      version,
-      title: 'Live Topic Voting',
-      serverUrl: context.publicUrl(),
-      hasHeadMethod: false,
-    }).getSpecAsJson();
+    openApi ??= describeUploads(
+      new Documentation({
+        routing,
+        config,
+        version,
+        title: 'Live Topic Voting',
+        serverUrl: context.publicUrl(),
+        hasHeadMethod: false,
+      }),
+    ).getSpecAsJson();
     response.type('json').send(openApi);
   });
   app.get('/', (_, response) => response.redirect('/app/'));

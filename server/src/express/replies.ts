@@ -51,15 +51,16 @@ export function sendJson(
 }
 
 /** Drops the connection if the stream fails or the caller stops reading, so no part passes for the whole. */
-export function sendJsonStream(
+export function sendStream(
   context: Context,
   response: Response,
   status: number,
-  json: Readable,
+  type: string,
+  body: Readable,
 ): void {
-  response.writeHead(status, { ...apiHeaders(context), 'content-type': jsonType });
+  response.writeHead(status, { ...apiHeaders(context), 'content-type': `${type}; charset=utf-8` });
   response.setTimeout(limits.stalledSeconds * SECOND, () => response.destroy());
-  pipeline(json, response, (err) => {
+  pipeline(body, response, (err) => {
     if (err) context.log.warn({ err }, 'A streamed reply was cut short');
   });
 }

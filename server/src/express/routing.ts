@@ -13,14 +13,15 @@ import {
   type Method,
   type Routing,
 } from 'express-zod-api';
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { z } from 'zod';
 import { controllers } from '~/controllers';
 import type { Context } from '~/lib/context';
 import { authenticate } from '~/middleware/authenticate';
 import { withinMemberCap } from '~/middleware/member-calls';
 import type { Viewer } from '~/services/accounts/member';
-import { sendJson, sendJsonStream, sendRefusal } from './replies';
+import { sendJson, sendRefusal, sendStream } from './replies';
+import { uploadedFile } from './uploads';
 
 const refusalStatuses = [...new Set(Object.values(refusals).map(({ status }) => status))] as [
   number,
@@ -45,20 +46,25 @@ export function endpointFor(
 ): Routing {
   const [verb = '', path = ''] = name.split(' ');
   const method = verb.toLowerCase() as Method;
-  const { summary, access, input, output, status } = route;
+  const { summary, access, input, output, upload, streamed, status, dryRunStatus } = route;
   // Ballots have a bounded queue of their own.
   const isBallot = name === 'POST /topics/:id/votes';
+  const statusFor = (request: Request): number =>
+    dryRunStatus && request.query.dryRun === 'true' ? dryRunStatus : status;
 
   const resultHandler = new ResultHandler({
     positive: output
-      ? { schema: output, statusCode: status }
+      ? {
+          schema: output,
+          statusCode: dryRunStatus ? [status, dryRunStatus] : status,
+          mimeType: streamed ?? 'application/json',
+        }
       : { schema: z.never(), statusCode: status, mimeType: null },
     negative: { schema: refusalSchema, statusCode: refusalStatuses },
     handler: ({ error, output: result, request, response }) => {
       if (error) sendRefusal(context, request, response, error);
-      else if (result.reply instanceof Readable)
-        sendJsonStream(context, response, status, result.reply);
-      else sendJson(context, response, status, result.reply as object | undefined);
+      else if (streamed) sendStream(context, response, status, streamed, result.reply as Readable);
+      else sendJson(context, response, statusFor(request), result.reply as object | undefined);
     },
   });
   const identify = new Middleware({
@@ -73,7 +79,8 @@ export function endpointFor(
     shortDescription: summary,
     input,
     output: uncheckedReply,
-    handler: async ({ input: checked, ctx: { caller, request } }) => {
+    handler: async ({ input: fields, ctx: { caller, request } }) => {
+      const checked = upload ? { ...fields, file: uploadedFile(request) } : fields;
       const run = (): Promise<unknown> => controller({ context, input: checked, caller, request });
       return {
         reply: await (isBallot

@@ -44,6 +44,10 @@ const scheduled = async () => {
   const { id } = await moderator.publishPulse({ pulseAt: server.timeIn(days(9)) });
   return { id, pulseAt: server.timeIn(days(8)) };
 };
+const template = async () => ({
+  file: await moderator.ok('GET /moderation/pulse/template.csv'),
+  timeZone: 'UTC',
+});
 
 async function newPasskey(member, device = createAuthenticator(server.context.publicUrl())) {
   return device.register(await member.ok('POST /auth/passkeys/register/options'));
@@ -83,6 +87,15 @@ const table = {
   'GET /moderation/pulse': [moderators, filled(scheduled)],
   'PUT /moderation/pulse/:id': [moderators, scheduled],
   'DELETE /moderation/pulse/:id': [moderators, scheduled],
+  'PUT /moderation/pulse/:id/question': [
+    moderators,
+    async () => ({ ...topicInput(), id: (await scheduled()).id }),
+  ],
+  'GET /moderation/pulse/past': [moderators, nothing],
+  'POST /moderation/pulse/import': [moderators, template],
+  'GET /moderation/pulse/template.csv': [moderators, nothing],
+  'GET /moderation/pulse/results.csv': [moderators, nothing],
+  'GET /topics/:id/results.csv': [anyone, async (scene) => scene.owner.close(await topic(scene))],
 
   'GET /archive': [members, busy],
   'GET /archive/summary': [members, busy],

@@ -51,6 +51,7 @@ const constants = (object) =>
 const likelyValues = {
   ...constants({ ...topicInput(), signupToken, email: 'fuzz@example.com', code: '000000' }),
   ...constants({ handle: 'fuzzer', birthYear: 2000, value: 'food', q: 'drink' }),
+  timeZone: fc.constantFrom('UTC', 'Asia/Tokyo', 'Europe/Madrid'),
   id: fc.oneof(fc.constantFrom(topic.id, comment.id, pulse.id), anyId),
   topicId: fc.oneof(fc.constant(topic.id), anyId),
   targetId: fc.oneof(fc.constantFrom(topic.id, comment.id), anyId),
@@ -59,11 +60,26 @@ const likelyValues = {
   cursor: fc.option(cursor, { nil: undefined }),
 };
 
-const fieldsOf = ({ input }) => fieldValues(input, { byName: likelyValues, anyId, anyTime });
+const template = await moderator.ok('GET /moderation/pulse/template.csv');
+/** A sound file, or one with something else in place of a part of it. */
+const file = fc.oneof(
+  fc.constant(template),
+  fc
+    .tuple(fc.nat(template.length), fc.nat(20), fc.oneof(anyTime, anyNumber, hostileValue))
+    .map(
+      ([at, length, other]) => template.slice(0, at) + String(other) + template.slice(at + length),
+    ),
+);
+
+const fieldsOf = ({ input, upload }) => ({
+  ...fieldValues(input, { byName: likelyValues, anyId, anyTime }),
+  ...(upload && { file }),
+});
 
 /** A URL carries only well-formed text, and Node itself refuses one of more than 16 KB. */
 function fitForUrl(name, input) {
-  const inUrl = (field) => /^(GET|DELETE)/.test(name) || name.includes(`:${field}`);
+  const inUrl = (field) =>
+    /^(GET|DELETE)/.test(name) || routes[name].upload || name.includes(`:${field}`);
   const asText = (value) =>
     Buffer.from(
       (typeof value === 'object' ? JSON.stringify(value) : String(value)).slice(0, 1200),

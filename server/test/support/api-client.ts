@@ -4,18 +4,20 @@ import { request } from 'node:http';
 /** On node:http, because Jest's phone presets replace fetch. */
 export function send(url, { method = 'GET', headers = {}, body = undefined } = {}) {
   return new Promise((resolve, reject) => {
-    const payload = typeof body === 'object' ? JSON.stringify(body) : body;
+    const payload =
+      typeof body === 'object' && !Buffer.isBuffer(body) ? JSON.stringify(body) : body;
     const type = payload === undefined ? {} : { 'content-type': 'application/json' };
     request(url, { method, headers: { ...type, ...headers } }, (response) => {
       let text = '';
       response.setEncoding('utf8').on('data', (chunk) => (text += chunk));
       response.on('error', reject).on('end', () => {
         const isJson = response.headers['content-type']?.includes('json');
+        const isCsv = response.headers['content-type']?.includes('csv');
         resolve({
           status: response.statusCode,
           headers: response.headers,
           text,
-          body: isJson ? JSON.parse(text) : undefined,
+          body: isJson ? JSON.parse(text) : isCsv ? text : undefined,
         });
       });
     })
@@ -37,7 +39,7 @@ export const topicInput = (overrides: Partial<NewTopicInput> = {}) => ({
 export function caller(url: string, { token, user, email } = {}) {
   /** Resolves to `{status, body, headers, text}`, whatever the status. */
   const call = (name: RouteName, input = {}, headers = {}) => {
-    const { method, path, body } = toHttpRequest(name, input);
+    const { method, path, file, body = file } = toHttpRequest(name, input);
     const authorization = token ? { authorization: `Bearer ${token}` } : {};
     return send(url + path, { method, body, headers: { ...authorization, ...headers } });
   };
@@ -68,6 +70,9 @@ export function caller(url: string, { token, user, email } = {}) {
     comment: ({ id }, body = 'Tea, every time', parent = undefined) =>
       ok('POST /topics/:id/comments', { id, body, parentId: parent?.id }),
     publishPulse: (overrides = {}) => ok('POST /moderation/pulse', topicInput(overrides)),
+    /** `file` is text or a Buffer. Resolves to the reply, whatever the status. */
+    importPulse: (file, query = {}) =>
+      call('POST /moderation/pulse/import', { file, timeZone: 'UTC', ...query }),
     /** Every item of a paged list. */
     async all(name: RouteName, input = {}) {
       const items = [];

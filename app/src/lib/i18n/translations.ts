@@ -7,6 +7,7 @@ import enHome from '../../../assets/locales/en/home.json';
 import enProfile from '../../../assets/locales/en/profile.json';
 import enPulse from '../../../assets/locales/en/pulse.json';
 import enSafety from '../../../assets/locales/en/safety.json';
+import enSheets from '../../../assets/locales/en/sheets.json';
 import enVoting from '../../../assets/locales/en/voting.json';
 import esActivity from '../../../assets/locales/es/activity.json';
 import esArchive from '../../../assets/locales/es/archive.json';
@@ -16,6 +17,7 @@ import esHome from '../../../assets/locales/es/home.json';
 import esProfile from '../../../assets/locales/es/profile.json';
 import esPulse from '../../../assets/locales/es/pulse.json';
 import esSafety from '../../../assets/locales/es/safety.json';
+import esSheets from '../../../assets/locales/es/sheets.json';
 import esVoting from '../../../assets/locales/es/voting.json';
 import jaActivity from '../../../assets/locales/ja/activity.json';
 import jaArchive from '../../../assets/locales/ja/archive.json';
@@ -25,6 +27,7 @@ import jaHome from '../../../assets/locales/ja/home.json';
 import jaProfile from '../../../assets/locales/ja/profile.json';
 import jaPulse from '../../../assets/locales/ja/pulse.json';
 import jaSafety from '../../../assets/locales/ja/safety.json';
+import jaSheets from '../../../assets/locales/ja/sheets.json';
 import jaVoting from '../../../assets/locales/ja/voting.json';
 
 /** English sentences are the keys, so `en` holds only plural forms. */
@@ -39,6 +42,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...enDiscussion,
     ...enProfile,
     ...enSafety,
+    ...enSheets,
   },
   es: {
     ...esCommon,
@@ -50,6 +54,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...esDiscussion,
     ...esProfile,
     ...esSafety,
+    ...esSheets,
   },
   ja: {
     ...jaCommon,
@@ -61,5 +66,6 @@ export const translations: Record<Language, Record<string, string>> = {
     ...jaDiscussion,
     ...jaProfile,
     ...jaSafety,
+    ...jaSheets,
   },
 };

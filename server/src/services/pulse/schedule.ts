@@ -6,12 +6,14 @@ import {
   type User,
 } from '@live-topic-voting/contract';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { DAY, shifted } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { topics } from '~/lib/db/schema';
 import { cutPage, keyset, pageProbe } from '~/lib/paging';
 import { Refusal } from '~/lib/refusal';
 import { isOpen } from '../topics/closing';
+import { wordingOf } from '../topics/new-topic-row';
 import { available, presentAvailablePage, presentOne } from '../topics/present-topic';
 import { publishTopic } from '../topics/publish-topic';
 import { loadTopicRow, topicColumns } from '../topics/topic-row';
@@ -77,24 +79,40 @@ export async function listScheduledPulse(
   );
 }
 
-export async function movePulse(
+async function changeScheduled(
+  context: Context,
+  moderator: User,
+  id: string,
+  change: PgUpdateSetSource<typeof topics>,
+): Promise<Topic> {
+  const [changed] = await context.db
+    .update(topics)
+    .set(change)
+    .where(and(eq(topics.id, id), stillToCome(context.clock.now())))
+    .returning(topicColumns);
+  if (!changed) return refuseChange(context, id);
+  context.bus.publish('pulse', id);
+  return presentOne(context, changed, moderator);
+}
+
+export function movePulse(
   context: Context,
   moderator: User,
   id: string,
   pulseAt: string,
 ): Promise<Topic> {
   const opensAt = openingTime(context, pulseAt);
-  const [moved] = await context.db
-    .update(topics)
-    .set({
-      opensAt,
-      closesAt: sql`${opensAt}::timestamptz + (${topics.closesAt} - ${topics.opensAt})`,
-    })
-    .where(and(eq(topics.id, id), stillToCome(context.clock.now())))
-    .returning(topicColumns);
-  if (!moved) return refuseChange(context, id);
-  context.bus.publish('pulse', id);
-  return presentOne(context, moved, moderator);
+  const closesAt = sql`${opensAt}::timestamptz + (${topics.closesAt} - ${topics.opensAt})`;
+  return changeScheduled(context, moderator, id, { opensAt, closesAt });
+}
+
+export function rewordPulse(
+  context: Context,
+  moderator: User,
+  { id, ...draft }: InputOf<'PUT /moderation/pulse/:id/question'>,
+): Promise<Topic> {
+  const closesAt = sql`${topics.opensAt} + make_interval(mins => ${draft.durationMinutes})`;
+  return changeScheduled(context, moderator, id, { ...wordingOf(draft), closesAt });
 }
 
 export async function withdrawPulse(context: Context, id: string): Promise<void> {

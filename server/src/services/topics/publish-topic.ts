@@ -1,14 +1,12 @@
 import {
   limits,
-  textLength,
   type NewTopic,
   type PublishedTopic,
   type ReplyOf,
   type User,
 } from '@live-topic-voting/contract';
 import { and, eq, not, type SQL } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE, shifted } from '~/lib/clock';
+import { DAY } from '~/lib/clock';
 import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { topics } from '~/lib/db/schema';
@@ -17,6 +15,7 @@ import { enforceRate, limitedUntil, type RateLimit } from '../accounts/rate-limi
 import { announceHeld, recordHeld, screenPost } from '../moderation/held-words';
 import { topicPost } from '../moderation/posts';
 import { addToSearch } from '../search/add-to-search';
+import { newTopicRow } from './new-topic-row';
 import { presentOne } from './present-topic';
 import { topicColumns } from './topic-row';
 
@@ -45,29 +44,6 @@ interface Publication {
   pulseAt?: Date;
 }
 
-function toRow(draft: NewTopic, now: Date, pulseAt?: Date): typeof topics.$inferInsert {
-  const { title, categoryId, type, format, options: labels } = draft;
-  const description =
-    draft.description && textLength(draft.description) > 0 ? draft.description : null;
-  const opensAt = pulseAt ?? now;
-  return {
-    categoryId,
-    title,
-    description,
-    options: labels.map((label) => ({ id: randomUUID(), label })),
-    optionCounts: labels.map(() => 0),
-    type,
-    format,
-    maxChoices: draft.maxChoices ?? (type === 'single' ? 1 : labels.length),
-    isPulse: pulseAt !== undefined,
-    showsAuthor: pulseAt === undefined,
-    opensAt,
-    closesAt: shifted(opensAt, draft.durationMinutes * MINUTE),
-    createdAt: now,
-    revision: 0,
-  };
-}
-
 export async function publishTopic(
   context: Context,
   author: User,
@@ -87,9 +63,8 @@ export async function publishTopic(
     const parts = [draft.title, draft.description, ...draft.options];
     const hiding = pulseAt ? {} : await screenPost(tx, author, parts, now);
     const values = {
-      ...toRow(draft, now, pulseAt),
+      ...newTopicRow(draft, author, now, pulseAt),
       ...hiding,
-      authorId: author.id,
       idempotencyKey,
     };
     const published = only(await tx.insert(topics).values(values).returning(topicColumns));

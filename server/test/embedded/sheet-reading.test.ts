@@ -1,0 +1,304 @@
+import { categoryNames, fieldMessages, sheetMessages } from '@live-topic-voting/contract';
+import fc from 'fast-check';
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { readdirSync, readFileSync } from 'node:fs';
+import Papa from 'papaparse';
+import { describe, expect, test } from 'vitest';
+import readSheetFile from '~/services/pulse-import/sheet/sheet-thread';
+import { categoryTranslations } from '~/services/pulse-import/vocabulary';
+import { fuzzing } from '../support/arbitraries';
+
+const categories = Object.entries(categoryNames).map(([id, name]) => ({ id, name }));
+const now = new Date('2027-01-06T12:00Z');
+
+const read = (file, order = {}) =>
+  readSheetFile({ file: Buffer.from(file), timeZone: 'UTC', categories, now, ...order });
+
+/** The questions without their rows, which a title or an empty row moves. */
+async function questionsIn(file, order = {}) {
+  const { questions, problems } = await read(file, order);
+  expect(problems).toEqual([]);
+  return questions.map(({ pulseAt, draft }) => ({ at: pulseAt.toISOString(), ...draft }));
+}
+
+const problemsIn = async (file, order = {}) =>
+  (await read(file, order)).problems.map(({ row, message }) => [row, message]);
+
+/** A sound row for each set of cells, with those in place of its own. */
+function sheet(...rows) {
+  const usual = {
+    date: '2027-03-13',
+    question: 'Tea or coffee?',
+    'option 1': 'Tea',
+    'option 2': 'Coffee',
+  };
+  return Papa.unparse(rows.map((cells) => ({ ...usual, ...cells })));
+}
+
+const timesIn = async (file, order = {}) =>
+  (await questionsIn(file, order)).map(({ at }) => at.slice(0, 16));
+const dated = (...dates) => sheet(...dates.map((date) => ({ date })));
+
+// One sheet in three languages, saved by LibreOffice 7.4. Its workbooks have real date, time,
+// number and percent cells, and New York's clocks change between its first two questions.
+const saved = 'server/test/fixtures/sheets';
+const firstQuestion = {
+  en: { title: 'What’s your “best” drink, honestly?', options: ['Tea', 'Café', 'Juice'] },
+  es: { title: '¿Qué bebes por la mañana, de verdad?', options: ['Té', 'Café', 'Zumo'] },
+  ja: { title: '朝いちばんに飲むものは何ですか？', options: ['お茶', 'コーヒー', 'ジュース'] },
+};
+
+test.each(readdirSync(saved))('%s, as a spreadsheet saved it', async (name) => {
+  const file = readFileSync(`${saved}/${name}`);
+  const usual = { categoryId: 'life', type: 'single', maxChoices: 1, durationMinutes: 1440 };
+  expect(await questionsIn(file, { timeZone: 'America/New_York' })).toMatchObject([
+    { at: '2027-03-13T14:00:00.000Z', ...usual, ...firstQuestion[name.slice(0, 2)] },
+    {
+      at: '2027-03-14T12:30:00.000Z',
+      options: ['007', '1.5', '010'],
+      ...{ categoryId: 'film', type: 'multi', maxChoices: 2, durationMinutes: 2880 },
+    },
+    { at: '2027-04-02T22:10:00.000Z', ...usual, options: ['10:30', '50%', '=1+1'] },
+  ]);
+  expect((await read(file)).questions.map(({ row }) => row)).toEqual([4, 6, 7]);
+});
+
+describe('the same sheet', () => {
+  const rows = [
+    ['date', 'time', 'question', 'option 1', 'option 2', 'category', 'max choices', 'hours open'],
+    ['2027-03-13', '18:30', 'Tea, coffee; or "café"?', '007', '1,5', 'Food & drink', '2', '1.5'],
+    ['2027-03-14', '', 'What’s the best day?', 'Monday', 'Friday', '', '', ''],
+  ];
+  const [header, ...body] = rows;
+  const csv = (table = rows, options = {}) => Papa.unparse(table, options);
+  const renamed = (rename) => csv([header.map(rename), ...body]);
+
+  test.each(
+    Object.entries({
+      'with semicolons': csv(rows, { delimiter: ';' }),
+      'with Excel’s line that names them': `sep=;\n${csv(rows, { delimiter: ';' })}`,
+      'with every cell quoted, after a space': csv(rows, { quotes: true, delimiter: ', ' }),
+      'pasted, with tabs and bare quotes': rows.map((row) => row.join('\t')).join('\n'),
+      'with mixed line ends': csv().replace('\r\n', '\r'),
+      'with a byte-order mark': `\uFEFF${csv()}`,
+      'in UTF-16 LE': iconv.encode(csv(), 'utf-16le', { addBOM: true }),
+      'in UTF-16 BE': iconv.encode(csv(), 'utf-16be', { addBOM: true }),
+      'in Windows-1252': iconv.encode(csv(), 'windows-1252'),
+      'under a title': `Pulse, for March\n\n${csv(rows, { delimiter: ';' })}`,
+      'with empty rows and a note': csv([header, [], body[0], ['', ' '], body[1], ['Ask Ann']]),
+      'in capitals': renamed((name) => ` ${name.toUpperCase()} `),
+      'with names run together': renamed((name) => name.replace(' ', '_')),
+      'with notes on the names': renamed((name) => `${name} (see below)`),
+      'with its columns reversed': csv(rows.map((row) => row.toReversed())),
+      'with a column of its own': csv(rows.map((row) => ['Ann', ...row])),
+      'with decomposed accents': csv().normalize('NFD'),
+    }),
+  )('%s', async (_, file) => {
+    expect(await questionsIn(file)).toMatchObject([
+      {
+        at: '2027-03-13T18:30:00.000Z',
+        title: 'Tea, coffee; or "café"?',
+        ...{ options: ['007', '1,5'], categoryId: 'food', maxChoices: 2, durationMinutes: 90 },
+      },
+      { at: '2027-03-14T09:00:00.000Z', title: 'What’s the best day?', categoryId: 'life' },
+    ]);
+  });
+});
+
+test.each([
+  ['cp932', '寿司'],
+  ['cp932', 'ラーメン①'],
+  ['windows-1252', 'It’s'],
+  ['windows-1252', '5 €'],
+  ['windows-1252', '£5'],
+  ['windows-1252', 'Café'],
+  ['windows-1252', 'Sí'],
+  ['windows-1252', 'Größe'],
+  ['windows-1252', '¿Mañana?'],
+  ['windows-1252', 'Yes – always…'],
+  ['windows-1252', '“Maybe”'],
+  ['windows-1252', '20 °C'],
+  ['windows-1251', 'Чай с лимоном'],
+  ['gbk', '你喜欢喝什么'],
+  ['cp949', '김치찌개'],
+  ['utf-8', 'é'],
+  ['utf-8', '👨‍🔬'],
+])('an English sheet in %s keeps its one cell of %s', async (encoding, label) => {
+  const file = iconv.encode(sheet(...Array(20).fill({}), { 'option 2': label }), encoding);
+  expect((await questionsIn(file)).at(-1).options).toEqual(['Tea', label]);
+});
+
+test('any options come back as they were typed, with any separator', async () => {
+  const label = fc.stringMatching(/^[a-z0-9"',;=é日][a-z0-9"',;.=é日 ]{0,12}[a-z0-9"]$/);
+  const labels = fc.uniqueArray(label, {
+    minLength: 2,
+    maxLength: 2,
+    selector: (text) => text.replace(/ +/g, ' '),
+  });
+  await fc.assert(
+    fc.asyncProperty(labels, fc.constantFrom(',', ';', '\t'), async (options, delimiter) => {
+      const rows = [
+        ['date', 'question', 'option 1', 'option 2'],
+        ['2027-03-13', 'Which one is it?', ...options],
+      ];
+      expect(await questionsIn(Papa.unparse(rows, { delimiter }))).toMatchObject([{ options }]);
+    }),
+    fuzzing,
+  );
+});
+
+describe('dates', () => {
+  test.each([
+    ...['2027-03-13', '2027/3/13', '2027.03.13', '20270313', '46459', '13/03/2027', '3/13/2027'],
+    ...['13.03.27', '27/03/13', '13/3', '13-Mar', '13-Mar-27', 'Mar 13', '13 March 2027'],
+    ...['Saturday, March 13th, 2027', 'Sat 3/13/2027', 'sábado, 13 de marzo de 2027', '13-mar.-27'],
+    ...['2027年3月13日(土)', '3月13日', '２０２７／３／１３', '令和9年3月13日', 'R9.3.13'],
+    ...['2027-03-13 00:00:00', '2027-03-13T09:00', '3/13/2027 9:00 AM', '2027年3月13日 9時'],
+  ])('%s is 13 March', async (date) => {
+    expect(await timesIn(dated(date))).toEqual(['2027-03-13T09:00']);
+  });
+
+  test.each([
+    ...[
+      '',
+      'tomorrow',
+      'March',
+      'March 2027',
+      '2027-02-30',
+      '13/13/2027',
+      '2027-03',
+      '2027年3月',
+      '13',
+    ],
+    ...['2027-03-13T09:00:00Z', '2027-03-13 25:00', '13-14 March 2027', '13-14 March'],
+  ])('“%s” is not one', async (date) => {
+    expect(await problemsIn(dated(date))).toEqual([[2, sheetMessages.date]]);
+  });
+
+  test('a Spanish Tuesday is not March, and a date with no year is the coming one', async () => {
+    expect(await timesIn(dated('mar, 2 feb 2027', '5 Oct', '2 Jan', '2027-03-13 18:30'))).toEqual([
+      '2027-02-02T09:00',
+      '2027-10-05T09:00',
+      '2027-01-02T09:00',
+      '2027-03-13T18:30',
+    ]);
+  });
+
+  test('one date settles day against month for its whole column', async () => {
+    expect((await timesIn(dated('02/03/2027', '13/03/2027')))[0]).toBe('2027-03-02T09:00');
+    expect((await timesIn(dated('02/03/2027', '03/13/2027')))[0]).toBe('2027-02-03T09:00');
+    expect(await timesIn(dated('03/03/2027'))).toEqual(['2027-03-03T09:00']);
+  });
+
+  test('where none does, nothing is guessed until the moderator says', async () => {
+    const open = dated('2027-03-13', '02/03/2027', '03/03/2027');
+    expect(await problemsIn(open)).toEqual([[3, sheetMessages.dateOrder]]);
+    expect((await timesIn(open, { dateOrder: 'dmy' }))[1]).toBe('2027-03-02T09:00');
+    expect((await timesIn(open, { dateOrder: 'mdy' }))[1]).toBe('2027-02-03T09:00');
+  });
+
+  test('a column written both ways is refused', async () => {
+    expect(await problemsIn(dated('13/03/2027', '03/14/2027'), { dateOrder: 'dmy' })).toEqual([
+      [2, sheetMessages.mixedDateOrders],
+      [3, sheetMessages.mixedDateOrders],
+    ]);
+  });
+});
+
+describe('times', () => {
+  test.each([
+    ...[
+      '18:30',
+      '18:30:00',
+      '6:30 PM',
+      '6:30pm',
+      '6:30\u202Fp.\u00A0m.',
+      '18.30',
+      '18h30',
+      '1830',
+    ].map((time) => [time, '18:30']),
+    ...['午後6:30', '18時30分', '午後6時半', '１８：３０', '0.770833333'].map((time) => [
+      time,
+      '18:30',
+    ]),
+    ...['9', '9 am', '9時', '9:00 h', '0,375'].map((time) => [time, '09:00']),
+    ['12:00 AM', '00:00'],
+    ['12 PM', '12:00'],
+  ])('%s is %s', async (time, expected) => {
+    expect(await timesIn(sheet({ time }))).toEqual([`2027-03-13T${expected}`]);
+  });
+
+  test.each(['24:30', '9:60', '13:00 PM', 'noonish', '9.5', '9:00 CET'])(
+    '%s is not one',
+    async (time) => {
+      expect(await problemsIn(sheet({ time }))).toEqual([[2, sheetMessages.time]]);
+    },
+  );
+
+  test('one that the clocks skip moves on an hour, and one that they repeat is the first', async () => {
+    const file = sheet(
+      { date: '2027-03-28', time: '02:30' },
+      { date: '2027-10-31', time: '02:30' },
+    );
+    expect(await timesIn(file, { timeZone: 'Europe/Madrid' })).toEqual([
+      '2027-03-28T01:30',
+      '2027-10-31T00:30',
+    ]);
+  });
+});
+
+describe('categories', () => {
+  test('are found by name, id or translation, and default to the first without Everyday life', async () => {
+    const names = ['FOOD AND DRINK', 'tech', 'musica', 'スポーツ'];
+    const found = await questionsIn(sheet(...names.map((category) => ({ category }))));
+    expect(found.map(({ categoryId }) => categoryId)).toEqual(['food', 'tech', 'music', 'sports']);
+    expect(await questionsIn(sheet({}), { categories: categories.slice(2) })).toMatchObject([
+      { categoryId: 'school' },
+    ]);
+  });
+
+  test.each(['es', 'ja'])('have the names that the app shows in %s', (language) => {
+    const folder = `app/assets/locales/${language}`;
+    const files = readdirSync(folder).map((name) => readFileSync(`${folder}/${name}`, 'utf8'));
+    const shown = Object.assign({}, ...files.map((json) => JSON.parse(json)));
+    for (const name of Object.values(categoryNames))
+      expect(categoryTranslations[name][language]).toBe(shown[name]);
+  });
+});
+
+const nineOptions = Object.fromEntries([...'123456789'].map((n) => [`option ${n}`, n]));
+
+test.each([
+  [{ question: '' }, fieldMessages.title],
+  [{ 'option 2': '' }, fieldMessages.tooFewOptions],
+  [{ 'option 2': 'TEA' }, fieldMessages.repeatedOption],
+  [{ 'option 2': '#N/A' }, sheetMessages.errorCell],
+  [nineOptions, fieldMessages.tooManyOptions],
+  [{ category: 'Knitting' }, sheetMessages.category],
+  ...['0', '3', '1.5', 'two'].map((n) => [{ 'max choices': n }, sheetMessages.maxChoices]),
+  ...['0.5', '721', '1,000', '2 days'].map((n) => [{ 'hours open': n }, sheetMessages.hoursOpen]),
+])('a row with %j is a problem', async (cells, message) => {
+  expect(await problemsIn(sheet(cells))).toEqual([[2, message]]);
+});
+
+const workbook = readFileSync(`${saved}/en.xlsx`);
+const padded = zipSync({
+  ...unzipSync(workbook),
+  'xl/sharedStrings.xml': strToU8(' '.repeat(11 * 2 ** 20)),
+});
+
+test.each([
+  ['nothing', '', 'file', 'noHeader'],
+  ['rows with no header', sheet({}).split('\r\n')[1], 'file', 'noHeader'],
+  ['a header alone', sheet({}).split('\r\n')[0], 'file', 'noQuestions'],
+  ['two questions in a row', sheet({ Pregunta: '¿Té o café?' }), 1, 'repeatedColumn'],
+  ['a comma left unquoted', `${sheet({})}\n2027-03-14,Well then, tea?,Yes,No`, 3, 'extraCells'],
+  ['a quote left open', `${sheet({})}\n\n2027-03-14,"Tea or coffee?,Yes,No`, 4, 'unclosedQuote'],
+  ['1,001 rows', sheet(...Array(1001).fill({})), 'file', 'tooManyRows'],
+  ['half a workbook', workbook.subarray(0, 2000), 'file', 'unreadable'],
+  ['an archive of something else', zipSync({ 'a.txt': strToU8('a') }), 'file', 'unreadable'],
+  ['a small workbook that unpacks to 11 MB', padded, 'file', 'unpacksTooLarge'],
+])('a file of %s says what is wrong', async (_, file, row, problem) => {
+  expect(await problemsIn(file)).toEqual([[row, sheetMessages[problem]]]);
+});
