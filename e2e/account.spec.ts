@@ -99,12 +99,13 @@ test('deletion asks first, shows a failure, and then ends the account', async ({
   };
 
   await answer('Cancel');
-  await page.route('**/me', (route) => route.abort());
+  const account = /\/me(\?|$)/;
+  await page.route(account, (route) => route.abort());
   await answer('Delete my account');
   await expect(shown(page, 'Cannot reach the server')).toBeVisible();
   expect((await ada.call('GET /me')).status).toBe(200);
 
-  await page.unroute('**/me');
+  await page.unroute(account);
   await answer('Delete my account');
   await expect(shown(page, 'Your account will be removed within 30 days')).toBeVisible();
   expect((await ada.call('GET /me')).status).toBe(401);

@@ -8,6 +8,7 @@ import {
   searchField,
 } from './support/archive';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { hold } from './support/gate';
 import {
   button,
   commute,
@@ -73,10 +74,10 @@ test('a Joined card tells my share, the leader or a tie, and the summary counts 
   const page = await device({ as: ada, path: 'archive', viewport: { width: 390, height: 1200 } });
 
   await expect(topicCard(page, drink)).toContainText(
-    /Closed.*Your voteTea33%Finished firstCoffee67%/,
+    /Your voteTea33%Finished firstCoffee67%.*Closed/,
   );
   await expect(topicCard(page, commute)).toContainText('Your vote · TiedBus50%TiedBike50%');
-  await expect(topicCard(page, snack)).toContainText(/left.*Your vote · LeadingNuts100%/);
+  await expect(topicCard(page, snack)).toContainText(/Your vote · LeadingNuts100%.*left/);
   await expect(page.getByLabel('Topics joined, 3')).toBeVisible();
   await expect(
     page.getByLabel('With the leading option, 50%, In 1 of 2 closed topics'),
@@ -265,3 +266,27 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expectAccessible(page);
   });
 }
+
+test('a day’s strip sticks only once the summary, which came after it, has scrolled away', async ({
+  server,
+  member,
+  device,
+}) => {
+  const ada = await member();
+  for (const topic of await publishMany(server.url, 6)) await ada.vote(topic, 0);
+  let release;
+  const page = await device({
+    as: ada,
+    path: 'archive',
+    before: async (fresh) => (release = await hold(fresh, /archive\/summary/)),
+  });
+  const strips = page.getByRole('heading', { name: 'Today' });
+  await expect(strips).toHaveCount(1);
+  release();
+  await expect(page.getByLabel('Topics joined, 6')).toBeVisible();
+  await expect(strips).toHaveCount(1);
+
+  await scrollList(page, 500);
+  await expect(page.getByLabel('Topics joined, 6')).not.toBeInViewport();
+  await expect(strips.last()).toBeInViewport();
+});

@@ -61,8 +61,9 @@ test('a selection survives a restart, sign-in and a lost connection, and is neve
   await page.reload();
   await expect(tea).toBeChecked();
 
-  await button(page, 'Vote').click();
+  await button(page, 'Save').click();
   await signInOnScreen(page, 'ada');
+  await expect(button(page, 'Saved')).toBeVisible();
   await expect(tea).toBeChecked();
 
   await page.context().setOffline(true);
@@ -222,4 +223,17 @@ test('a load that takes 15 s swaps its skeleton for Retry', async ({ device, mem
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await button(page, 'Retry').click();
   await expect(button(page, 'Vote')).toBeVisible();
+});
+
+test('the reason for a blocked tick shows at the option that was tapped', async ({
+  device,
+  member,
+}) => {
+  const ada = await member();
+  const options = [...'ABCDEFGH'].map((letter) => `Option ${letter}, ${'and more '.repeat(7)}`);
+  const topic = await ada.publish({ type: 'multi', maxChoices: 2, options });
+  const page = await device({ as: ada, path: `topic/${topic.id}`, settings: { largeText: true } });
+  for (const letter of 'BCA')
+    await page.getByRole('checkbox', { name: `Option ${letter}` }).click();
+  await expect(shown(page, 'You can choose up to 2')).toBeInViewport();
 });

@@ -97,10 +97,10 @@ test('check 6: at closesAt the Vote button goes, and a guest sees the results', 
   const topic = await ada.publish({ durationMinutes: 60 });
   await ada.vote(topic, 0);
   const guest = await device({ path: `topic/${topic.id}` });
-  await expect(button(guest, 'Vote')).toBeVisible();
+  await expect(button(guest, 'Sign in and vote')).toBeVisible();
 
   await advanceClock(server.url, 60);
   await expect(result(guest, 'Tea, 1 vote, 100 percent')).toBeVisible();
   await expect(shown(guest, 'Final results')).toBeVisible();
-  await expect(button(guest, 'Vote')).toHaveCount(0);
+  await expect(button(guest, 'Sign in and vote')).toHaveCount(0);
 });
