@@ -11,7 +11,7 @@ export interface MuteFilter {
 }
 
 // Scripts written without spaces, Korean (whose particles attach), the kana length sign and emoji.
-const ownBoundary = String.raw`[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}\p{Extended_Pictographic}\u30FC\u20E3]`;
+const ownBoundary = String.raw`[\u20E3\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}\p{Extended_Pictographic}\u30FC]`;
 const word = new RegExp(String.raw`(?:(?!${ownBoundary})[\p{L}\p{M}\p{N}])+`, 'gu');
 
 /** Puts NUL, which folding removes, at both ends of each word. A substring is then word-bounded. */
