@@ -110,7 +110,9 @@ test('a topic is created, discussed and moderated by keyboard alone', async ({
     await pressOn(page.getByRole('button', { name: 'Moderation' }), 'Shift+Tab');
 
     await pressOn(rowButton(page, 'Cheap watches', 'Suspend user'));
-    await expect(rowButton(page, 'Cheap watches', 'Lift suspension')).toBeFocused();
+    await pressOn(page.getByRole('radio', { name: 'Hate' }));
+    await pressOn(button(page, 'Suspend'));
+    await expect(rowButton(page, 'Cheap watches', 'Change suspension')).toBeFocused();
     await pressOn(rowButton(page, 'Cheap watches', 'Hide'), 'Shift+Tab');
     await expect(row(page, 'Cheap shoes')).toBeFocused();
     await pressOn(rowButton(page, 'Cheap shoes', 'Dismiss'));

@@ -1,5 +1,6 @@
 import { limits } from '@live-topic-voting/contract';
 import { topicInput } from '../server/test/support/api-client';
+import { unknownId } from '../server/test/support/replies';
 import {
   comment,
   commentsPath,
@@ -96,6 +97,8 @@ test('a moderator suspends an author and hides their topic, then lifts both', as
   await page.getByRole('button', { name: 'Moderation' }).click();
 
   await rowButton(page, topic.title, 'Suspend user').click();
+  await field(page, 'Reason').fill('Hateful topics');
+  await button(page, 'Suspend').click();
   await expect(row(page, topic.title)).toContainText('Suspended');
   await rowButton(page, topic.title, 'Hide').click();
   await expect(shown(page, 'No open reports')).toBeVisible();
@@ -126,7 +129,14 @@ test('a link lets neither a member nor a guest into Moderation', async ({ device
     const page = await device({ as });
     const asked: string[] = [];
     page.on('request', (request) => asked.push(new URL(request.url()).pathname));
-    for (const path of ['moderation', 'moderation/pulse', 'moderation/pulse/new']) {
+    for (const path of [
+      'moderation',
+      'moderation/pulse',
+      'moderation/pulse/new',
+      'moderation/community',
+      `moderation/members/${unknownId}`,
+      `moderation/suspend/${unknownId}`,
+    ]) {
       await page.goto(`/app/${path}`);
       await expect(shown(page, 'Only moderators can do this')).toBeVisible();
     }

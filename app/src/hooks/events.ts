@@ -21,6 +21,10 @@ export interface Events {
   blocksChanged: [];
   /** My report or decision may have hidden the target, or brought it back. */
   targetModerated: [target: TargetRef];
+  /** I have suspended this member, and hidden all that they posted. */
+  authorHidden: [userId: string];
+  /** I have restored a member's posts or undone a decision, so any post may be back. */
+  postsRestored: [];
   /** A Pulse question was published, moved or withdrawn, here or elsewhere. */
   pulseChanged: [];
   /** The account has acknowledged a change of settings. */

@@ -4,6 +4,7 @@ import { archiveSubject } from '~/hooks/archive/effects';
 import { blocksSubject } from '~/hooks/blocks/effects';
 import { commentsSubject } from '~/hooks/comments/effects';
 import { feedSubject } from '~/hooks/feed/effects';
+import { moderationSubject } from '~/hooks/moderation/effects';
 import { mutesSubject } from '~/hooks/mutes/effects';
 import { myTopicsSubject } from '~/hooks/my-topics/effects';
 import { notificationsSubject } from '~/hooks/notifications/effects';
@@ -21,6 +22,7 @@ export const subjects: Subject[] = [
   blocksSubject,
   commentsSubject,
   feedSubject,
+  moderationSubject,
   mutesSubject,
   myTopicsSubject,
   notificationsSubject,

@@ -26,7 +26,7 @@ function putFirstInNew({ queryClient }: Session, topic: Topic): void {
   );
 }
 
-/** Nothing here reloads a list. One that comes into focus checks its own top. */
+/** Only a moderator's Undo reloads a list. One that comes into focus checks its own top. */
 export const feedSubject: Subject = {
   cached: [feedList],
   effects: (session) => [
@@ -34,6 +34,10 @@ export const feedSubject: Subject = {
     session.events.on('blocksChanged', () =>
       dropCards(session, (topic) => hasBlockedAuthor(session, topic)),
     ),
+    session.events.on('authorHidden', (userId) =>
+      dropCards(session, ({ authorId }) => authorId === userId),
+    ),
+    session.events.on('postsRestored', () => void feedList.reload(session)),
     session.events.on('topicPublished', (topic) => putFirstInNew(session, topic)),
     session.events.on('voted', () => (lastVote(session).at = performance.now())),
   ],

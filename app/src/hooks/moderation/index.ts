@@ -1,43 +1,49 @@
-import type { QueueItem, TargetRef, User } from '@live-topic-voting/contract';
+import type {
+  Decision,
+  MemberRecord,
+  QueueItem,
+  SuspendedMember,
+} from '@live-topic-voting/contract';
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useList, type PagedQuery } from '~/hooks/cache/use-list';
-import type { Session } from '~/hooks/session';
-import { useWrite, type Write } from '~/hooks/write';
-import { api } from '~/lib/http/api';
-import { moderationKey, suspendedList, targetLists } from './queries';
+import { useUser } from '~/store/credentials';
+import { logList, memberQuery, queueCountQuery, suspendedList, targetLists } from './queries';
 
 export type TargetList = keyof typeof targetLists;
-export type Decision = 'hide' | 'unhide' | 'dismiss';
+
+/** Another moderator may have acted since, so nothing here is trusted from the cache alone. */
+const alwaysReloaded = { staleTime: 0 };
+
+export function useIsModerator(): boolean {
+  return useUser()?.role === 'moderator';
+}
+
+/** Zero for anyone but a moderator. */
+export function useQueueCount(): number {
+  const enabled = useIsModerator();
+  const { data } = useQuery({ ...queueCountQuery.options({}), ...alwaysReloaded, enabled });
+  return enabled ? (data?.count ?? 0) : 0;
+}
 
 export function useTargets(list: TargetList): PagedQuery<QueueItem> {
-  return useList({ ...targetLists[list].options({}), staleTime: 0 });
+  return useList({ ...targetLists[list].options({}), ...alwaysReloaded });
 }
 
-export function useSuspended(): PagedQuery<User> {
-  return useList({ ...suspendedList.options({}), staleTime: 0 });
+export function useSuspended(): PagedQuery<SuspendedMember> {
+  return useList({ ...suspendedList.options({}), ...alwaysReloaded });
 }
 
-/** A write waits for this, so its button stays busy until the list shows the outcome. */
-function reloadModeration({ queryClient }: Session): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: moderationKey });
+/** Every decision, or those about one member. */
+export function useLog(userId?: string): PagedQuery<Decision> {
+  return useList({ ...logList.options({ userId }), ...alwaysReloaded });
 }
 
-export function useDecide({ targetType, targetId }: TargetRef): Write<Decision> {
-  return useWrite({
-    key: ['decide', targetId],
-    async send(decision: Decision, session) {
-      await api(`POST /moderation/${decision}`, { targetType, targetId });
-      session.events.emit('targetModerated', { targetType, targetId });
-      await reloadModeration(session);
-    },
-  });
+export function useMemberRecord(userId: string): UseQueryResult<MemberRecord> {
+  return useQuery({ ...memberQuery.options({ userId }), ...alwaysReloaded });
 }
 
-export function useSetSuspended(userId: string): Write<boolean> {
-  return useWrite({
-    key: ['suspend', userId],
-    async send(suspended: boolean, session) {
-      await api(suspended ? 'POST /moderation/suspend' : 'POST /moderation/unsuspend', { userId });
-      await reloadModeration(session);
-    },
+export function useMemberRecords(userIds: string[]): UseQueryResult<MemberRecord>[] {
+  return useQueries({
+    queries: userIds.map((userId) => ({ ...memberQuery.options({ userId }), ...alwaysReloaded })),
   });
 }

@@ -4,6 +4,7 @@ import enArchive from '../../../assets/locales/en/archive.json';
 import enCommon from '../../../assets/locales/en/common.json';
 import enDiscussion from '../../../assets/locales/en/discussion.json';
 import enHome from '../../../assets/locales/en/home.json';
+import enModeration from '../../../assets/locales/en/moderation.json';
 import enProfile from '../../../assets/locales/en/profile.json';
 import enPulse from '../../../assets/locales/en/pulse.json';
 import enSafety from '../../../assets/locales/en/safety.json';
@@ -14,6 +15,7 @@ import esArchive from '../../../assets/locales/es/archive.json';
 import esCommon from '../../../assets/locales/es/common.json';
 import esDiscussion from '../../../assets/locales/es/discussion.json';
 import esHome from '../../../assets/locales/es/home.json';
+import esModeration from '../../../assets/locales/es/moderation.json';
 import esProfile from '../../../assets/locales/es/profile.json';
 import esPulse from '../../../assets/locales/es/pulse.json';
 import esSafety from '../../../assets/locales/es/safety.json';
@@ -24,6 +26,7 @@ import jaArchive from '../../../assets/locales/ja/archive.json';
 import jaCommon from '../../../assets/locales/ja/common.json';
 import jaDiscussion from '../../../assets/locales/ja/discussion.json';
 import jaHome from '../../../assets/locales/ja/home.json';
+import jaModeration from '../../../assets/locales/ja/moderation.json';
 import jaProfile from '../../../assets/locales/ja/profile.json';
 import jaPulse from '../../../assets/locales/ja/pulse.json';
 import jaSafety from '../../../assets/locales/ja/safety.json';
@@ -40,6 +43,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...enHome,
     ...enArchive,
     ...enDiscussion,
+    ...enModeration,
     ...enProfile,
     ...enSafety,
     ...enSheets,
@@ -52,6 +56,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...esHome,
     ...esArchive,
     ...esDiscussion,
+    ...esModeration,
     ...esProfile,
     ...esSafety,
     ...esSheets,
@@ -64,6 +69,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...jaHome,
     ...jaArchive,
     ...jaDiscussion,
+    ...jaModeration,
     ...jaProfile,
     ...jaSafety,
     ...jaSheets,

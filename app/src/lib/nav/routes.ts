@@ -23,6 +23,10 @@ export type StackRoutes = {
   /** With the target's author if they can be blocked, and the reason if it has been chosen. */
   Report: TargetRef & Partial<Block> & { reason?: ReportReason };
   Moderation: undefined;
+  Community: undefined;
+  Member: { userId: string };
+  /** With commas between, as a link holds them. */
+  Suspend: { userIds: string };
   PulseSchedule: undefined;
   PulseComposer: undefined;
   Mutes: undefined;

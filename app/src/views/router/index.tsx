@@ -13,8 +13,10 @@ import { IconButton } from '~/views/components/icon-button';
 import { ActivityScene, HiddenPostsScene } from '~/views/scenes/activity';
 import { BlocksScene } from '~/views/scenes/blocks';
 import { CommentsScene } from '~/views/scenes/comments';
+import { CommunityScene } from '~/views/scenes/community';
 import { CreateScene } from '~/views/scenes/create';
 import { LanguageScene } from '~/views/scenes/language';
+import { MemberScene } from '~/views/scenes/member';
 import { ModerationScene } from '~/views/scenes/moderation';
 import { MutesScene } from '~/views/scenes/mutes';
 import { MyTopicsScene } from '~/views/scenes/my-topics';
@@ -25,6 +27,7 @@ import { PulseScheduleScene } from '~/views/scenes/pulse-schedule';
 import { ReportScene } from '~/views/scenes/report';
 import { SearchScene } from '~/views/scenes/search';
 import { SignInScene } from '~/views/scenes/sign-in';
+import { SuspendScene } from '~/views/scenes/suspend';
 import { TopicScene } from '~/views/scenes/topic';
 import { useHeaderOptions } from './header-options';
 import { navigationTheme } from './navigation-theme';
@@ -114,6 +117,12 @@ export function Router({ atHome }: Props): ReactNode {
               options={{ title: t('Moderation') }}
             />
             <Stack.Screen
+              name="Community"
+              component={CommunityScene}
+              options={{ title: t('Community') }}
+            />
+            <Stack.Screen name="Member" component={MemberScene} options={{ title: t('Member') }} />
+            <Stack.Screen
               name="PulseSchedule"
               component={PulseScheduleScene}
               options={{ title: t('Pulse schedule') }}
@@ -161,6 +170,11 @@ export function Router({ atHome }: Props): ReactNode {
                 name="Report"
                 component={ReportScene}
                 options={{ title: t('Report') }}
+              />
+              <Stack.Screen
+                name="Suspend"
+                component={SuspendScene}
+                options={{ title: t('Suspend user') }}
               />
               <Stack.Screen
                 name="Language"

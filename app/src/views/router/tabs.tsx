@@ -1,7 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useQueueCount } from '~/hooks/moderation';
 import { usePulseCount } from '~/hooks/pulse';
 import type { TabRoutes } from '~/lib/nav/routes';
 import { fontSizes, useTheme } from '~/lib/theme';
@@ -19,12 +23,18 @@ const icons = { Home: 'home', Pulse: 'flash', Archive: 'albums', Profile: 'perso
 const tabBarHeight = 56;
 const largestCount = 99;
 
+function badge(count: number, tabBarAccessibilityLabel: string): BottomTabNavigationOptions {
+  const tabBarBadge = count > largestCount ? `${largestCount}+` : count;
+  return count > 0 ? { tabBarBadge, tabBarAccessibilityLabel } : {};
+}
+
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const headerOptions = useHeaderOptions();
   const { bottom } = useSafeAreaInsets();
   const { colors } = useTheme();
   const waiting = usePulseCount();
+  const queued = useQueueCount();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -45,6 +55,12 @@ export function Tabs(): ReactNode {
           marginHorizontal: -5,
           maxWidth: '130%',
         },
+        tabBarBadgeStyle: {
+          end: -12,
+          backgroundColor: colors.onChrome,
+          color: colors.chrome,
+          fontWeight: '700',
+        },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={focused ? icons[route.name] : `${icons[route.name]}-outline`}
@@ -60,20 +76,18 @@ export function Tabs(): ReactNode {
         component={PulseScene}
         options={{
           title: t('Pulse'),
-          ...(waiting > 0 && {
-            tabBarBadge: waiting > largestCount ? `${largestCount}+` : waiting,
-            tabBarAccessibilityLabel: t('Pulse, {{count, number}} waiting', { count: waiting }),
-          }),
-          tabBarBadgeStyle: {
-            end: -12,
-            backgroundColor: colors.onChrome,
-            color: colors.chrome,
-            fontWeight: '700',
-          },
+          ...badge(waiting, t('Pulse, {{count, number}} waiting', { count: waiting })),
         }}
       />
       <Tab.Screen name="Archive" component={ArchiveScene} options={{ title: t('Archive') }} />
-      <Tab.Screen name="Profile" component={ProfileScene} options={{ title: t('Profile') }} />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScene}
+        options={{
+          title: t('Profile'),
+          ...badge(queued, t('Profile, {{count, number}} to moderate', { count: queued })),
+        }}
+      />
     </Tab.Navigator>
   );
 }

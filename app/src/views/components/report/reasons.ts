@@ -15,12 +15,15 @@ export function reasonLabel(t: TFunction, reason: ReportReason): string {
 }
 
 /** Opens the action sheet of reasons. Cancelling it calls nothing. */
-export function useAskReason(): (onChosen: (reason: ReportReason) => void) => void {
+export function useAskReason(): (
+  onChosen: (reason: ReportReason) => void,
+  question?: string,
+) => void {
   const { t } = useTranslation();
   const showSheet = useActionSheet();
-  return (onChosen) =>
+  return (onChosen, question = t('Why are you reporting this?')) =>
     showSheet(
-      t('Why are you reporting this?'),
+      question,
       reportReasons.map((reason) => ({
         label: reasonLabel(t, reason),
         onPress: () => onChosen(reason),

@@ -4,6 +4,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useToggleSaved } from '~/hooks/archive/saving';
+import { useIsModerator } from '~/hooks/moderation';
 import { useCollapse } from '~/hooks/collapsing';
 import { useOpeningFromList } from '~/hooks/next-question';
 import { useLiveCard, usePhase } from '~/hooks/topics/live';
@@ -13,6 +14,7 @@ import { Badge } from '../badge';
 import { Byline } from '../byline';
 import { Card } from '../card';
 import { CollapsedCard } from '../collapsed';
+import { ModerateButton } from '../moderation/moderate-button';
 import { Skeleton } from '../skeleton';
 import { Text } from '../text';
 import { TopicBadges } from './badges';
@@ -46,6 +48,7 @@ export const TopicCard = memo(function TopicCard({
   const styles = useStyles();
   const toggleSaved = useToggleSaved();
   const noteOpening = useOpeningFromList();
+  const moderates = useIsModerator();
   const [pressed, setPressed] = useState(false);
   useLiveCard(topic);
   usePhase(topic);
@@ -65,7 +68,12 @@ export const TopicCard = memo(function TopicCard({
   return (
     <Card flush style={pressed && styles.pressed}>
       {/* Apart from the card's button, which may hold no other. A tap beside the category opens too. */}
-      <Pressable {...opens} accessible={false} tabIndex={-1} style={styles.top}>
+      <Pressable
+        {...opens}
+        accessible={false}
+        tabIndex={-1}
+        style={[styles.top, moderates && styles.besideTwo]}
+      >
         <TopicBadges topic={topic} onCategory={onCategory} />
       </Pressable>
       <Pressable {...opens} role="button" style={styles.body}>
@@ -94,6 +102,7 @@ export const TopicCard = memo(function TopicCard({
         )}
       </Pressable>
       <View style={styles.save}>
+        {!corner && <ModerateButton topic={topic} iconOnly />}
         {corner ?? <Bookmark saved={topic.saved} onPress={() => toggleSaved(topic)} />}
       </View>
     </Card>
@@ -119,7 +128,8 @@ const useStyles = themedStyles((colors) => ({
     paddingStart: space.lg,
     paddingEnd: touchTarget + space.xs,
   },
+  besideTwo: { paddingEnd: 2 * touchTarget + space.xs },
   body: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  save: { position: 'absolute', top: 2, end: space.xs },
+  save: { position: 'absolute', top: 2, end: space.xs, flexDirection: 'row' },
 }));

@@ -5,12 +5,13 @@ import type { ColorName } from '~/lib/theme';
 import { useUser } from '~/store/credentials';
 import { useActionSheet, type SheetAction } from '../action-sheet';
 import { IconButton } from '../icon-button';
+import { useModeratorActions } from '../moderation/use-moderator-actions';
 import { useReport } from '../report/use-report';
 import { useBlockActions } from '../use-block-actions';
 import { useAskToDeleteTopic } from './use-ask-to-delete';
 
 interface Props {
-  topic: Pick<Topic, 'id' | 'authorId' | 'authorHandle'>;
+  topic: Pick<Topic, 'id' | 'authorId' | 'authorHandle' | 'authorIsModerator'>;
   color?: ColorName;
 }
 
@@ -22,6 +23,7 @@ export function TopicMenu({ topic, color = 'textMuted' }: Props): ReactNode {
   const askToDelete = useAskToDeleteTopic({ id: topic.id });
   const report = useReport('topic', topic);
   const blockActions = useBlockActions(topic);
+  const moderatorActions = useModeratorActions('topic', topic);
 
   const actions: SheetAction[] = isMine
     ? [{ label: t('Delete topic'), destructive: true, onPress: askToDelete }]
@@ -34,7 +36,7 @@ export function TopicMenu({ topic, color = 'textMuted' }: Props): ReactNode {
       icon="ellipsis-horizontal"
       label={t('More actions')}
       color={color}
-      onPress={() => showSheet(title, actions)}
+      onPress={() => showSheet(title, [...moderatorActions, ...actions])}
     />
   );
 }

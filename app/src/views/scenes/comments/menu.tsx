@@ -5,6 +5,7 @@ import { useUser } from '~/store/credentials';
 import { useActionSheet, type SheetAction } from '~/views/components/action-sheet';
 import { useAskToDeleteComment } from '~/views/components/comment/use-ask-to-delete';
 import { IconButton } from '~/views/components/icon-button';
+import { useModeratorActions } from '~/views/components/moderation/use-moderator-actions';
 import { useReport } from '~/views/components/report/use-report';
 import { useBlockActions } from '~/views/components/use-block-actions';
 
@@ -16,6 +17,7 @@ export function CommentMenu({ comment }: { comment: Comment }): ReactNode {
   const askToDelete = useAskToDeleteComment(comment);
   const report = useReport('comment', comment);
   const blockActions = useBlockActions(comment);
+  const moderatorActions = useModeratorActions('comment', comment);
 
   const actions: SheetAction[] = isMine
     ? [{ label: t('Delete'), destructive: true, onPress: askToDelete }]
@@ -27,7 +29,7 @@ export function CommentMenu({ comment }: { comment: Comment }): ReactNode {
       icon="ellipsis-horizontal"
       label={t('More actions')}
       color="textMuted"
-      onPress={() => showSheet(title, actions)}
+      onPress={() => showSheet(title, [...moderatorActions, ...actions])}
     />
   );
 }

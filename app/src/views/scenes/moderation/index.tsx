@@ -1,64 +1,87 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TargetList } from '~/hooks/moderation';
+import { StyleSheet } from 'react-native';
+import { useQueueCount } from '~/hooks/moderation';
 import type { SceneProps } from '~/lib/nav/routes';
+import { space } from '~/lib/theme';
 import { Column } from '~/views/components/column';
 import { FullRow } from '~/views/components/full-row';
-import { ListRow } from '~/views/components/list-row';
 import { ModeratorsOnly } from '~/views/components/moderators-only';
 import { Screen } from '~/views/components/screen';
 import { Segments } from '~/views/components/segments';
+import { ActionButton } from '~/views/components/topic/action-button';
 import { useCramped } from '~/views/components/use-cramped';
+import { HiddenPosts } from './hidden';
+import { Log } from './log';
+import { Queue } from './queue';
 import { SuspendedMembers } from './suspended';
-import { Targets } from './targets';
+
+const lists = { queue: Queue, hidden: HiddenPosts, suspended: SuspendedMembers, log: Log };
 
 export function ModerationScene({ navigation }: SceneProps<'Moderation'>): ReactNode {
   const { t } = useTranslation();
-  const [list, setList] = useState<TargetList | 'suspended'>('queue');
+  const [shown, setShown] = useState<keyof typeof lists>('queue');
   const cramped = useCramped();
+  const total = useQueueCount();
+  const List = lists[shown];
 
-  const pulseLinks = (
-    <>
-      <ListRow
+  const links = (
+    <FullRow style={styles.links}>
+      <ActionButton
         icon="add-circle-outline"
         label={t('New Pulse question')}
         onPress={() => navigation.navigate('PulseComposer')}
       />
-      <ListRow
+      <ActionButton
         icon="calendar-outline"
         label={t('Pulse schedule')}
         onPress={() => navigation.navigate('PulseSchedule')}
       />
-    </>
+      <ActionButton
+        icon="settings-outline"
+        label={t('Community')}
+        onPress={() => navigation.navigate('Community')}
+      />
+    </FullRow>
   );
-  // Held in place under large text, the links would leave the list half of the screen.
-  const header = cramped && pulseLinks;
 
   return (
     <ModeratorsOnly>
       <Screen>
         <Column>
-          {!cramped && pulseLinks}
-          <FullRow>
+          {!cramped && links}
+          <FullRow style={styles.tabs}>
             <Segments
               wraps
               label={t('Moderation')}
               choices={[
-                { value: 'queue', label: t('Reports') },
+                {
+                  value: 'queue',
+                  label: total > 0 ? t('Queue ({{total, number}})', { total }) : t('Queue'),
+                },
                 { value: 'hidden', label: t('Hidden') },
                 { value: 'suspended', label: t('Suspended') },
+                { value: 'log', label: t('Log') },
               ]}
-              value={list}
-              onChange={setList}
+              value={shown}
+              onChange={setShown}
             />
           </FullRow>
         </Column>
-        {list === 'suspended' ? (
-          <SuspendedMembers header={header} />
-        ) : (
-          <Targets key={list} list={list} header={header} />
-        )}
+        {/* Held in place under large text, the links would leave the list half of the screen. */}
+        <List header={cramped && links} />
       </Screen>
     </ModeratorsOnly>
   );
 }
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 0,
+    paddingVertical: 0,
+    paddingHorizontal: 0,
+  },
+  tabs: { paddingVertical: space.sm, paddingHorizontal: space.sm },
+});

@@ -1,20 +1,40 @@
-import { reportReasons, type Report } from '@live-topic-voting/contract';
-import type { ReactNode } from 'react';
+import { reportReasons, type QueueItem, type Report } from '@live-topic-voting/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { dayAndTimeLabel } from '~/lib/calendar';
+import { useClock } from '~/lib/clock';
 import { radius, space, themedStyles } from '~/lib/theme';
+import { Button } from '~/views/components/button';
 import { reasonLabel } from '~/views/components/report/reasons';
 import { Text } from '~/views/components/text';
 
-/** A target's open reports: how many give each reason, and their notes. */
-export function ReportSummary({ reports }: { reports: Report[] }): ReactNode {
+const shownForEachReason = 3;
+
+function ReportLine({ report: { createdAt, note } }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const when = useClock((now) => dayAndTimeLabel(t, createdAt, now));
+  return (
+    <>
+      <Text size="meta" color="textMuted">
+        {when}
+      </Text>
+      {!!note && <Text size="secondary">{note}</Text>}
+    </>
+  );
+}
+
+/** A target's open reports by reason, each with its time and note. */
+export function ReportSummary({ item: { reports, reportCount } }: { item: QueueItem }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [unfolded, setUnfolded] = useState(false);
   if (reports.length === 0) return null;
 
   const byReason = reportReasons
     .map((reason) => ({ reason, given: reports.filter((report) => report.reason === reason) }))
     .filter(({ given }) => given.length > 0);
+  const folds = byReason.some(({ given }) => given.length > shownForEachReason);
 
   return (
     <View style={styles.summary}>
@@ -23,15 +43,29 @@ export function ReportSummary({ reports }: { reports: Report[] }): ReactNode {
           <Text bold size="secondary">
             {`${reasonLabel(t, reason)} · ${t('{{count, number}} reports', { count: given.length })}`}
           </Text>
-          {given
-            .filter(({ note }) => note)
-            .map(({ id, note }) => (
-              <Text key={id} size="secondary" color="textMuted">
-                {note}
-              </Text>
-            ))}
+          {given.slice(0, unfolded ? undefined : shownForEachReason).map((report) => (
+            <ReportLine key={report.id} report={report} />
+          ))}
         </View>
       ))}
+      {reportCount > reports.length && (
+        <Text size="secondary">
+          {t('The first {{shown}} of {{total, number}} reports', {
+            shown: reports.length,
+            total: reportCount,
+          })}
+        </Text>
+      )}
+      {folds && (
+        <Button
+          small
+          kind="plain"
+          icon={unfolded ? 'chevron-up' : 'chevron-down'}
+          label={unfolded ? t('Fewer reports') : t('All reports')}
+          onPress={() => setUnfolded(!unfolded)}
+          style={styles.toggle}
+        />
+      )}
     </View>
   );
 }
@@ -43,4 +77,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.button,
     backgroundColor: colors.page,
   },
+  toggle: { alignSelf: 'flex-start', marginVertical: -space.sm, paddingHorizontal: 0 },
 }));

@@ -1,25 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSuspended } from '~/hooks/moderation';
 import { EmptyState } from '~/views/components/empty-state';
 import { FullRow, FullRowsSkeleton } from '~/views/components/full-row';
+import { MemberLink } from '~/views/components/moderation/member-link';
+import { LiftButton, SuspensionTerms } from '~/views/components/moderation/suspension';
+import { WrappingRow } from '~/views/components/moderation/wrapping-row';
 import { PagedList } from '~/views/components/paged-list';
-import { Text } from '~/views/components/text';
-import { SuspendButton } from './suspend-button';
 
 export function SuspendedMembers({ header }: { header: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const query = useSuspended();
   return (
     <PagedList
       flush
-      query={query}
+      query={useSuspended()}
       keyOf={({ id }) => id}
-      renderRow={(user) => (
-        <FullRow key={user.id} role="article" style={styles.row}>
-          <Text bold>{user.handle}</Text>
-          <SuspendButton user={user} suspended />
+      renderRow={(member) => (
+        <FullRow key={member.id} role="article">
+          <MemberLink member={member} />
+          <SuspensionTerms suspension={member.suspension} />
+          <WrappingRow>
+            <LiftButton userId={member.id} restorableCount={member.restorableCount} inForce />
+          </WrappingRow>
         </FullRow>
       )}
       header={header}
@@ -34,12 +36,3 @@ export function SuspendedMembers({ header }: { header: ReactNode }): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});

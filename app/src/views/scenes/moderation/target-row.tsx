@@ -1,88 +1,91 @@
 import { isolated, type QueueItem } from '@live-topic-voting/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useDecide, type Decision } from '~/hooks/moderation';
-import { space } from '~/lib/theme';
-import { Badge } from '~/views/components/badge';
+import { View } from 'react-native';
+import { space, themedStyles, touchTarget } from '~/lib/theme';
 import { Button } from '~/views/components/button';
+import { Checkable } from '~/views/components/checkable';
 import { FullRow } from '~/views/components/full-row';
-import { InlineMessage } from '~/views/components/inline-message';
+import { Icon } from '~/views/components/icon';
+import { MemberLink } from '~/views/components/moderation/member-link';
+import { TargetButtons } from '~/views/components/moderation/target-buttons';
+import { TargetFacts } from '~/views/components/moderation/target-text';
 import { Text } from '~/views/components/text';
 import { ReportSummary } from './report-summary';
-import { SuspendButton } from './suspend-button';
+import { InThread } from './thread';
 
-function TargetText({ item: { targetType, target } }: { item: QueueItem }): ReactNode {
-  const { t } = useTranslation();
-  if (targetType === 'comment') {
-    return (
-      <>
-        <Text>{target.status === 'deleted' ? t('[deleted]') : target.body}</Text>
-        <Text size="secondary" color="textMuted">
-          {t('On “{{title}}”', { title: target.title })}
-        </Text>
-      </>
-    );
-  }
-  return (
-    <>
-      <Text bold>{target.title}</Text>
-      {!!target.body && <Text>{target.body}</Text>}
-      <Text size="secondary" color="textMuted">
-        {target.optionLabels.map(isolated).join(' · ')}
-      </Text>
-    </>
-  );
+interface Props {
+  item: QueueItem;
+  /** Given in the queue, whose rows can be selected. */
+  tick?: { checked: boolean; onPress: () => void };
 }
 
-export function TargetRow({ item }: { item: QueueItem }): ReactNode {
+export function TargetRow({ item, tick }: Props): ReactNode {
   const { t } = useTranslation();
-  const { run, busy, sending, problem } = useDecide(item);
-  const { author, hiddenBy } = item.target;
-  const handle = author?.handle ?? t('[deleted]');
-  const labels = { hide: t('Hide'), unhide: t('Unhide'), dismiss: t('Dismiss') };
-  const decisions: Decision[] = [hiddenBy === 'moderator' ? 'unhide' : 'hide'];
-  if (item.reports.length > 0) decisions.push('dismiss');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { target, heldWords } = item;
+  const { author } = target;
 
   return (
-    <FullRow role="article">
-      <View style={styles.line}>
-        <Text bold size="secondary" color="info">
-          {item.targetType === 'topic'
-            ? t('Topic by {{handle}}', { handle })
-            : t('Comment by {{handle}}', { handle })}
-        </Text>
-        {author?.status === 'suspended' && <Badge tone="warning" label={t('Suspended')} />}
-        {hiddenBy && (
-          <Badge
-            tone="warning"
-            icon="eye-off-outline"
-            label={hiddenBy === 'reports' ? t('Hidden pending review') : t('Hidden')}
-          />
+    <FullRow role="article" style={[styles.row, tick?.checked && styles.selected]}>
+      <View style={styles.top}>
+        <MemberLink member={author} />
+        {tick && (
+          <Checkable
+            {...tick}
+            role="checkbox"
+            aria-label={t('Select')}
+            style={({ pressed }) => [styles.tick, pressed && styles.pressed]}
+          >
+            <Icon
+              name={tick.checked ? 'checkbox' : 'square-outline'}
+              size={24}
+              color={tick.checked ? 'primaryText' : 'textMuted'}
+            />
+          </Checkable>
         )}
       </View>
-      <TargetText item={item} />
-      <ReportSummary reports={item.reports} />
-      <View style={styles.line}>
-        {decisions.map((decision) => (
+      <TargetFacts target={target} />
+      <InThread item={item} />
+      {heldWords.length > 0 && (
+        <Text bold size="secondary">
+          {t('Held for: {{words}}', { words: heldWords.map(isolated).join(' · ') })}
+        </Text>
+      )}
+      <ReportSummary item={item} />
+      <TargetButtons target={target} queued={!!tick}>
+        {author?.role === 'member' && (
           <Button
-            key={decision}
-            writes
             small
-            kind={decision === 'hide' ? 'primary' : 'secondary'}
-            label={labels[decision]}
-            busy={sending === decision}
-            disabled={busy && sending !== decision}
-            onPress={() => run(decision)}
+            kind="destructive"
+            label={author.status === 'suspended' ? t('Change suspension') : t('Suspend user')}
+            onPress={() => navigation.navigate('Suspend', { userIds: author.id })}
           />
-        ))}
-        {author?.role === 'member' && <SuspendButton user={author} />}
-      </View>
-      <InlineMessage message={problem} />
+        )}
+      </TargetButtons>
     </FullRow>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-});
+const useStyles = themedStyles((colors) => ({
+  row: { paddingTop: space.xs },
+  selected: { backgroundColor: colors.tint },
+  top: {
+    minHeight: touchTarget,
+    marginBottom: -space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  tick: {
+    width: touchTarget,
+    height: touchTarget,
+    marginEnd: -space.sm,
+    borderRadius: touchTarget / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressed: { backgroundColor: colors.sunken },
+}));

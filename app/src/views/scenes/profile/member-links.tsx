@@ -2,12 +2,14 @@ import type { User } from '@live-topic-voting/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useQueueCount } from '~/hooks/moderation';
 import { ListRow, SectionLabel } from '~/views/components/list-row';
 import { InterestsRow } from './interests-row';
 
 export function MemberLinks({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const count = useQueueCount();
   return (
     <>
       <SectionLabel>{t('Content')}</SectionLabel>
@@ -32,6 +34,7 @@ export function MemberLinks({ user }: { user: User }): ReactNode {
         <ListRow
           icon="shield-checkmark-outline"
           label={t('Moderation')}
+          value={count > 0 ? t('{{count, number}} waiting', { count }) : undefined}
           onPress={() => navigation.navigate('Moderation')}
         />
       )}

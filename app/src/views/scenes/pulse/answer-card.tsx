@@ -12,6 +12,7 @@ import { leadLabel, resultsOf } from '~/hooks/topics/standing';
 import { Card } from '~/views/components/card';
 import { CollapsedCard } from '~/views/components/collapsed';
 import { Icon } from '~/views/components/icon';
+import { ModerateButton } from '~/views/components/moderation/moderate-button';
 import { Poll } from '~/views/components/poll';
 import { Bar } from '~/views/components/poll/bar';
 import { Text } from '~/views/components/text';
@@ -61,6 +62,7 @@ function LiveResults({ id }: { id: string }): ReactNode {
     <View style={styles.results}>
       <Poll topic={topic} />
       <ReportButton topic={topic} />
+      <ModerateButton topic={topic} />
     </View>
   );
 }

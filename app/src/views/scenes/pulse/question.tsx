@@ -13,6 +13,7 @@ import { holdQuestion, skipQuestion } from '~/store/pulse-position';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { LoadState } from '~/views/components/load-state';
+import { ModerateButton } from '~/views/components/moderation/moderate-button';
 import { Poll } from '~/views/components/poll';
 import { CountdownStrip } from '~/views/components/poll/countdown-strip';
 import { QuestionHeading } from '~/views/components/pulse/question-heading';
@@ -115,6 +116,7 @@ export function Question({ id, upNext, others, nextAt, takesFocus, onMove }: Pro
         {topic && (
           <View style={styles.actions}>
             <ReportButton topic={topic} />
+            <ModerateButton topic={topic} />
             {!finished && upNext && (
               <ActionButton
                 icon="play-skip-forward-outline"

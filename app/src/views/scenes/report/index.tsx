@@ -1,5 +1,4 @@
 import { limits, reportReasons, textLength } from '@live-topic-voting/contract';
-import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsSuspended } from '~/hooks/account/suspension';
@@ -7,13 +6,13 @@ import { useSendReport } from '~/hooks/reports';
 import type { SceneProps } from '~/lib/nav/routes';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
-import { confirm } from '~/views/components/confirm';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Input } from '~/views/components/input';
 import { ListRow } from '~/views/components/list-row';
 import { reasonLabel, useAskReason } from '~/views/components/report/reasons';
 import { ScrollScreen } from '~/views/components/screen';
 import { SuspensionNotice } from '~/views/components/suspension-notice';
+import { useDiscardQuestion } from '~/views/components/use-discard-question';
 import { ReportSent } from './sent';
 
 export function ReportScene({ navigation, route: { params } }: SceneProps<'Report'>): ReactNode {
@@ -27,14 +26,7 @@ export function ReportScene({ navigation, route: { params } }: SceneProps<'Repor
   const suspended = useIsSuspended();
   const form = useSendReport({ entered: [reason, note], onDone: () => setSent(true) });
 
-  usePreventRemove(textLength(note) > 0 && !sent, ({ data }) => {
-    const question = {
-      title: t('Discard this report?'),
-      message: t('What you have written will be lost.'),
-      action: t('Discard'),
-    };
-    void confirm(question).then((discard) => discard && navigation.dispatch(data.action));
-  });
+  useDiscardQuestion(textLength(note) > 0 && !sent, t('Discard this report?'));
 
   if (sent) {
     const author = userId && handle ? { userId, handle } : undefined;
