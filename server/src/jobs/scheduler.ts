@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '~/lib/clock';
 import type { Context } from '~/lib/context';
+import type { Database } from '~/lib/db/database';
 import { removeDeletedAccounts } from '~/services/accounts/deletion';
 import { purgeActivity } from '~/services/activity/purge-activity';
 import { purgeScoreChanges } from '~/services/comments/top-order';
@@ -20,11 +21,9 @@ export const dueWork: Job[] = [
 ];
 
 /** Runs the jobs now and every minute. Returns how to stop. */
-export function startJobs(
-  context: Context,
-  { embedded }: { embedded: boolean },
-): () => Promise<void> {
-  const jobs = embedded ? [...dueWork, maintainEmbedded] : dueWork;
+export function startJobs(context: Context, database: Database): () => Promise<void> {
+  const maintain: Job = () => maintainEmbedded(database);
+  const jobs = database.embedded ? [...dueWork, maintain] : dueWork;
   const runAll = async (): Promise<void> => {
     for (const job of jobs) {
       await job(context).catch((err: unknown) =>

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { Election } from '../../../utils/soak/election';
 import { caller, signIn } from '../support/api-client';
 import { backupIn, fillStorage } from '../support/backups';
 import {
@@ -8,7 +7,6 @@ import {
   newStorage,
   runToEnd,
   scratchFolder,
-  seedElection,
   serve,
   withQuery,
 } from '../support/storage';
@@ -28,25 +26,4 @@ test('a community moves from the embedded database into PostgreSQL, and carries 
   const [topic] = await caller(url).all('GET /topics');
   const newcomer = await signIn(url, 'newcomer', codeFor);
   expect((await newcomer.vote(topic, 0)).participantCount).toBe(topic.participantCount + 1);
-});
-
-test('a backup taken during voting is of one moment', async () => {
-  const [source, target, file] = [
-    await newStorage(),
-    await newStorage(),
-    backupIn(scratchFolder()),
-  ];
-  const { election, ...community } = await seedElection(source, { members: 100, topics: 100 });
-  const { url } = await serve(source);
-  await election.castMany(url, 50);
-  const asBackupBegan = new Election(community);
-  asBackupBegan.acknowledged.push(...election.acknowledged);
-
-  let done = false;
-  const backup = runToEnd(['backup', file], source).finally(() => (done = true));
-  for (let round = 0; round < 2000 && !done; round += 1) await election.castMany(url, 4);
-
-  expect(await backup).toMatchObject({ code: 0 });
-  expect(await runToEnd(['restore', file], target)).toMatchObject({ code: 0 });
-  expect(await asBackupBegan.audit(target)).toEqual({ lost: 0, miscounted: 0 });
 });

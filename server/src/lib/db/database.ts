@@ -11,6 +11,8 @@ export interface Database {
   db: Db;
   /** Embedded databases have no autovacuum or checkpointer, so a job does their work. */
   embedded: boolean;
+  /** Whether a backup is copying an embedded database's files, which a checkpoint would spoil. */
+  isBeingCopied?: () => boolean;
   close: () => Promise<void>;
 }
 

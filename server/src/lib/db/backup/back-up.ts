@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { OperatorError } from '../../operator-error';
+import { noProgress, type Progress } from '../../progress';
 import { inBatches } from '../batches';
 import { only, type Db, type Tx } from '../database';
 import { schemaVersionOf } from '../migrations';
-import { backupFormat, writeBackupFile, type Manifest } from './backup-file';
+import { backupFormat, rowsIn, writeBackupFile, type Manifest } from './backup-file';
 import { listSequences, listTables } from './catalog';
 
 async function describe(tx: Tx): Promise<Manifest> {
@@ -18,20 +19,27 @@ async function describe(tx: Tx): Promise<Manifest> {
 }
 
 /** The database writes the JSON, so that no value passes through a JavaScript number or date. */
-async function* rowBatches(tx: Tx, { tables }: Manifest): AsyncGenerator<string[]> {
-  for (const { name } of tables) {
+async function* rowBatches(
+  tx: Tx,
+  manifest: Manifest,
+  progress: Progress,
+): AsyncGenerator<string[]> {
+  let written = 0;
+  for (const { name } of manifest.tables) {
     const query = sql`select to_jsonb(stored.*)::text as json from ${sql.identifier(name)} as stored`;
-    for await (const rows of inBatches<{ json: string }>(tx, query))
+    for await (const rows of inBatches<{ json: string }>(tx, query)) {
       yield rows.map(({ json }) => json);
+      progress('Writing rows', (written += rows.length), rowsIn(manifest));
+    }
   }
 }
 
 /** Every table as of one moment, while servers go on writing. */
-export function backUp(db: Db, path: string): Promise<Manifest> {
+export function backUp(db: Db, path: string, progress = noProgress): Promise<Manifest> {
   return db.transaction(
     async (tx) => {
       const manifest = await describe(tx);
-      await writeBackupFile(path, manifest, rowBatches(tx, manifest));
+      await writeBackupFile(path, manifest, rowBatches(tx, manifest, progress));
       return manifest;
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },

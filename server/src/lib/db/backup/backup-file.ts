@@ -1,7 +1,6 @@
 // A backup is gzipped JSON Lines: the manifest, then each table's rows in the manifest's order.
-import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream, openSync, rmSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { createReadStream, createWriteStream, openSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
@@ -9,6 +8,7 @@ import { createGunzip, createGzip } from 'node:zlib';
 import { z } from 'zod';
 import { OperatorError } from '../../operator-error';
 import { syncPath } from '../../sync-path';
+import { withDraft } from './draft';
 
 export const backupFormat = 'live-topic-voting backup 1';
 
@@ -20,23 +20,12 @@ const manifestSchema = z.object({
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
+export const rowsIn = ({ tables }: Manifest): number =>
+  tables.reduce((sum, { rows }) => sum + rows, 0);
+
 /** JSON allows these two raw, and from Node 24 on readline takes them for line ends. */
 const escapeSeparators = (json: string): string =>
   json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
-
-const endingSignals = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
-
-/** A signal ends the process with no `finally` run. Returns how to stop watching for one. */
-function removeOnSignal(path: string): () => void {
-  const stopWatching = (): void => endingSignals.forEach((name) => process.off(name, onSignal));
-  function onSignal(signal: NodeJS.Signals): void {
-    rmSync(path, { force: true });
-    stopWatching();
-    process.kill(process.pid, signal);
-  }
-  endingSignals.forEach((name) => process.on(name, onSignal));
-  return stopWatching;
-}
 
 /** The file is for its owner's eyes only, and gets its name once all of it is on the disk. */
 export async function writeBackupFile(
@@ -48,18 +37,13 @@ export async function writeBackupFile(
     yield `${JSON.stringify(manifest)}\n`;
     for await (const rows of rowBatches) yield `${escapeSeparators(rows.join('\n'))}\n`;
   }
-  const draft = `${path}.${randomUUID()}.partial`;
-  const stopWatching = removeOnSignal(draft);
-  try {
+  await withDraft(path, async (draft) => {
     // Opened at once, so that it cannot appear after a signal has removed it.
     const file = createWriteStream(draft, { fd: openSync(draft, 'wx', 0o600), flush: true });
     await pipeline(text, createGzip(), file);
     await rename(draft, path);
     syncPath(dirname(path));
-  } finally {
-    await rm(draft, { force: true });
-    stopWatching();
-  }
+  });
 }
 
 export interface BackupReader {

@@ -1,4 +1,5 @@
 // What a backup holds is read from the database's own catalog, so no table can be forgotten.
+import type { Progress } from '../../progress';
 import type { Tx } from '../database';
 
 export type Table = { name: string; columns: string[] };
@@ -24,7 +25,11 @@ export async function listSequences(tx: Tx): Promise<Sequence[]> {
 }
 
 /** Checks the references once, after `work`, so that rows can arrive in any order. */
-export async function withoutForeignKeys(tx: Tx, work: () => Promise<void>): Promise<void> {
+export async function withoutForeignKeys(
+  tx: Tx,
+  work: () => Promise<void>,
+  progress: Progress,
+): Promise<void> {
   const { rows: keys } = await tx.execute<{ drop: string; add: string }>(`
     select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
       format('alter table %s add constraint %I %s',
@@ -32,5 +37,8 @@ export async function withoutForeignKeys(tx: Tx, work: () => Promise<void>): Pro
     from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`);
   for (const key of keys) await tx.execute(key.drop);
   await work();
-  for (const key of keys) await tx.execute(key.add);
+  for (const [checked, key] of keys.entries()) {
+    await tx.execute(key.add);
+    progress('Checking references', checked + 1, keys.length);
+  }
 }

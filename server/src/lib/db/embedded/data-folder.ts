@@ -28,16 +28,33 @@ function lock(folder: string): number {
   throw new OperatorError(`The data folder ${folder} is in use by another process`);
 }
 
-/** Enough for a first start, or for a recovery's new log segment and its checkpoint. */
-const neededMegabytes = 64;
+/** Tries the lock and gives it up again. */
+export function isLockedAgainst(who: 'readers' | 'writers', path: string): boolean {
+  const shared = who === 'readers';
+  const descriptor = openSync(path, shared ? 'r' : 'r+');
+  try {
+    return !tryLock(descriptor, { shared });
+  } finally {
+    closeSync(descriptor);
+  }
+}
 
-export function requireRoom(dataDir: string): void {
+export function isInUse(dataDir: string): boolean {
+  const path = join(dataDir, 'lock');
+  return existsSync(path) && isLockedAgainst('readers', path);
+}
+
+/** Enough for a first start, or for a recovery's new log segment and its checkpoint. */
+const spareMegabytes = 64;
+
+export function requireRoom(dataDir: string, forBytes = 0): void {
+  const neededMegabytes = spareMegabytes + Math.ceil(forBytes / 2 ** 20);
   const { bavail, bsize } = statfsSync(dataDir);
   if (bavail * bsize < neededMegabytes * 2 ** 20)
     throw new OperatorError(`The disk that holds ${dataDir} is full. Free ${neededMegabytes} MB`);
 }
 
-const clusterIn = (folder: string): string => join(folder, 'database');
+export const clusterIn = (folder: string): string => join(folder, 'database');
 
 export function holdsDatabase(dataDir: string): boolean {
   return existsSync(clusterIn(dataDir));
