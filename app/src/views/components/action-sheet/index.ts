@@ -34,8 +34,8 @@ export function useActionSheet(): (title: string, actions: SheetAction[]) => voi
         // The rest is for Android and the web, where the library draws the sheet itself.
         useModal: true,
         destructiveColor: colors.danger,
-        textStyle: { fontSize, color: colors.text },
-        titleTextStyle: { fontSize, fontWeight: '700', color: colors.text },
+        textStyle: { maxWidth: '100%', fontSize, color: colors.text },
+        titleTextStyle: { maxWidth: '100%', fontSize, fontWeight: '700', color: colors.text },
         containerStyle: {
           width: '100%',
           maxWidth: columnWidth,

@@ -38,7 +38,7 @@ export function ConfirmHost(): ReactNode {
             {title}
           </Text>
           <Text color="textMuted">{message}</Text>
-          <View style={styles.buttons}>
+          <View style={actions.length > 1 ? styles.stacked : styles.buttons}>
             <Button kind="plain" label={t('Cancel')} onPress={() => answer(null)} />
             {actions.map((action) => (
               <Button
@@ -61,10 +61,11 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.xl,
+    padding: space.md,
     backgroundColor: colors.scrim,
   },
   dialog: { width: '100%', maxWidth: 400, padding: space.xl },
+  stacked: { gap: space.sm },
   button: { maxWidth: '100%' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
 }));

@@ -1,46 +1,36 @@
 import type { ListedTopic } from '@live-topic-voting/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useMyTopics } from '~/hooks/my-topics';
 import type { SceneProps } from '~/lib/nav/routes';
 import { useUser } from '~/store/credentials';
-import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { EmptyState } from '~/views/components/empty-state';
+import { ListRow } from '~/views/components/list-row';
 import { PagedList } from '~/views/components/paged-list';
 import { Screen } from '~/views/components/screen';
 import { SignInInvitation } from '~/views/components/sign-in-invitation';
-import { Text } from '~/views/components/text';
 import { TopicCard, TopicCardsSkeleton } from '~/views/components/topic/card';
 import { TopicMenu } from '~/views/components/topic/menu';
-import { useAskToDeleteTopic } from '~/views/components/topic/use-ask-to-delete';
 
-function HiddenTopic({ id }: { id: string }): ReactNode {
+function HiddenTopic(): ReactNode {
   const { t } = useTranslation();
-  const askToDelete = useAskToDeleteTopic({ id });
+  const navigation = useNavigation();
   return (
-    <Card>
-      <Text size="title" color="textMuted">
-        {t('Topic unavailable')}
-      </Text>
-      <Text size="secondary" color="textMuted">
-        {t('It is hidden from everyone. You can still read it in Activity.')}
-      </Text>
-      <Button
-        small
-        writes
-        kind="destructive"
-        label={t('Delete topic')}
-        onPress={askToDelete}
-        style={styles.delete}
+    <Card flush>
+      <ListRow
+        icon="eye-off-outline"
+        label={t('Topic unavailable')}
+        detail={t('It is hidden from everyone. You can still read or delete it.')}
+        onPress={() => navigation.navigate('HiddenPosts')}
       />
     </Card>
   );
 }
 
 function Row({ topic }: { topic: ListedTopic }): ReactNode {
-  if (topic.status === 'hidden') return <HiddenTopic id={topic.id} />;
+  if (topic.status === 'hidden') return <HiddenTopic />;
   return <TopicCard topic={topic} corner={<TopicMenu topic={topic} />} />;
 }
 
@@ -76,5 +66,3 @@ export function MyTopicsScene({ navigation }: SceneProps<'MyTopics'>): ReactNode
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ delete: { alignSelf: 'flex-start' } });
