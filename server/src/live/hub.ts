@@ -28,10 +28,17 @@ function heartbeat(peer: Peer): void {
   peer.socket.ping();
 }
 
+function sendAway({ socket }: Peer): void {
+  socket.close(closeCodes.goingAway);
+  // An unreachable phone would never answer the close frame.
+  setTimeout(() => socket.terminate(), SECOND).unref();
+}
+
 /** Serves `/live`. Returns how to stop. */
 export function startLive(context: Context, server: Server): () => void {
   const { bus, clock, log } = context;
   const peers = new Set<Peer>();
+  let stopped = false;
   const subscriptions = new Subscriptions(context);
   const members = new MembersOnline(context);
   const onError = (err: unknown): void => log.warn({ err }, 'Could not update sockets');
@@ -53,6 +60,8 @@ export function startLive(context: Context, server: Server): () => void {
   }
 
   function addPeer(peer: Peer): void {
+    // Its handshake was waiting for the database. Left open, it would hold up the shutdown for good.
+    if (stopped) return sendAway(peer);
     peers.add(peer);
     members.add(peer);
     peer.socket
@@ -105,10 +114,7 @@ export function startLive(context: Context, server: Server): () => void {
   return () => {
     timers.forEach(clearInterval);
     server.removeAllListeners('upgrade');
-    for (const { socket } of peers) {
-      socket.close(closeCodes.goingAway);
-      // An unreachable phone would never answer the close frame.
-      setTimeout(() => socket.terminate(), SECOND).unref();
-    }
+    stopped = true;
+    peers.forEach(sendAway);
   };
 }

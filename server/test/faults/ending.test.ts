@@ -1,10 +1,12 @@
 import { closeCodes } from '@live-topic-voting/contract';
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import * as sessions from '~/services/accounts/sessions';
 import { caller, send, signIn } from '../support/api-client';
 import { connectLive } from '../support/live-client';
 import { newStorage, seedElection, serve, withQuery } from '../support/storage';
+import { startTestServer } from '../support/test-server';
 
 test('kill -9 under load loses no acknowledged vote, and a restart works at once', async () => {
   const storage = await newStorage();
@@ -44,6 +46,19 @@ test('shutdown turns new callers away, and finishes the request in flight', asyn
   expect(await withQuery(storage, (query) => query('select picks from votes'))).toEqual([
     { picks: [0] },
   ]);
+});
+
+test('shutdown also ends a socket whose handshake was under way', async () => {
+  const server = await startTestServer();
+  const member = await server.member();
+  let stopped;
+  vi.spyOn(sessions, 'memberOfSession').mockImplementationOnce(async () => {
+    stopped = server.stop();
+    return member.user;
+  });
+  const live = await connectLive(member);
+  expect(await live.closed).toBe(closeCodes.goingAway);
+  await stopped;
 });
 
 test('the fullest log holds no token, address, ballot or text, even of failed queries', async () => {
