@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import type { Stop } from './listeners';
 
@@ -18,4 +19,11 @@ export function onForeground(listener: () => void): Stop {
 
 export function onBackground(listener: () => void): Stop {
   return focusManager.subscribe((focused) => focused || listener());
+}
+
+export function useIsInFront(): boolean {
+  return useSyncExternalStore(
+    (onChange) => focusManager.subscribe(onChange),
+    () => focusManager.isFocused(),
+  );
 }

@@ -6,11 +6,11 @@ interface PulsePosition {
   view: PulseView;
   /** The question on screen. It stays there after leaving the queue, until the member moves on. */
   heldId: string | null;
-  /** In the order they were sent to the back. */
-  skippedIds: string[];
+  /** The last one skipped. The queue starts after it, and comes round to it last. */
+  skippedId: string | null;
 }
 
-const start: PulsePosition = { view: 'today', heldId: null, skippedIds: [] };
+const start: PulsePosition = { view: 'today', heldId: null, skippedId: null };
 
 /** Where the member is in the Pulse tab. */
 export const usePulsePosition = create<PulsePosition>(() => start);
@@ -19,11 +19,8 @@ export function holdQuestion(heldId: string | null): void {
   usePulsePosition.setState({ heldId });
 }
 
-export function skipQuestion(id: string, nextId: string): void {
-  usePulsePosition.setState(({ skippedIds }) => ({
-    heldId: nextId,
-    skippedIds: [...skippedIds.filter((skipped) => skipped !== id), id],
-  }));
+export function skipQuestion(skippedId: string, nextId: string | null): void {
+  usePulsePosition.setState({ skippedId, heldId: nextId });
 }
 
 export function showPulseView(view: PulseView): void {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { timeoutManager } from '@tanstack/react-query';
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { setClockOffset } from '~/lib/clock';
@@ -34,4 +35,10 @@ export async function emptyMemory(): Promise<void> {
   await resetDevice();
   await AsyncStorage.multiSet(stored);
   for (const [name, value] of secrets) if (value) await setItemAsync(name, value);
+}
+
+/** As when the phone probes the server, and gets this reply. */
+export async function probeFinds({ headers }): Promise<void> {
+  const [{ reachabilityTest }] = NetInfo.configure.mock.lastCall;
+  await reachabilityTest({ headers: new Headers(headers) });
 }

@@ -25,6 +25,17 @@ function deferred() {
   return { promise, resolve };
 }
 
+const changed = (reply, change) => ({ ...reply, text: JSON.stringify(change(reply.body)) });
+
+function refusing(code: RefusalCode, more = {}) {
+  const { status, message } = refusals[code];
+  const text = JSON.stringify({ error: { code, message, ...more } });
+  return async () => {
+    const headers = { 'content-type': 'application/json', [serverTimeHeader]: Date.now() };
+    return { status, headers, text };
+  };
+}
+
 export async function startLink(serverUrl: string) {
   /** What the app has sent, in order: `{route, url, body}`. */
   const calls = [];
@@ -99,12 +110,11 @@ export async function startLink(serverUrl: string) {
     dropNext: (route: RouteName) => interceptNext(route, async () => undefined),
 
     /** The next such call is refused without reaching the server. */
-    refuseNext(route: RouteName, code: RefusalCode, more = {}) {
-      const { status, message } = refusals[code];
-      const headers = { 'content-type': 'application/json', [serverTimeHeader]: Date.now() };
-      const text = JSON.stringify({ error: { code, message, ...more } });
-      interceptNext(route, async () => ({ status, headers, text }));
-    },
+    refuseNext: (route: RouteName, code: RefusalCode, more = {}) =>
+      interceptNext(route, refusing(code, more)),
+
+    /** The same for every such call, until the returned call. */
+    refuseAll: (route: RouteName, code: RefusalCode) => interceptAll(route, refusing(code)),
 
     /** The next such call reaches the server only after the returned call. */
     holdNextRequest(route: RouteName) {
@@ -114,22 +124,20 @@ export async function startLink(serverUrl: string) {
     },
 
     /** The server answers the next such call at once, and the app hears only on `release`. */
-    holdNextReply(route: RouteName) {
+    holdNextReply(route: RouteName, change = undefined) {
       const [answered, released] = [deferred(), deferred()];
       interceptNext(route, async (forward) => {
         const reply = await forward();
         answered.resolve();
-        return released.promise.then(() => reply);
+        await released.promise;
+        return change ? changed(reply, change) : reply;
       });
       return { answered: answered.promise, release: released.resolve };
     },
 
     /** Changes the body of every such reply from now on, as a newer server might send it. */
     rewriteReplies(route: RouteName, change) {
-      interceptAll(route, async (forward) => {
-        const reply = await forward();
-        return { ...reply, text: JSON.stringify(change(reply.body)) };
-      });
+      interceptAll(route, async (forward) => changed(await forward(), change));
     },
 
     /** `passes(message, appSocket)` says whether a message of the app's reaches the server. */

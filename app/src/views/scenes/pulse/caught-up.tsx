@@ -10,7 +10,7 @@ import { Icon } from '~/views/components/icon';
 import { Text } from '~/views/components/text';
 
 interface Props {
-  nextAt: string | null;
+  nextAt: string | null | undefined;
   /** The smaller form, for under the last question. */
   inline?: boolean;
 }
@@ -19,7 +19,7 @@ export function CaughtUp({ nextAt, inline }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const when = useClock((now) => nextAt && dayAndTimeLabel(t, nextAt, now));
+  const when = useClock((now) => (nextAt ? dayAndTimeLabel(t, nextAt, now) : null));
   return (
     <View style={[styles.state, inline ? styles.inline : styles.alone]}>
       {!inline && (

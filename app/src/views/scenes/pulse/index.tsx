@@ -11,7 +11,7 @@ import { ViewTabs } from './view-tabs';
 export function PulseScene(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
-  const view = usePulsePosition((line) => line.view);
+  const view = usePulsePosition((position) => position.view);
 
   if (!user) {
     return (

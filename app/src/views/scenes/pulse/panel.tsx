@@ -11,15 +11,17 @@ import { Text } from '~/views/components/text';
 const overlap = 88;
 
 interface Props {
-  /** How many questions are left to answer, once that is known. */
-  left?: number;
+  /** How many questions are known to be waiting. */
+  left: number;
+  /** Whether the server has said that there are no more. */
+  isConfirmed: boolean;
   /** Stays under the thumb, however long the content is. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** White cards on the orange band, under today's date. */
-export function Panel({ left, footer, children }: Props): ReactNode {
+export function Panel({ left, isConfirmed, footer, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const date = useClock((now) => moment(now).format(t('dddd, MMMM D')));
@@ -31,7 +33,7 @@ export function Panel({ left, footer, children }: Props): ReactNode {
             <Text size="secondary" color="onChromeMuted">
               {date}
             </Text>
-            {left !== undefined && (
+            {(left > 0 || isConfirmed) && (
               <Text bold tabular size="secondary" color="onChrome">
                 {left > 0 ? t('{{count, number}} left', { count: left }) : t('All caught up')}
               </Text>

@@ -1,13 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
+import type { CurrentQuestion } from '~/hooks/pulse';
 import { useSession } from '~/hooks/session';
 import { useTopic } from '~/hooks/topics';
 import { useLiveTopic } from '~/hooks/topics/live';
 import { useClock } from '~/lib/clock';
-import type { QueuedQuestion } from '~/hooks/pulse/queue';
-import { radius, space, themedStyles, useTheme } from '~/lib/theme';
+import { useTheme } from '~/lib/theme';
 import { isClosed } from '~/hooks/topics/deadline';
 import { holdQuestion, skipQuestion } from '~/store/pulse-position';
 import { Button } from '~/views/components/button';
@@ -18,14 +18,13 @@ import { Poll } from '~/views/components/poll';
 import { CountdownStrip } from '~/views/components/poll/countdown-strip';
 import { QuestionHeading } from '~/views/components/pulse/question-heading';
 import { Skeleton } from '~/views/components/skeleton';
-import { Text } from '~/views/components/text';
 import { ActionButton } from '~/views/components/topic/action-button';
 import { ReportButton } from '~/views/components/topic/report-button';
 import { TimeLeft } from '~/views/components/topic/time-left';
 import { TopicUnavailable } from '~/views/components/topic/unavailable';
-import { CaughtUp } from './caught-up';
 import { Panel } from './panel';
 import { QuestionNote } from './question-note';
+import { WhatFollows } from './what-follows';
 
 const slideIn = {
   animationName: css.keyframes({ from: { transform: [{ translateX: 48 }] } }),
@@ -33,35 +32,18 @@ const slideIn = {
   animationTimingFunction: 'ease-out',
 } as const;
 
-function UpNext({ title }: { title: string }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View accessible style={styles.upNext}>
-      <Text size="meta" bold color="info">
-        {t('Up next')}
-      </Text>
-      <Text bold>{title}</Text>
-    </View>
-  );
-}
-
-interface Props {
+interface Props extends CurrentQuestion {
   id: string;
-  upNext: QueuedQuestion | undefined;
-  /** How many are waiting besides this one. */
-  others: number;
-  nextAt: string | null;
   takesFocus: boolean;
   /** The member has pressed Next or Skip. */
   onMove: () => void;
 }
 
 /** One question from ballot to results, and the way on from it. Key it by `id`. */
-export function Question({ id, upNext, others, nextAt, takesFocus, onMove }: Props): ReactNode {
+export function Question({ id, takesFocus, onMove, ...current }: Props): ReactNode {
+  const { upNext, others, isConfirmed } = current;
   const { t } = useTranslation();
   const { reduceMotion } = useTheme();
-  const styles = useStyles();
   const { topics } = useSession();
   const query = useTopic(id);
   useLiveTopic(id);
@@ -79,18 +61,18 @@ export function Question({ id, upNext, others, nextAt, takesFocus, onMove }: Pro
     onMove();
     holdQuestion(upNext?.id ?? null);
   };
-  const skipTo = (nextId: string): void => {
+  const skip = (): void => {
     onMove();
-    skipQuestion(id, nextId);
+    skipQuestion(id, upNext?.id ?? null);
   };
-  const whatFollows =
-    others === 0 ? <CaughtUp inline nextAt={nextAt} /> : upNext && <UpNext title={upNext.title} />;
+  const whatFollows = <WhatFollows {...current} />;
 
   return (
     <>
       {topic && <CountdownStrip topicId={id} />}
       <Panel
         left={others + (finished ? 0 : 1)}
+        isConfirmed={isConfirmed}
         footer={
           finished && others > 0 && <Button icon="arrow-forward" label={t('Next')} onPress={next} />
         }
@@ -117,12 +99,8 @@ export function Question({ id, upNext, others, nextAt, takesFocus, onMove }: Pro
           <View style={styles.actions}>
             <ReportButton topic={topic} />
             <ModerateButton topic={topic} />
-            {!finished && upNext && (
-              <ActionButton
-                icon="play-skip-forward-outline"
-                label={t('Skip')}
-                onPress={() => skipTo(upNext.id)}
-              />
+            {!finished && others > 0 && (
+              <ActionButton icon="play-skip-forward-outline" label={t('Skip')} onPress={skip} />
             )}
           </View>
         )}
@@ -131,7 +109,4 @@ export function Question({ id, upNext, others, nextAt, takesFocus, onMove }: Pro
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  upNext: { gap: 2, padding: space.md, borderRadius: radius.card, backgroundColor: colors.page },
-  actions: { flexDirection: 'row' },
-}));
+const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });

@@ -21,29 +21,26 @@ function QuestionSkeleton(): ReactNode {
 }
 
 export function Today(): ReactNode {
-  const { query, currentId, upNext, others } = useCurrentQuestion();
+  const current = useCurrentQuestion();
+  const { query, currentId, others, isConfirmed } = current;
   const [hasMoved, setHasMoved] = useState(false);
-  const nextAt = query.data?.nextAt ?? null;
 
   if (currentId) {
     return (
       <Question
         key={currentId}
+        {...current}
         id={currentId}
-        upNext={upNext}
-        others={others}
-        nextAt={nextAt}
         takesFocus={hasMoved}
         onMove={() => setHasMoved(true)}
       />
     );
   }
-  const isEmpty = query.data && others === 0;
   return (
-    <Panel left={query.data && others}>
+    <Panel left={others} isConfirmed={isConfirmed}>
       <Card>
-        {isEmpty ? (
-          <CaughtUp nextAt={nextAt} />
+        {isConfirmed && others === 0 ? (
+          <CaughtUp nextAt={query.data?.nextAt} />
         ) : (
           <LoadState query={query} skeleton={<QuestionSkeleton />} />
         )}
