@@ -1,7 +1,7 @@
-import { fieldMessages, limits } from '@live-topic-voting/contract';
+import { cleanLine, fieldMessages, limits } from '@live-topic-voting/contract';
 import fc from 'fast-check';
-import { checkDraft, writeOption } from '~/hooks/publishing/draft';
-import { optionsInList } from '~/hooks/publishing/pasted-options';
+import { checkDraft, withMarkers, writeOption } from '~/hooks/publishing/draft';
+import { linesOfList } from '~/hooks/publishing/pasted-options';
 import { emptyDraft, type Draft } from '~/store/topic-draft';
 
 const seeded = { seed: 20270106, numRuns: 500 };
@@ -27,9 +27,10 @@ const markers: ((index: number) => string)[] = [
   (index) => `${index + 1}) `,
   (index) => `(${index + 1}) `,
   (index) => `${String.fromCharCode(97 + index)}) `,
-  (index) => `${String.fromCharCode(65 + index)}. `,
+  (index) => `${String.fromCharCode(65 + index)}) `,
 ];
 const lineEnd = fc.constantFrom('\n', '\r\n', '\r', '\n\n', ' \n \t\n', '\n\u200B\n');
+const optionsInList = (text: string) => linesOfList(text).map((line) => line.label);
 const rowsOf = (labels: string[]) => labels.map((text, key) => ({ key, label: text }));
 
 describe('a pasted list', () => {
@@ -44,8 +45,43 @@ describe('a pasted list', () => {
     );
   });
 
-  test('keeps initials, which only look like lettering', () => {
-    expect(optionsInList('A. A. Milne\nJ. K. Rowling')).toEqual(['A. A. Milne', 'J. K. Rowling']);
+  test.each([
+    [['A. A. Milne', 'J. K. Rowling']],
+    [['A. Lincoln', 'B. Obama']],
+    [['12. März', '19. April']],
+    [['2. Liga', '3. Liga']],
+    [['1. FC Köln', 'Bayern']],
+    [['1. FC Köln']],
+    [['○', '×']],
+    [['○', '○ and ×']],
+    [['- 5', '+ 5']],
+  ])('keeps %j whole', (lines) => {
+    expect(optionsInList(`${lines.join('\n')}\n`)).toEqual(lines);
+  });
+
+  test('loses no line, takes markers off all or none, and can put every one back', () => {
+    const line = fc.tuple(fc.constantFrom(...markers), fc.oneof(label, fc.constant('○')));
+    const list = fc.tuple(fc.array(line, { minLength: 2, maxLength: 8 }), fc.boolean());
+    fc.assert(
+      fc.property(list, ([parts, alike]) => {
+        const lines = parts.map(([marker, text], index) =>
+          cleanLine((alike ? parts[0][0] : marker)(index) + text),
+        );
+        const { options, unmarked } = writeOption(rowsOf(['', '']), 0, lines.join('\n'));
+        expect([0, lines.length]).toContain(unmarked.length);
+        expect(withMarkers(options, unmarked).map((option) => option.label)).toEqual(lines);
+      }),
+      seeded,
+    );
+  });
+
+  test('puts no marker back on a row that was edited since', () => {
+    const { options, unmarked } = writeOption(rowsOf(['', '']), 0, '1. Tea\n2. Coffee');
+    const edited = writeOption(options, 0, 'Green tea').options;
+    expect(withMarkers(edited, unmarked).map((row) => row.label)).toEqual([
+      'Green tea',
+      '2. Coffee',
+    ]);
   });
 
   test('lands at its row, loses nothing typed in the others, and stops at the limit', () => {

@@ -13,6 +13,4 @@ export const usePulseDraftTime = persistedStore(
 
 export function setDraftTime(pulseAt: number | null): void {
   usePulseDraftTime.setState({ pulseAt });
-  // With another time, Publish is no longer a retry of the last one.
-  usePulseDraft.setState({ idempotencyKey: null });
 }

@@ -15,7 +15,7 @@ const draftSchema = z.object({
   /** Null allows every option. */
   maxChoices: z.int().nullable(),
   durationMinutes: z.int(),
-  /** Set by Publish and dropped by any edit, so that only a true retry repeats it. */
+  /** Set by Publish and kept until the server answers, so that a retry makes no second topic. */
   idempotencyKey: z.string().nullable(),
 });
 export type Draft = z.infer<typeof draftSchema>;

@@ -5,10 +5,13 @@ import {
   textLength,
   type CategoryId,
   type NewTopic,
+  type PublishedTopic,
 } from '@live-topic-voting/contract';
+import moment from 'moment';
+import { shallow } from 'zustand/shallow';
 import { questionTypes } from '~/hooks/topics/question-types';
 import type { Draft, DraftOption } from '~/store/topic-draft';
-import { hasLineBreak, optionsInList } from './pasted-options';
+import { hasLineBreak, linesOfList, type PastedLine } from './pasted-options';
 
 const isFilled = ({ label }: DraftOption): boolean => textLength(label) > 0;
 
@@ -30,23 +33,40 @@ export function moveOption(options: DraftOption[], from: number, to: number): Dr
   return moved;
 }
 
+/** A row whose list marker was taken off as it was pasted. */
+export type UnmarkedRow = DraftOption & PastedLine;
+
 /** Puts text in a row. Several lines become several rows, in place of the blank ones. */
 export function writeOption(
   options: DraftOption[],
   key: number,
   text: string,
-): { options: DraftOption[]; leftOut: number } {
-  const [label = '', ...more] = hasLineBreak(text) ? optionsInList(text) : [text];
+): { options: DraftOption[]; leftOut: number; unmarked: UnmarkedRow[] } {
+  const [first, ...more] = hasLineBreak(text) ? linesOfList(text) : [{ label: text, whole: text }];
+  const label = first?.label ?? '';
   const written = options.map((option) => (option.key === key ? { key, label } : option));
-  if (more.length === 0) return { options: written, leftOut: 0 };
+  if (!first || more.length === 0) return { options: written, leftOut: 0, unmarked: [] };
 
   const kept = written.filter(isFilled);
   const firstKey = nextOptionKey(options);
   const added = more
     .slice(0, limits.options.max - kept.length)
-    .map((line, index) => ({ key: firstKey + index, label: line }));
-  kept.splice(kept.findIndex((option) => option.key === key) + 1, 0, ...added);
-  return { options: kept, leftOut: more.length - added.length };
+    .map((line, index) => ({ ...line, key: firstKey + index }));
+  const rows = added.map((row) => ({ key: row.key, label: row.label }));
+  kept.splice(kept.findIndex((option) => option.key === key) + 1, 0, ...rows);
+  return {
+    options: kept,
+    leftOut: more.length - added.length,
+    unmarked: [{ ...first, key }, ...added].filter((row) => row.label !== row.whole),
+  };
+}
+
+/** Puts the markers back on the rows that have not been edited since. */
+export function withMarkers(options: DraftOption[], unmarked: UnmarkedRow[]): DraftOption[] {
+  return options.map((option) => {
+    const row = unmarked.find(({ key, label }) => key === option.key && label === option.label);
+    return row ? { key: row.key, label: row.whole } : option;
+  });
 }
 
 /** Errors are untranslated, by field. An option's is under `option:<its key>`. */
@@ -73,4 +93,22 @@ export function checkDraft(
     ],
   );
   return { topic: data, errors: Object.fromEntries(errors) };
+}
+
+/** Whether publishing the draft as it stands would make this same topic. */
+export function isDraftOf(draft: Draft, published: PublishedTopic): boolean {
+  const { topic } = checkDraft(draft, published.categoryId as CategoryId);
+  if (!topic) return false;
+  const { options, durationMinutes, description = null, maxChoices = 1, ...plain } = topic;
+  const asked = { ...plain, description, maxChoices };
+  return (
+    Object.entries(asked).every(
+      ([field, value]) => published[field as keyof typeof asked] === value,
+    ) &&
+    shallow(
+      options,
+      published.options.map(({ label }) => label),
+    ) &&
+    moment(published.closesAt).diff(published.opensAt, 'minutes') === durationMinutes
+  );
 }

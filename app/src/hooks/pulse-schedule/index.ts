@@ -1,14 +1,17 @@
 import type { Topic } from '@live-topic-voting/contract';
 import { useEffect } from 'react';
 import { useList, type PagedQuery } from '~/hooks/cache/use-list';
-import type { Publish } from '~/hooks/publishing';
+import type { Publisher } from '~/hooks/publishing';
+import { hasWriting } from '~/hooks/publishing/draft';
 import { useSession } from '~/hooks/session';
 import { useWrite, type FormOptions, type Write } from '~/hooks/write';
-import { useClock } from '~/lib/clock';
+import { dayAndTimeLabel } from '~/lib/calendar';
+import { serverNow, useClock } from '~/lib/clock';
 import { api } from '~/lib/http/api';
 import { i18n } from '~/lib/i18n';
 import { showToast } from '~/lib/toast';
-import { setDraftTime, usePulseDraftTime } from '~/store/pulse-draft';
+import { setDraftTime, usePulseDraft, usePulseDraftTime } from '~/store/pulse-draft';
+import { emptyDraft } from '~/store/topic-draft';
 import { scheduleList } from './queries';
 
 /** The questions still to come. `complete` says that every one before `until` is loaded. */
@@ -33,23 +36,48 @@ export function useSchedule(until: number): { query: PagedQuery<Topic>; complete
   return { query, complete: !!data && !needsMore };
 }
 
-export const publishPulse: Publish = async (draft, idempotencyKey, { events }) => {
-  const { pulseAt } = usePulseDraftTime.getState();
-  const input = { ...draft, pulseAt: pulseAt === null ? null : new Date(pulseAt).toISOString() };
-  const topic = await api('POST /moderation/pulse', input, { idempotencyKey });
-  setDraftTime(null);
-  events.emit('pulseChanged');
-  return topic;
+function tellWhenItGoesOut({ opensAt }: Topic): void {
+  const now = serverNow();
+  const when = dayAndTimeLabel(i18n.t, opensAt, now);
+  showToast(
+    Date.parse(opensAt) > now
+      ? i18n.t('Scheduled: {{when}}', { when })
+      : i18n.t('The question is now in Pulse'),
+  );
+}
+
+export const pulsePublisher: Publisher = {
+  draft: usePulseDraft,
+  clearDraft() {
+    usePulseDraft.setState(emptyDraft);
+    setDraftTime(null);
+  },
+  async send(question, idempotencyKey, session) {
+    const { pulseAt } = usePulseDraftTime.getState();
+    const input = {
+      ...question,
+      pulseAt: pulseAt === null ? null : new Date(pulseAt).toISOString(),
+    };
+    const topic = await api('POST /moderation/pulse', input, { idempotencyKey });
+    session.events.emit('pulseChanged');
+    if (!session.ended) tellWhenItGoesOut(topic);
+    return topic;
+  },
 };
 
-export function useMovePulse(id: string, form: FormOptions<number, Topic>): Write<number, Topic> {
+/** A time that was chosen for a question that was never written is not the next question's. */
+export function dropAbandonedTime(): void {
+  if (!hasWriting(usePulseDraft.getState())) setDraftTime(null);
+}
+
+export function useMovePulse(id: string, form: FormOptions<number, void>): Write<number, void> {
   return useWrite({
     ...form,
     key: ['move-pulse', id],
     send: (pulseAt, { events }) =>
-      api('PUT /moderation/pulse/:id', { id, pulseAt: new Date(pulseAt).toISOString() }).finally(
-        () => events.emit('pulseChanged'),
-      ),
+      api('PUT /moderation/pulse/:id', { id, pulseAt: new Date(pulseAt).toISOString() })
+        .then(tellWhenItGoesOut)
+        .finally(() => events.emit('pulseChanged')),
   });
 }
 

@@ -1,14 +1,14 @@
 import { limits, type NewTopic, type PublishedTopic } from '@live-topic-voting/contract';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView, TextInput } from 'react-native';
+import { StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
 import { useCategoryIds } from '~/hooks/categories';
-import { usePublishDraft, type Publish } from '~/hooks/publishing';
-import { useTheme } from '~/lib/theme';
+import { usePublishDraft, type Publisher } from '~/hooks/publishing';
+import { space, useTheme } from '~/lib/theme';
 import { checkDraft, hasWriting } from '~/hooks/publishing/draft';
 import { categoryLabel } from '~/hooks/topics/labels';
 import { useSettings } from '~/store/settings';
-import { emptyDraft, type Draft, type DraftStore } from '~/store/topic-draft';
+import type { Draft } from '~/store/topic-draft';
 import { Button } from '../button';
 import { Card } from '../card';
 import { confirm } from '../confirm';
@@ -17,12 +17,15 @@ import { Input } from '../input';
 import { ScrollScreen } from '../screen';
 import { Select } from '../select';
 import { DurationField } from './duration-field';
-import { KindFields } from './kind-fields';
+import { FormatField } from './format-field';
 import { OptionsField, type OptionsHandle } from './options-field';
+import { TypeFields } from './type-fields';
 
 interface Props {
-  useDraft: DraftStore;
-  publish: Publish;
+  publisher: Publisher;
+  formats: readonly Draft['format'][];
+  /** What the author should know before writing. */
+  notices?: ReactNode;
   /** Runs once the draft has been cleared. */
   onPublished: (topic: PublishedTopic) => void;
   /** In place of "Publish". */
@@ -33,14 +36,16 @@ interface Props {
 
 /** The whole screen for writing a topic or a Pulse question. */
 export function TopicForm({
-  useDraft,
-  publish,
+  publisher,
+  formats,
+  notices,
   onPublished,
   submitLabel,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { reduceMotion } = useTheme();
+  const useDraft = publisher.draft;
   const draft = useDraft();
   const categories = useCategoryIds();
   const defaultCategory = useSettings(({ interests }) => interests[0] ?? 'life');
@@ -52,15 +57,14 @@ export function TopicForm({
   const [tried, setTried] = useState(false);
   const { topic, errors } = checkDraft(draft, defaultCategory);
 
-  const publishing = usePublishDraft(useDraft, publish, { onDone: onPublished });
+  const publishing = usePublishDraft(publisher, {
+    onDone(done) {
+      if (!done.draftKept) onPublished(done.topic);
+    },
+  });
+  const { reply, problem } = publishing;
 
-  const edit = (changes: Partial<Draft>): void =>
-    useDraft.setState({ ...changes, idempotencyKey: null });
-
-  const startOver = (): void => {
-    useDraft.setState(emptyDraft);
-    setTried(false);
-  };
+  const edit = (changes: Partial<Draft>): void => useDraft.setState(changes);
 
   const goToFirstError = (): void => {
     if (errors.title) titleInput.current?.focus();
@@ -83,7 +87,8 @@ export function TopicForm({
       action: t('Discard'),
     };
     if (!(await confirm(question))) return;
-    startOver();
+    publisher.clearDraft();
+    setTried(false);
     publishing.clear();
   };
 
@@ -95,32 +100,38 @@ export function TopicForm({
 
   return (
     <ScrollScreen ref={scroller}>
-      <Card onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.height)}>
-        <Input
-          ref={titleInput}
-          label={t('Question')}
-          placeholder={t('What do you want to ask?')}
-          value={draft.title}
-          onChangeText={(title) => edit({ title })}
-          limit={limits.title.max}
-          error={errorOf('title')}
-          multiline
-          scrollEnabled={false}
-          returnKeyType="next"
-          onSubmitEditing={() => descriptionInput.current?.focus()}
-        />
-        <Input
-          ref={descriptionInput}
-          label={t('Description')}
-          placeholder={t('Optional')}
-          value={draft.description}
-          onChangeText={(description) => edit({ description })}
-          limit={limits.description.max}
-          error={errorOf('description')}
-          multiline
-          scrollEnabled={false}
-        />
-      </Card>
+      <View
+        style={styles.top}
+        onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.height)}
+      >
+        {notices}
+        <Card>
+          <Input
+            ref={titleInput}
+            label={t('Question')}
+            placeholder={t('What do you want to ask?')}
+            value={draft.title}
+            onChangeText={(title) => edit({ title })}
+            limit={limits.title.max}
+            error={errorOf('title')}
+            multiline
+            scrollEnabled={false}
+            returnKeyType="next"
+            onSubmitEditing={() => descriptionInput.current?.focus()}
+          />
+          <Input
+            ref={descriptionInput}
+            label={t('Description')}
+            placeholder={t('Optional')}
+            value={draft.description}
+            onChangeText={(description) => edit({ description })}
+            limit={limits.description.max}
+            error={errorOf('description')}
+            multiline
+            scrollEnabled={false}
+          />
+        </Card>
+      </View>
       <Card>
         <OptionsField
           ref={optionsField}
@@ -130,7 +141,12 @@ export function TopicForm({
         />
       </Card>
       <Card>
-        <KindFields draft={draft} onChange={edit} />
+        <FormatField
+          formats={formats}
+          value={draft.format}
+          onChange={(format) => edit({ format })}
+        />
+        <TypeFields draft={draft} onChange={edit} />
         <Select
           label={t('Category')}
           choices={categories.map((value) => ({ value, label: categoryLabel(t, value) }))}
@@ -143,7 +159,16 @@ export function TopicForm({
         />
       </Card>
       {children?.(topic)}
-      <InlineMessage message={publishing.problem} />
+      {reply?.draftKept && (
+        <InlineMessage
+          tone="note"
+          message={t(
+            '“{{title}}” went through without your later changes. They are kept here, and sending them makes a second question',
+            { title: reply.topic.title },
+          )}
+        />
+      )}
+      <InlineMessage message={problem} />
       <Button writes label={submitLabel ?? t('Publish')} busy={publishing.busy} onPress={submit} />
       {hasWriting(draft) && !publishing.busy && (
         <Button kind="plain" label={t('Discard draft')} onPress={() => void discard()} />
@@ -151,3 +176,5 @@ export function TopicForm({
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ top: { gap: space.sm } });

@@ -2,14 +2,22 @@ import { fieldMessages, limits } from '@live-topic-voting/contract';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { space } from '~/lib/theme';
 import { showToast } from '~/lib/toast';
-import { moveOption, nextOptionKey, writeOption } from '~/hooks/publishing/draft';
+import {
+  moveOption,
+  nextOptionKey,
+  withMarkers,
+  writeOption,
+  type UnmarkedRow,
+} from '~/hooks/publishing/draft';
 import { optionLetter } from '~/hooks/topics/labels';
 import type { Draft, DraftOption } from '~/store/topic-draft';
 import { Button } from '../button';
 import { Field } from '../field';
 import { IconButton } from '../icon-button';
+import { InlineMessage } from '../inline-message';
 import { Input } from '../input';
 import { OptionDisc } from '../poll/option-disc';
 
@@ -35,6 +43,8 @@ export function OptionsField({
   const inputs = useRef(new Map<number, TextInput | null>());
   const [reordering, setReordering] = useState(false);
   const [addedKey, setAddedKey] = useState<number>();
+  const [unmarked, setUnmarked] = useState<UnmarkedRow[]>([]);
+  const marked = withMarkers(options, unmarked);
   const most = format === 'battle' ? limits.options.min : limits.options.max;
   const canAdd = options.length < most;
 
@@ -57,6 +67,7 @@ export function OptionsField({
   const write = (key: number, text: string): void => {
     const written = writeOption(options, key, text);
     onChange(written.options);
+    if (written.unmarked.length > 0) setUnmarked(written.unmarked);
     if (written.leftOut > 0) showToast(t(fieldMessages.tooManyOptions));
   };
 
@@ -135,6 +146,18 @@ export function OptionsField({
           );
         })}
       </Field>
+      {!shallow(marked, options) && (
+        <View style={[styles.buttons, styles.centred]}>
+          <InlineMessage tone="note" message={t('List markers removed')} />
+          <Button
+            small
+            kind="plain"
+            icon="arrow-undo"
+            label={t('Put them back')}
+            onPress={() => onChange(marked)}
+          />
+        </View>
+      )}
       <View style={styles.buttons}>
         <Button
           small
@@ -160,6 +183,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   beside: { minHeight: 48, flexDirection: 'row', alignItems: 'center' },
   input: { flex: 1, marginStart: space.sm },
+  centred: { alignItems: 'center' },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,12 +1,10 @@
-import type { PublishedTopic } from '@live-topic-voting/contract';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { publishPulse } from '~/hooks/pulse-schedule';
+import { dropAbandonedTime, pulsePublisher } from '~/hooks/pulse-schedule';
 import { serverNow, useClock } from '~/lib/clock';
 import type { SceneProps } from '~/lib/nav/routes';
-import { dayAndTimeLabel, daysFrom, morningOf } from '~/lib/calendar';
-import { showToast } from '~/lib/toast';
-import { setDraftTime, usePulseDraft, usePulseDraftTime } from '~/store/pulse-draft';
+import { daysFrom, morningOf } from '~/lib/calendar';
+import { setDraftTime, usePulseDraftTime } from '~/store/pulse-draft';
 import { Card } from '~/views/components/card';
 import { Field } from '~/views/components/field';
 import { ModeratorsOnly } from '~/views/components/moderators-only';
@@ -14,6 +12,9 @@ import { TimeFields } from '~/views/components/pulse/time-fields';
 import { Segments } from '~/views/components/segments';
 import { TopicForm } from '~/views/components/topic-form';
 import { Preview } from './preview';
+
+/** A Pulse question has no comments, so it cannot be a Debate. */
+const formats = ['standard', 'battle'] as const;
 
 function When({ pulseAt }: { pulseAt: number | null }): ReactNode {
   const { t } = useTranslation();
@@ -44,19 +45,14 @@ export function PulseComposerScene({ navigation }: SceneProps<'PulseComposer'>):
   const { t } = useTranslation();
   const pulseAt = usePulseDraftTime((draft) => draft.pulseAt);
   const isLater = useClock((now) => pulseAt !== null && pulseAt > now);
-
-  const finish = ({ opensAt }: PublishedTopic): void => {
-    const when = dayAndTimeLabel(t, opensAt, serverNow());
-    showToast(isLater ? t('Scheduled: {{when}}', { when }) : t('The question is now in Pulse'));
-    navigation.popTo('PulseSchedule');
-  };
+  useEffect(() => dropAbandonedTime, []);
 
   return (
     <ModeratorsOnly>
       <TopicForm
-        useDraft={usePulseDraft}
-        publish={publishPulse}
-        onPublished={finish}
+        publisher={pulsePublisher}
+        formats={formats}
+        onPublished={() => navigation.popTo('PulseSchedule')}
         submitLabel={isLater ? t('Schedule') : undefined}
       >
         {(topic) => (

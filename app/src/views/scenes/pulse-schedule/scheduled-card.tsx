@@ -3,10 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMovePulse, useWithdrawPulse } from '~/hooks/pulse-schedule';
-import { serverNow, useClock } from '~/lib/clock';
+import { useClock } from '~/lib/clock';
 import { dayAndTimeLabel } from '~/lib/calendar';
 import { space } from '~/lib/theme';
-import { showToast } from '~/lib/toast';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { confirm } from '~/views/components/confirm';
@@ -17,12 +16,7 @@ import { TopicBadges } from '~/views/components/topic/badges';
 function TimeChange({ topic, onDone }: { topic: Topic; onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   const [time, setTime] = useState(Date.parse(topic.opensAt));
-  const { run, busy } = useMovePulse(topic.id, {
-    onDone({ opensAt }) {
-      showToast(t('Scheduled: {{when}}', { when: dayAndTimeLabel(t, opensAt, serverNow()) }));
-      onDone();
-    },
-  });
+  const { run, busy } = useMovePulse(topic.id, { onDone });
   return (
     <>
       <TimeFields time={time} onChange={setTime} />

@@ -1,8 +1,7 @@
-import { limits, topicFormats, topicTypes } from '@live-topic-voting/contract';
+import { limits, topicTypes } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { effectiveType } from '~/hooks/publishing/draft';
-import { formatLabel } from '~/hooks/topics/labels';
 import { questionTypes } from '~/hooks/topics/question-types';
 import type { Draft } from '~/store/topic-draft';
 import { Field } from '../field';
@@ -13,16 +12,11 @@ interface Props {
   onChange: (changes: Partial<Draft>) => void;
 }
 
-/** Format, type and, for multi-choice, how many options one voter may tick. */
-export function KindFields({ draft, onChange }: Props): ReactNode {
+/** The type and, for multi-choice, how many options one voter may tick. */
+export function TypeFields({ draft, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const type = effectiveType(draft);
   const optionCount = draft.options.length;
-  const hints = {
-    standard: undefined,
-    debate: t('Each comment shows which option its writer chose.'),
-    battle: t('Two options go head to head, and voters pick one.'),
-  };
   const limitChoices = draft.options
     .map((_, index) => String(index + 1))
     .slice(limits.options.min - 1)
@@ -30,15 +24,6 @@ export function KindFields({ draft, onChange }: Props): ReactNode {
 
   return (
     <>
-      <Field label={t('Format')} hint={hints[draft.format]}>
-        <Segments
-          role="radio"
-          label={t('Format')}
-          choices={topicFormats.map((value) => ({ value, label: formatLabel(t, value) }))}
-          value={draft.format}
-          onChange={(format) => onChange({ format })}
-        />
-      </Field>
       <Field label={t('Type')}>
         <Segments
           role="radio"

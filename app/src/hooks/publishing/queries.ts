@@ -1,0 +1,6 @@
+import { defineQuery, fromRoute } from '~/hooks/cache/define';
+
+export const topicLimitQuery = defineQuery({
+  prefix: ['topic-limit'],
+  source: fromRoute('GET /me/topic-limit'),
+});
