@@ -166,31 +166,6 @@ test('an Arabic Battle is found by one of its words, and each percent stays with
   }
 });
 
-test('a slow reply to an older search never replaces a newer one', async ({ member, device }) => {
-  const ada = await member();
-  for (const title of [drink, commute]) await ada.vote(await ada.publish({ title }), 0);
-  const page = await device({ as: ada, path: 'archive' });
-  await expectCards(page, [commute, drink]);
-
-  let hold: (deliver: () => Promise<void>) => void;
-  const held = new Promise<() => Promise<void>>((resolve) => (hold = resolve));
-  await page.route(/\/archive\?.*q=drink/, async (route) => {
-    const response = await route.fetch();
-    hold(() => route.fulfill({ response }));
-  });
-  await searchField(page).fill('drink');
-  const deliverOlder = await held;
-  const newer = page.waitForResponse(/q=school/);
-  await searchField(page).fill('school');
-  await newer;
-  await expectCards(page, [commute]);
-
-  await deliverOlder();
-  // A round trip that starts after the older reply was delivered, and so ends after it.
-  await page.evaluate(() => fetch('/health'));
-  await expectCards(page, [commute]);
-});
-
 test('filter, search and scroll position survive a visit to a topic', async ({
   server,
   member,

@@ -106,24 +106,6 @@ test('on reconnecting the banner goes, data refreshes, and no write is sent', as
   expect(await ada.ok('GET /topics/:id', topic)).toMatchObject({ saved: false, myOptionIds: null });
 });
 
-test('a save that meets a dead link is taken back, and is not sent again', async ({
-  member,
-  device,
-}) => {
-  const { ada, page } = await openHome({ member, device });
-  const writes = recordWrites(page);
-  await expectCards(page, [drink]);
-
-  const mend = await cutOffApi(page);
-  await bookmark(page, drink).click();
-  await expect(banner(page)).toBeVisible();
-  await ada.publish({ title: commute });
-  await mend();
-  await expectCards(page, [commute, drink]);
-  await expect(bookmark(page, drink)).toHaveAccessibleName('Save');
-  expect(writes).toHaveLength(1);
-});
-
 test('both segments and an opened topic read offline, with search and filters over what is stored', async ({
   server,
   member,

@@ -33,7 +33,7 @@ test('check 11: a Pulse question shows in Pulse and not in Home, then "No new Pu
   await expect(shown(page, 'Topic unavailable')).toBeVisible();
 });
 
-test('Skip goes to the back of the line, and Next waits for no request', async ({
+test('Skip sends one question to the back, even on a double tap, and Next waits for no request', async ({
   member,
   device,
 }) => {
@@ -44,7 +44,7 @@ test('Skip goes to the back of the line, and Next waits for no request', async (
   const page = await device({ as: await member(), path: 'pulse' });
   await expect(shown(page, '3 left')).toBeVisible();
 
-  await button(page, 'Skip').click();
+  await button(page, 'Skip').dblclick();
   await expect(question(page, second)).toBeFocused();
   await page.getByRole('checkbox', { name: 'Tea' }).click();
   await page.getByRole('checkbox', { name: 'Juice' }).click();
