@@ -11,14 +11,8 @@ import type { Pages } from '~/lib/http/paging';
 export type PagedQuery<Item> = UseInfiniteQueryResult<Pages<Item>>;
 
 /** A screen's list. Unsubscribes while unfocused, so that tallies do not re-render it. */
-export function useList<Reply extends Page<unknown>>(
-  options: UseInfiniteQueryOptions<
-    Reply,
-    Error,
-    Pages<Reply['items'][number]>,
-    QueryKey,
-    string | undefined
-  >,
-): PagedQuery<Reply['items'][number]> {
+export function useList<Reply extends Page<unknown>, Item = Reply['items'][number]>(
+  options: UseInfiniteQueryOptions<Reply, Error, Pages<Item>, QueryKey, string | undefined>,
+): PagedQuery<Item> {
   return useInfiniteQuery({ ...options, subscribed: useIsFocused() });
 }

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useList, type PagedQuery } from '~/hooks/cache/use-list';
 import type { TopicList } from '~/hooks/next-question';
 import { useSession } from '~/hooks/session';
+import type { Pages } from '~/lib/http/paging';
 import { feedList, isNarrowed, type FeedInput } from './queries';
 import { loadTop, startAgainFrom } from './top';
 import { watchTop } from './watch-top';
@@ -12,12 +13,20 @@ export { isNarrowed, type FeedInput };
 
 interface Feed {
   list: TopicList;
-  query: PagedQuery<Topic>;
+  /** Of topic ids, so that no tally changes it. `useCardTopic` has the rest. */
+  query: PagedQuery<string>;
   /** The view has topics that this list lacks. */
   hasNewer: boolean;
   /** Replaces the list with the view's first page. */
   refresh: () => Promise<void>;
   noteScrolled: (scrolled: boolean) => void;
+}
+
+function idsOnly({ pages, pageParams }: Pages<Topic>): Pages<string> {
+  return {
+    pageParams,
+    pages: pages.map((page) => ({ ...page, items: page.items.map(({ id }) => id) })),
+  };
 }
 
 /** A list that keeps its order while it is being read. `input` must keep its identity. */
@@ -28,7 +37,7 @@ export function useFeed(input: FeedInput): Feed {
     () => ({ ...feedList.options(input), staleTime: 'static' as const, gcTime: Infinity }),
     [input],
   );
-  const query = useList(list);
+  const query = useList({ ...list, select: idsOnly });
   const [hasNewer, setHasNewer] = useState(false);
   const scrolled = useRef(false);
 

@@ -1,9 +1,8 @@
-import type { Topic } from '@live-topic-voting/contract';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeed, type FeedInput } from '~/hooks/feed';
+import { useCardTopic } from '~/hooks/feed/card-topic';
 import { TopicListContext } from '~/hooks/next-question';
-import { hasResults } from '~/hooks/topics/merge';
 import { useOnline } from '~/lib/connectivity';
 import { space } from '~/lib/theme';
 import { PagedList } from '../paged-list';
@@ -18,11 +17,15 @@ interface Props {
   endSpace?: number;
 }
 
-const keyOf = ({ id }: Topic): string => id;
-const typeOf = (topic: Topic): string => (hasResults(topic) ? 'outcome' : 'options');
+type CardProps = Pick<Props, 'input' | 'onCategory' | 'onOpen'> & { id: string };
+
+function FeedCard({ input, id, ...actions }: CardProps): ReactNode {
+  const topic = useCardTopic(input, id);
+  return topic && <TopicCard topic={topic} {...actions} />;
+}
 
 /** Give it a new key with each new `input`: another view is another list, and starts at its top. */
-export function TopicFeed({ input, empty, onCategory, onOpen, endSpace }: Props): ReactNode {
+export function TopicFeed({ input, empty, endSpace, ...actions }: Props): ReactNode {
   const { list, query, hasNewer, refresh, noteScrolled } = useFeed(input);
   const online = useOnline();
   const [timesRenewed, setTimesRenewed] = useState(0);
@@ -31,10 +34,6 @@ export function TopicFeed({ input, empty, onCategory, onOpen, endSpace }: Props)
     noteScrolled(false);
     setTimesRenewed((times) => times + 1);
   };
-  const renderRow = useCallback(
-    (topic: Topic) => <TopicCard topic={topic} onCategory={onCategory} onOpen={onOpen} />,
-    [onCategory, onOpen],
-  );
 
   return (
     <View style={styles.feed}>
@@ -43,9 +42,8 @@ export function TopicFeed({ input, empty, onCategory, onOpen, endSpace }: Props)
         <PagedList
           key={timesRenewed}
           query={query}
-          keyOf={keyOf}
-          getItemType={typeOf}
-          renderRow={renderRow}
+          keyOf={(id) => id}
+          renderRow={(id) => <FeedCard id={id} input={input} {...actions} />}
           skeleton={<TopicCardsSkeleton />}
           empty={empty}
           endSpace={endSpace}
