@@ -1,5 +1,6 @@
-import { comment, manyComments, row, rowButton } from './support/discussion';
+import { comment, commentsPath, manyComments, row, rowButton } from './support/discussion';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { hold } from './support/gate';
 import { cutOffTexts, largestText } from './support/large-text';
 import { button, commute, shown } from './support/steps';
 
@@ -23,7 +24,7 @@ test('a reply rings the bell on both devices, and opens in its thread among many
   const entry = phone.getByRole('button', { name: /ben\W? replied to you/ });
   await expect(entry).toContainText(['Never in the morning']);
   await expect(button(tablet, 'Activity')).toBeVisible();
-  await expect(entry).toContainText('Unread');
+  await expect(entry).toHaveAccessibleName(/Unread$/);
 
   await entry.click();
   await expect(row(phone, 'Never in the morning')).toBeInViewport({ ratio: 0.9 });
@@ -35,6 +36,26 @@ test('a reply rings the bell on both devices, and opens in its thread among many
   await expect(row(phone, 'Never in the morning')).toBeInViewport({ ratio: 0.9 });
   await phone.getByRole('button', { name: topic.title }).click();
   await expect(button(phone, 'Vote')).toBeVisible();
+});
+
+test('a linked comment that the list has already is in sight once its thread leads', async ({
+  device,
+  member,
+  server,
+}) => {
+  const ada = await member();
+  const topic = await ada.publish();
+  const { id } = await comment(ada, topic, 'The oldest');
+  await manyComments(server, ada, topic, 15);
+  let release;
+  const page = await device({
+    path: `${commentsPath(topic)}?commentId=${id}`,
+    before: async (page) => (release = await hold(page, /\/thread$/)),
+  });
+  await expect(row(page, 'Answer 1.')).toBeInViewport();
+  release();
+  await expect(row(page, 'Answer 15.')).toBeInViewport();
+  await expect(row(page, 'The oldest')).toBeInViewport();
 });
 
 test('Activity shows results and decisions in both themes, and deletes my hidden text', async ({
@@ -64,7 +85,7 @@ test('Activity shows results and decisions in both themes, and deletes my hidden
   await page.emulateMedia({ colorScheme: 'dark' });
   await expectAccessible(page);
 
-  for (const text of ['A rude remark']) {
+  for (const text of ['A rude remark', commute]) {
     await rowButton(page, text, 'Delete').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
     await expect(row(page, text)).toHaveCount(0);

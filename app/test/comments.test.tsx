@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { navigationRef } from '~/lib/nav/navigation-ref';
 import { expectGone, expectShown, launch, press, type, withServer } from './support/app';
+import { pickFromSheets } from './support/sheet';
 
 const server = withServer();
 
@@ -97,7 +98,7 @@ test('Results show the best of two sides, and Comments filter by side, new ones 
 
   fireEvent.press(screen.getByText('Coffee is quicker'));
   await expectShown('Tea is cheaper');
-  await press('tab', 'Coffee');
+  await pickFromSheets(() => press('button', /^Filter by side/), 'Coffee');
   await expectGone('Tea is cheaper');
   await expectShown('Coffee is quicker');
   await tea.comment(topic, 'Tea is older');

@@ -1,4 +1,9 @@
-import type { Activity, ModerationActivity } from '@live-topic-voting/contract';
+import {
+  unreadableIn,
+  type Activity,
+  type ModerationActivity,
+  type ReplyOf,
+} from '@live-topic-voting/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -42,17 +47,18 @@ export function useActivity(): ActivityList {
   const arrived = items.filter(({ id, read }) => !read && !newIds.includes(id));
   if (arrived.length > 0) setNewIds([...newIds, ...arrived.map(({ id }) => id)]);
 
-  const [newest] = items;
-  const unread = (query.data?.pages[0] as { unread?: number } | undefined)?.unread;
-  const upTo = useIsFocused() && unread ? newest?.createdAt : undefined;
+  const top = query.data?.pages[0] as ReplyOf<'GET /activity'> | undefined;
+  const marks = useIsFocused() && !!top?.unread;
+  // The newest may be of a kind that this app cannot show, and must not ring the bell for good.
+  const upTo = top && unreadableIn(top) > 0 ? undefined : items[0]?.createdAt;
   useEffect(() => {
-    if (!upTo) return;
+    if (!marks) return;
     // After a failure it stays unread, and the next visit tries again.
     api('POST /activity/read', { upTo }).then(
       () => unreadQuery.reload(session),
       () => undefined,
     );
-  }, [session, upTo]);
+  }, [session, marks, upTo]);
 
   return { query, newIds };
 }

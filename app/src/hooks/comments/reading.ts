@@ -42,9 +42,11 @@ function useCommentCountChange({ commentCount }: Discussed, check: (fell: boolea
   }, [commentCount, throttled]);
 }
 
-interface Threads {
+export interface Threads {
   query: PagedQuery<Comment>;
   rows: ThreadRow[];
+  /** Whether the linked comment's thread has come, and so leads the rows. */
+  linkLoaded: boolean;
   /** Why the linked comment could not be loaded. */
   linkError: Error | null;
 }
@@ -78,7 +80,7 @@ export function useThreads(
     () => threadRows([...(first ? [first] : []), ...itemsOf(query.data)]),
     [first, query.data],
   );
-  return { query, rows, linkError: linked.error };
+  return { query, rows, linkLoaded: !!first, linkError: linked.error };
 }
 
 export function useMoreReplies(topicId: string): Write<MoreReplies> {

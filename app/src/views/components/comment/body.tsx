@@ -13,10 +13,17 @@ const linesShown = 6;
 const leastLinesFolded = 3;
 
 /** The start of a text of many lines. Any other text is returned whole. */
-export function folded(text: string): string {
+function folded(text: string): string {
   const lines = text.split('\n');
   if (lines.length < linesShown + leastLinesFolded) return text;
   return `${lines.slice(0, linesShown).join('\n').trimEnd()}…`;
+}
+
+/** A comment as it is quoted in a row that opens it: folded, with its links shortened and plain. */
+export function excerptOf(text: string): string {
+  return splitLinks(folded(text))
+    .map((part) => part.text)
+    .join('');
 }
 
 function Link({ text, href }: { text: string; href: string }): ReactNode {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '~/views/components/button';
-import { CommentBody, folded } from '~/views/components/comment/body';
+import { CommentBody, excerptOf } from '~/views/components/comment/body';
 import { useAskToDeleteComment } from '~/views/components/comment/use-ask-to-delete';
 import { Text } from '~/views/components/text';
 import { useAskToDeleteTopic } from '~/views/components/topic/use-ask-to-delete';
@@ -85,7 +85,7 @@ export function DecisionRow({ item, isNew }: Props): ReactNode {
   return (
     <ActivityRow {...row} onPress={hidden || title === null ? undefined : open}>
       {!commentId && <Text bold>{title}</Text>}
-      {hidden ? <CommentBody text={text} /> : <Text>{folded(text)}</Text>}
+      {hidden ? <CommentBody text={text} /> : <Text>{excerptOf(text)}</Text>}
       {commentId && title && <OnTopic title={title} />}
       {hidden && commentId && <DeleteComment id={commentId} topicId={topicId} />}
       {hidden && !commentId && (

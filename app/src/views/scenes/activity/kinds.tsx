@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '~/views/components/avatar';
 import { ModeratorBadge } from '~/views/components/byline';
-import { folded } from '~/views/components/comment/body';
+import { excerptOf } from '~/views/components/comment/body';
 import { Text } from '~/views/components/text';
 import { Outcome } from '~/views/components/topic/outcome';
 import { DecisionRow } from './decision';
@@ -33,7 +33,7 @@ function CommentRow({ item, isNew }: Props<CommentActivity>): ReactNode {
       isNew={isNew}
       onPress={() => navigation.navigate('Comments', { topicId, commentId })}
     >
-      <Text>{folded(item.body)}</Text>
+      <Text>{excerptOf(item.body)}</Text>
       <OnTopic title={item.title} />
     </ActivityRow>
   );

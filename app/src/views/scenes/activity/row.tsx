@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { space, themedStyles } from '~/lib/theme';
-import { Badge } from '~/views/components/badge';
 import { FullRow, PressableRow } from '~/views/components/full-row';
 import { Icon, type IconName } from '~/views/components/icon';
 import { Text } from '~/views/components/text';
@@ -59,10 +58,10 @@ export function ActivityRow(props: Props): ReactNode {
           </Text>
           {badge}
           <TimeAgo at={at} />
-          {isNew && <Badge tone="accent" icon="ellipse" label={t('Unread')} />}
         </View>
         {children}
       </View>
+      {isNew && <View role="img" aria-label={t('Unread')} style={styles.dot} />}
     </>
   );
   return onPress ? (
@@ -79,6 +78,16 @@ export function ActivityRow(props: Props): ReactNode {
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   unread: { backgroundColor: colors.tint },
+  // In the row's padding, so that a row keeps its height once it has been read.
+  dot: {
+    position: 'absolute',
+    top: space.lg,
+    left: space.xs,
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: colors.primary,
+  },
   disc: {
     width: pictureSize,
     height: pictureSize,

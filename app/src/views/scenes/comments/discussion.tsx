@@ -32,7 +32,7 @@ export function Discussion({ topic, link, onLink }: Props): ReactNode {
   const threads = useThreads(topic.id, view, link);
   const { query, rows, linkError } = threads;
   const { count, overflows, show } = useNewComments(topic, view, threads);
-  const spotlight = useSpotlight(list, rows, link);
+  const spotlight = useSpotlight(list, threads, link);
 
   const changeView = (next: CommentView): void => {
     setView(next);
@@ -61,6 +61,7 @@ export function Discussion({ topic, link, onLink }: Props): ReactNode {
         {(count > 0 || overflows) && (
           <FloatingPill
             label={overflows ? t('New comments') : t('{{count, number}} new comments', { count })}
+            icon="chatbubbles"
             onPress={showNew}
           />
         )}

@@ -12,7 +12,6 @@ import { CollapsedRow } from '~/views/components/collapsed';
 import { CommentBody } from '~/views/components/comment/body';
 import { CommentByline } from '~/views/components/comment/byline';
 import { FullRow } from '~/views/components/full-row';
-import { Icon } from '~/views/components/icon';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Text } from '~/views/components/text';
 import { CommentActions } from './actions';
@@ -70,14 +69,9 @@ export function CommentRow({ comment, topic, marked, muted, onReply }: CommentPr
   return (
     <Indented isReply={isReply}>
       <FullRow role="article" style={[styles.comment, mark]}>
-        <View style={styles.byline}>
-          {isReply && (
-            <View accessible role="img" aria-label={t('In reply')} style={styles.replyMark}>
-              <Icon name="return-down-forward" size={14} color="textMuted" />
-            </View>
-          )}
-          <CommentByline comment={comment} options={topic.options} />
-        </View>
+        {/* Names the thread's line, for those who cannot see the indent. */}
+        {isReply && <View accessible role="img" aria-label={t('In reply')} style={styles.onLine} />}
+        <CommentByline comment={comment} options={topic.options} />
         <CommentBody text={body} />
         <CommentActions comment={comment} onReply={() => onReply(comment)} />
       </FullRow>
@@ -115,6 +109,5 @@ const useStyles = themedStyles((colors) => ({
   threadLine: { borderLeftWidth: 2, borderLeftColor: colors.divider },
   comment: { gap: space.xs, paddingBottom: 0 },
   marked: { backgroundColor: colors.tint },
-  byline: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
-  replyMark: { paddingTop: space.xs },
+  onLine: { position: 'absolute', top: 0, bottom: 0, left: -2, width: 2 },
 }));

@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { Threads } from '~/hooks/comments/reading';
 import type { ThreadRow } from '~/hooks/comments/threads';
 
 export interface Spotlight {
@@ -12,12 +13,14 @@ export interface Spotlight {
 /** Starts on the linked comment, and returns to it whenever a link is followed. */
 export function useSpotlight(
   list: RefObject<FlashListRef<ThreadRow> | null>,
-  rows: ThreadRow[],
+  { rows, linkLoaded }: Threads,
   link: { commentId?: string },
 ): Spotlight {
   const linkedIds = (): string[] => (link.commentId ? [link.commentId] : []);
-  const [spot, setSpot] = useState({ link, ids: linkedIds() });
-  if (spot.link !== link) setSpot({ link, ids: linkedIds() });
+  const [spot, setSpot] = useState({ link, linkLoaded, ids: linkedIds() });
+  // The comment may be among the rows already, and then moves when its thread comes to the top.
+  if (spot.link !== link || spot.linkLoaded !== linkLoaded)
+    setSpot({ link, linkLoaded, ids: linkedIds() });
 
   const reached = useRef<typeof spot>(undefined);
   const index = rows.findIndex(({ key }) => spot.ids.includes(key));
@@ -32,5 +35,5 @@ export function useSpotlight(
     return () => cancelAnimationFrame(frame);
   }, [list, index, spot]);
 
-  return { ids: spot.ids, moveTo: (ids) => setSpot({ link, ids }) };
+  return { ids: spot.ids, moveTo: (ids) => setSpot({ link, linkLoaded, ids }) };
 }

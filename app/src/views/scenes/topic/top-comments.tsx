@@ -8,7 +8,7 @@ import { useSession } from '~/hooks/session';
 import type { TopicOutline } from '~/hooks/topics';
 import { space } from '~/lib/theme';
 import { Card } from '~/views/components/card';
-import { folded } from '~/views/components/comment/body';
+import { excerptOf } from '~/views/components/comment/body';
 import { CommentByline } from '~/views/components/comment/byline';
 import { PressableRow } from '~/views/components/full-row';
 import { Text } from '~/views/components/text';
@@ -33,7 +33,7 @@ export function TopComments({ topic }: { topic: TopicOutline }): ReactNode {
           }
         >
           <CommentByline comment={comment} options={topic.options} />
-          <Text>{folded(comment.body)}</Text>
+          <Text>{excerptOf(comment.body)}</Text>
           {comment.likeCount > 0 && (
             <Text size="meta" color="textMuted">
               {t('{{count, number}} likes', { count: comment.likeCount })}
