@@ -50,7 +50,7 @@ test('a linked comment that the list has already is in sight once its thread lea
   let release;
   const page = await device({
     path: `${commentsPath(topic)}?commentId=${id}`,
-    before: async (page) => (release = await hold(page, /\/thread$/)),
+    before: async (page) => (release = await hold(page, /\/thread\b/)),
   });
   await expect(row(page, 'Answer 1.')).toBeInViewport();
   release();

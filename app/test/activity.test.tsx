@@ -25,7 +25,8 @@ test('activity that could not be marked read stays on the bell until the next vi
 test('posts hidden with a suspension are one row, which leads to reading and deleting them', async () => {
   const [me, moderator] = [await server.member(), await server.member('moderator')];
   await me.comment(await moderator.publish(), 'Cheap watches');
-  await launch({ as: me, path: 'activity' });
+  await launch({ as: me });
+  await press('button', 'Activity');
   await expectShown('Nothing yet');
   await moderator.ok('POST /moderation/suspend', { userId: me.user.id, hideContent: true });
 

@@ -8,9 +8,11 @@ export const commentList = defineList({
   keyOf: ({ id, sort, side }) => [id, sort, side],
 });
 
+const thread = fromRoute('GET /comments/:id/thread');
+
 export const linkedThread = defineQuery({
   prefix: ['linked-thread'],
-  source: fromRoute('GET /comments/:id/thread'),
+  source: { ...thread, load: ({ id }, call) => thread.load({ id }, call) },
   keyOf: ({ topicId, id }: { topicId: string; id: string }) => [topicId, id],
 });
 
