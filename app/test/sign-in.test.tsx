@@ -141,7 +141,8 @@ test('a restart keeps each step, and the topic that Sign-in was opened for', asy
   await expectShown(/We sent a 6-digit code to reader@example.com/);
   await enterCode();
   await expectShown('Create your account');
-  await restart();
+  // As a browser reloads, at Sign-in's own address.
+  await restart('sign-in');
   await createAccount('reader');
   await expectGone('Create your account');
   expect(handleOnDevice()).toBe('reader');

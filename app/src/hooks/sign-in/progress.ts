@@ -36,5 +36,7 @@ export function resumeSignIn(): void {
   // A link that opened the app comes first. The code step waits for the next Sign-in.
   if (!state?.routes.every(({ name }) => name === 'Tabs' || name === 'SignIn')) return;
   const under = getStateFromPath(openedOver, linkingOptions().config)?.routes ?? [{ name: 'Tabs' }];
-  navigationRef.resetRoot({ routes: [...under, { name: 'SignIn' }] });
+  // A reloaded page has it open already, and replacing it would count as closing it.
+  const key = state.routes.find(({ name }) => name === 'SignIn')?.key;
+  navigationRef.resetRoot({ routes: [...under, { name: 'SignIn', key }] });
 }
