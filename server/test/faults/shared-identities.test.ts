@@ -1,5 +1,6 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { knownMigrations, migrate } from '~/lib/db/migrations';
+import { hashCode } from '~/services/accounts/code';
 import { outcome } from '../support/replies';
 import { startTestServer } from '../support/test-server';
 
@@ -19,13 +20,27 @@ async function upgradeFromFirstRelease({ db }) {
        values ($1, $2, $2, 2000, now())`,
       account,
     );
+  for (const [email, triesLeft] of [
+    ['waiting@example.com', 5],
+    ['spent@example.com', 0],
+  ])
+    await db.$client.query(
+      `insert into sign_in_codes values ($1, $2, $3, now() + interval '1 hour')`,
+      [...Object.values(hashCode(email, '123456')), triesLeft],
+    );
   await migrate(db);
 }
 
-test('accounts of 1.0.0 that share a mailbox or a look keep working, and guard both', async () => {
-  const { guest, stop } = await startTestServer({ parts: { prepare: upgradeFromFirstRelease } });
-  onTestFinished(stop);
+const { guest, stop } = await startTestServer({ parts: { prepare: upgradeFromFirstRelease } });
+afterAll(stop);
 
+test('a code that 1.0.0 sent is still good, and one that it spent is not', async () => {
+  const enter = (email) => outcome(guest.call('POST /auth/verify', { email, code: '123456' }));
+  expect(await enter('waiting@example.com')).toBe('200');
+  expect(await enter('spent@example.com')).toBe('401 wrong_code');
+});
+
+test('accounts of 1.0.0 that share a mailbox or a look keep working, and guard both', async () => {
   const verify = (email) => guest.call('POST /auth/verify', { email, code: '000000' });
   for (const [email, handle] of Object.entries(accounts))
     expect((await verify(email)).body.user.handle).toBe(handle);

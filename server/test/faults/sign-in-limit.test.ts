@@ -2,6 +2,7 @@ import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { clientNetwork } from '~/lib/client-network';
 import { useOf } from '~/services/accounts/allowances';
 import { sendCode } from '~/services/accounts/send-code';
+import { caller } from '../support/api-client';
 import { startRealSignIn } from '../support/real-sign-in';
 import { days, outcome, outcomes, times } from '../support/replies';
 
@@ -142,6 +143,12 @@ test('a network may have 3,000 unanswered passkey challenges', async () => {
   const begin = () => server.from('198.51.100.3').call('POST /auth/passkeys/assert/options');
   await useUp('networkChallenges', '198.51.100.3', 2999);
   expect(await outcomes(times(2, begin))).toEqual(['200', tooMany]);
+});
+
+test('a member may have 20 unanswered passkey challenges', async () => {
+  const member = caller(server.url, (await newVisitor().signUp('keys@example.com', 'keys')).body);
+  const begin = () => member.call('POST /auth/passkeys/register/options');
+  expect(await outcomes(times(21, begin))).toEqual([...times(20, () => '200'), tooMany]);
 });
 
 async function useAllowance(target, email, addressOf) {

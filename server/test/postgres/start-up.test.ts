@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { fixtureOf } from '../support/release-fixtures';
 import { newStorage, runToEnd, withQuery } from '../support/storage';
 
 /** Prepares a database, and expects the server to refuse the address that `addressOf` makes of it. */
@@ -41,4 +42,17 @@ test('options in the address apply, and cannot undo the session’s own settings
     query('select current_setting(name) as value from unnest($1::text[]) as name', [names]),
   );
   expect(settings.map(({ value }) => value)).toEqual(['7MB', 'UTC', 'off', '8s']);
+});
+
+test('servers that start together on a restored 1.0.0 all find its backfills done, once', async () => {
+  const storage = await newStorage();
+  await runToEnd(['restore', fixtureOf('1.0.0', 'backup.jsonl.gz')], storage);
+  const count = `select (select count(*)::int from users) as users, count(*)::int as claims
+    from identity_claims`;
+  const counts = await Promise.all(
+    [1, 2, 3].map(() => withQuery(storage, (query) => query(count))),
+  );
+  const [[{ users }]] = counts;
+  expect(users).toBeGreaterThan(0);
+  expect(counts.flat()).toEqual(Array(3).fill({ users, claims: 3 * users }));
 });
