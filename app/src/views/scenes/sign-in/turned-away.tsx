@@ -3,23 +3,40 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { forgetSignInProgress } from '~/store/sign-in-progress';
-import { Button } from '~/views/components/button';
+import { Button, type ButtonProps } from '~/views/components/button';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Text } from '~/views/components/text';
+
+interface Props {
+  title: string;
+  reason: string;
+  hint: string;
+  action: ButtonProps;
+}
+
+/** Takes the place of a form that no other entry would get past. */
+function TurnedAway({ title, reason, hint, action }: Props): ReactNode {
+  return (
+    <>
+      <Text heading size="heading">
+        {title}
+      </Text>
+      <InlineMessage tone="note" message={reason} />
+      <Text color="textMuted">{hint}</Text>
+      <Button {...action} />
+    </>
+  );
+}
 
 export function MailboxTaken(): ReactNode {
   const { t } = useTranslation();
   return (
-    <>
-      <Text heading size="heading">
-        {t('You already have an account')}
-      </Text>
-      <InlineMessage tone="note" message={t(refusals.mailbox_taken.message)} />
-      <Text color="textMuted">
-        {t('Addresses that differ only by a +tag, or by dots in Gmail, reach the same mailbox.')}
-      </Text>
-      <Button label={t('Use another address')} onPress={forgetSignInProgress} />
-    </>
+    <TurnedAway
+      title={t('You already have an account')}
+      reason={t(refusals.mailbox_taken.message)}
+      hint={t('Addresses that differ only by a +tag, or by dots in Gmail, reach the same mailbox.')}
+      action={{ label: t('Use another address'), onPress: forgetSignInProgress }}
+    />
   );
 }
 
@@ -27,15 +44,11 @@ export function SignUpPaused(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <>
-      <Text heading size="heading">
-        {t('An account cannot be created')}
-      </Text>
-      <InlineMessage tone="note" message={t(refusals.too_young.message)} />
-      <Text color="textMuted">
-        {t('You can still browse topics, and see their results once they close.')}
-      </Text>
-      <Button label={t('Keep browsing')} onPress={() => navigation.goBack()} />
-    </>
+    <TurnedAway
+      title={t('An account cannot be created')}
+      reason={t(refusals.too_young.message)}
+      hint={t('You can still browse topics, and see their results once they close.')}
+      action={{ label: t('Keep browsing'), onPress: () => navigation.goBack() }}
+    />
   );
 }
