@@ -212,14 +212,15 @@ test('a suspended member reads comments, and is told why they cannot write or li
   const [ada, ben, moderator] = [await member(), await member(), await member('moderator')];
   const topic = await ada.publish();
   await comment(ada, topic, 'Readable');
-  await moderator.ok('POST /moderation/suspend', { userId: ben.user.id });
   const page = await device({ as: ben, path: commentsPath(topic) });
+  await commentBox(page).fill('Let me in');
 
-  await postOnScreen(page, 'Let me in');
+  await moderator.ok('POST /moderation/suspend', { userId: ben.user.id });
   await expect(page.getByRole('alert')).toContainText('Your account is suspended');
   await rowButton(page, 'Readable', 'Like, 0 likes').click();
   await expect(row(page, 'Readable')).toContainText('Your account is suspended');
   await expect(rowButton(page, 'Readable', 'Like, 0 likes')).toBeVisible();
+  await moderator.ok('POST /moderation/unsuspend', { userId: ben.user.id });
   await expect(commentBox(page)).toHaveValue('Let me in');
 });
 

@@ -27,6 +27,7 @@ test('check 8: a comment that five members report is hidden, and is in the queue
   await pickFromSheet(fifth, 'Other');
   await fifth.getByRole('textbox', { name: 'Note' }).fill('Posted everywhere');
   await button(fifth, 'Send report').click();
+  await button(fifth, 'Done').click();
   await expect(row(fifth, 'This comment is hidden')).toBeVisible();
   await expect(shown(fifth, 'Buy cheap watches')).toHaveCount(0);
 
@@ -38,6 +39,7 @@ test('check 8: a comment that five members report is hidden, and is in the queue
   await rowButton(page, 'Buy cheap watches', 'Dismiss').click();
   await expect(shown(page, 'No open reports')).toBeVisible();
   await fifth.reload();
+  await fifth.getByRole('button', { name: 'You reported this' }).click();
   await expect(row(fifth, 'Buy cheap watches')).toBeVisible();
 });
 
@@ -57,9 +59,9 @@ test('a guest signs in to report a topic, and can report it only once', async ({
     { targetId: topic.id, reports: [{ reason: 'misinformation', note: null }] },
   ]);
 
+  await button(page, 'Done').click();
+  await button(page, 'Show').click();
   await button(page, 'Report').click();
-  await pickFromSheet(page, 'Spam');
-  await button(page, 'Send report').click();
   await expect(shown(page, 'You have already reported this')).toBeVisible();
 });
 
@@ -152,7 +154,8 @@ test('a Pulse question can be reported from the Pulse tab', async ({ device, mem
   await pickFromSheet(page, 'Harassment');
   await button(page, 'Send report').click();
   await expect(shown(page, 'A moderator will review your report')).toBeVisible();
-  await expect(shown(page, question.title)).toBeVisible();
+  await button(page, 'Done').click();
   await expect(button(page, 'Report')).toBeFocused();
+  await expect(shown(page, question.title)).toBeVisible();
   expect(await moderator.all('GET /moderation/queue')).toMatchObject([{ targetId: question.id }]);
 });
