@@ -156,6 +156,8 @@ test('a Pulse question can be reported from the Pulse tab', async ({ device, mem
   await expect(shown(page, 'A moderator will review your report')).toBeVisible();
   await button(page, 'Done').click();
   await expect(button(page, 'Report')).toBeFocused();
+  await expect(shown(page, question.title)).toHaveCount(0);
+  await button(page, 'Show').click();
   await expect(shown(page, question.title)).toBeVisible();
   expect(await moderator.all('GET /moderation/queue')).toMatchObject([{ targetId: question.id }]);
 });

@@ -189,11 +189,12 @@ test('a suspended member is told why, and can still read on', async ({ member, d
   await expect(question(page, first)).toBeVisible();
   await moderator.ok('POST /moderation/suspend', { userId: me.user.id });
 
-  await voteOnScreen(page, 'Tea');
   await expect(shown(page, 'Your account is suspended')).toBeVisible();
+  await voteOnScreen(page, 'Tea');
+  await expect(shown(page, 'Your account is suspended')).toHaveCount(2);
   await button(page, 'Skip').click();
   await expect(question(page, second)).toBeVisible();
-  await expect(shown(page, 'While suspended, you can read questions')).toBeVisible();
+  await expect(shown(page, 'You can browse and save, but not vote')).toBeVisible();
 });
 
 test('a guest is invited to sign in, and a failed load offers Retry', async ({

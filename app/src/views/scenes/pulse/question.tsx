@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 import type { CurrentQuestion } from '~/hooks/pulse';
+import { useCollapse } from '~/hooks/collapsing';
 import { useSession } from '~/hooks/session';
 import { useTopic } from '~/hooks/topics';
 import { useLiveTopic } from '~/hooks/topics/live';
@@ -12,6 +13,7 @@ import { isClosed } from '~/hooks/topics/deadline';
 import { holdQuestion, skipQuestion } from '~/store/pulse-position';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
+import { CollapsedTopic } from '~/views/components/collapsed';
 import { LoadState } from '~/views/components/load-state';
 import { ModerateButton } from '~/views/components/moderation/moderate-button';
 import { Poll } from '~/views/components/poll';
@@ -49,6 +51,7 @@ export function Question({ id, takesFocus, onMove, ...current }: Props): ReactNo
   useLiveTopic(id);
   const hidden = query.data?.status === 'hidden';
   const topic = query.data?.status === 'hidden' ? undefined : query.data;
+  const collapse = useCollapse(topic);
   const closed = useClock((now) => !!topic && isClosed(topic, now));
   const finished = hidden || closed || !!topic?.myOptionIds;
 
@@ -81,7 +84,8 @@ export function Question({ id, takesFocus, onMove, ...current }: Props): ReactNo
           <Card>
             {!query.data && <LoadState query={query} skeleton={<Skeleton height={240} />} />}
             {hidden && <TopicUnavailable />}
-            {topic && (
+            {collapse && <CollapsedTopic {...collapse} />}
+            {topic && !collapse && (
               <>
                 <QuestionHeading
                   question={topic}
@@ -92,7 +96,7 @@ export function Question({ id, takesFocus, onMove, ...current }: Props): ReactNo
                 <Poll large topic={topic} afterResults={whatFollows} />
               </>
             )}
-            {finished && !topic?.hasResults && whatFollows}
+            {finished && (!topic?.hasResults || !!collapse) && whatFollows}
           </Card>
         </Animated.View>
         {topic && (
