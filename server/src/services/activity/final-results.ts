@@ -7,8 +7,8 @@ import { only } from '~/lib/db/database';
 import { resultReads, saves, topics, votes } from '~/lib/db/schema';
 import { keyset } from '~/lib/paging';
 import { votesOf } from '../archive/read-archive';
-import { topicColumns, type TopicRow } from '../topics/topic-row';
 import { visibleToGuests } from '../topics/visibility';
+import { filteredColumns, type FilteredRow } from './entry';
 
 const latestClosed = keyset('desc', [topics.closesAt, topics.id]);
 
@@ -31,7 +31,11 @@ export interface FinalResults {
   /** Topics that closed up to this time have been read. */
   readUpTo: Date;
   /** The topics that the member follows, the last to close first. */
-  find: (unreadOnly: boolean, cursor: string | undefined, limit: number) => Promise<TopicRow[]>;
+  find: (
+    unreadOnly: boolean,
+    cursor: string | undefined,
+    limit: number,
+  ) => Promise<(FilteredRow & { closesAt: Date })[]>;
 }
 
 export async function finalResults({ db, clock }: Context, member: User): Promise<FinalResults> {
@@ -62,7 +66,7 @@ export async function finalResults({ db, clock }: Context, member: User): Promis
           : sql`(${topics.id} in (${ids})) is true`;
       const closed = and(gt(topics.closesAt, after), lte(topics.closesAt, now));
       return db
-        .select(topicColumns)
+        .select({ ...filteredColumns, closesAt: topics.closesAt })
         .from(topics)
         .where(and(isFollowed, visibleToGuests, closed, latestClosed.after(cursor)))
         .orderBy(...latestClosed.orderBy)

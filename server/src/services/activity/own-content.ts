@@ -1,13 +1,15 @@
 import type { ModerationActivity } from '@live-topic-voting/contract';
 import type { CommentRow } from '../comments/comment-row';
 import type { TopicRow } from '../topics/topic-row';
-import { isRemoved } from '../topics/visibility';
+import { isRemoved, type Removable } from '../topics/visibility';
 
+export type OwnTopic = Removable &
+  Pick<TopicRow, 'title' | 'description' | 'options' | 'participantCount'>;
 export type OwnComment = Pick<CommentRow, 'id' | 'body' | 'hiddenBy'>;
 
 /** A topic, or a comment on it, for its author alone: hidden text included. Undefined once deleted. */
 export function ownContent(
-  topic: TopicRow,
+  topic: OwnTopic,
   comment: OwnComment | null,
 ): NonNullable<ModerationActivity['content']> | undefined {
   if (comment) {

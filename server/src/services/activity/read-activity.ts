@@ -5,58 +5,55 @@ import { activity } from '~/lib/db/schema';
 import { cutPage, encodeCursor, pageProbe } from '~/lib/paging';
 import { viewerFilter } from '../filters/viewer-filter';
 import { isAvailable, presentForViewer } from '../topics/present-topic';
-import type { TopicRow } from '../topics/topic-row';
+import { loadTopicRows } from '../topics/topic-row';
 import { byNewest, keyOf, type Entry } from './entry';
 import { finalResults } from './final-results';
 import { findRecorded, latestActivity, presentRecorded } from './recorded';
 
-/** An entry with neither `item` nor `closed` is one that the member is not shown. */
+/** An entry with neither `item` nor `result` is one that the member is not shown. */
 interface Candidate extends Entry {
   item?: Activity;
-  closed?: { topic: TopicRow; read: boolean };
+  /** The entry's id is then that of its topic. */
+  result?: { read: boolean };
 }
 
+/** Gives entries newest first. */
 type Source = (cursor: string | undefined, limit: number) => Promise<Candidate[]>;
 
-/** All of a member's activity, and the unread part, each newest first. */
-async function sourcesOf(
-  context: Context,
-  member: User,
-): Promise<Record<'all' | 'unread', Source>> {
+type Sources = (part: 'all' | 'unread') => Source[];
+
+async function sourcesOf(context: Context, member: User): Promise<Sources> {
   const [filter, results] = await Promise.all([
     viewerFilter(context, member),
     finalResults(context, member),
   ]);
-
-  const source =
-    (unreadOnly: boolean): Source =>
+  return (part) => [
     async (cursor, limit) => {
       const mine = and(
         eq(activity.userId, member.id),
-        unreadOnly ? isNull(activity.readAt) : undefined,
+        part === 'unread' ? isNull(activity.readAt) : undefined,
         latestActivity.after(cursor),
       );
-      const [rows, closedTopics] = await Promise.all([
-        findRecorded(context, mine, limit),
-        results.find(unreadOnly, cursor, limit),
-      ]);
-      const candidates: Candidate[] = [
-        ...rows.map((row) => ({
-          id: row.id,
-          createdAt: row.createdAt,
-          item: presentRecorded(context, row, filter),
-        })),
-        ...closedTopics.map((topic) => ({
-          id: topic.id,
-          createdAt: topic.closesAt,
-          closed: filter.hidesTopic(topic)
-            ? undefined
-            : { topic, read: topic.closesAt <= results.readUpTo },
-        })),
-      ];
-      return candidates.sort(byNewest).slice(0, limit);
-    };
-  return { all: source(false), unread: source(true) };
+      return (await findRecorded(context, mine, limit)).map((row) => ({
+        id: row.id,
+        createdAt: row.createdAt,
+        item: presentRecorded(context, row, filter),
+      }));
+    },
+    async (cursor, limit) =>
+      (await results.find(part === 'unread', cursor, limit)).map((topic) => ({
+        id: topic.id,
+        createdAt: topic.closesAt,
+        result: filter.hidesTopic(topic) ? undefined : { read: topic.closesAt <= results.readUpTo },
+      })),
+  ];
+}
+
+function merged(sources: Source[]): Source {
+  return async (cursor, limit) => {
+    const lists = await Promise.all(sources.map((source) => source(cursor, limit)));
+    return lists.flat().sort(byNewest).slice(0, limit);
+  };
 }
 
 const laterRead = 200;
@@ -73,7 +70,7 @@ async function takeShown(
   for (let reads = 0; reads <= maxLaterReads; reads += 1) {
     const limit = reads === 0 ? wanted + 9 : laterRead;
     const candidates = await source(cursor, limit);
-    shown.push(...candidates.filter(({ item, closed }) => item ?? closed));
+    shown.push(...candidates.filter(({ item, result }) => item ?? result));
     const last = candidates[limit - 1];
     if (!last || shown.length >= wanted) return { shown: shown.slice(0, wanted) };
     cursor = encodeCursor(keyOf(last));
@@ -81,15 +78,21 @@ async function takeShown(
   return { shown, resumeAt: cursor };
 }
 
-async function unreadIn(source: Source): Promise<number> {
-  return (await takeShown(source, limits.activity.unread)).shown.length;
+/** Counting needs no order, so a source is read only while the limit has not been reached. */
+async function unreadIn(sources: Sources): Promise<number> {
+  let count = 0;
+  for (const source of sources('unread')) {
+    const wanted = limits.activity.unread - count;
+    if (wanted > 0) count += (await takeShown(source, wanted)).shown.length;
+  }
+  return count;
 }
 
 export async function countUnread(
   context: Context,
   member: User,
 ): Promise<ReplyOf<'GET /activity/unread'>> {
-  return { unread: await unreadIn((await sourcesOf(context, member)).unread) };
+  return { unread: await unreadIn(await sourcesOf(context, member)) };
 }
 
 export async function readActivity(
@@ -99,17 +102,17 @@ export async function readActivity(
 ): Promise<ReplyOf<'GET /activity'>> {
   const sources = await sourcesOf(context, member);
   const [{ shown, resumeAt }, unread] = await Promise.all([
-    takeShown(sources.all, pageProbe, cursor),
-    unreadIn(sources.unread),
+    takeShown(merged(sources('all')), pageProbe, cursor),
+    unreadIn(sources),
   ]);
   const page = cutPage(shown, keyOf);
-  const closedTopics = page.items.flatMap(({ closed }) => closed?.topic ?? []);
-  const presented = (await presentForViewer(context, closedTopics, member)).filter(isAvailable);
+  const closedIds = page.items.filter(({ result }) => result).map(({ id }) => id);
+  const closed = await presentForViewer(context, await loadTopicRows(context, closedIds), member);
 
-  const items = page.items.flatMap(({ id, item, closed }): Activity | [] => {
-    const topic = presented.find((result) => result.id === id);
-    if (!closed || !topic) return item ?? [];
-    const { read } = closed;
+  const items = page.items.flatMap(({ id, item, result }): Activity | [] => {
+    const topic = closed.find((found) => found.id === id);
+    if (!result || !topic || !isAvailable(topic)) return item ?? [];
+    const { read } = result;
     return {
       id,
       kind: 'result',

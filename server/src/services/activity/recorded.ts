@@ -1,19 +1,19 @@
 // The part of Activity that has rows: replies, comments and moderators' decisions.
 import type { CommentActivity, ModerationActivity } from '@live-topic-voting/contract';
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { activity, comments, topics, users } from '~/lib/db/schema';
 import { keyset } from '~/lib/paging';
 import { roleOf } from '../accounts/role';
 import type { ViewerFilter } from '../filters/viewer-filter';
-import { topicColumns, type TopicRow } from '../topics/topic-row';
 import { isRemoved } from '../topics/visibility';
-import { ownContent, type OwnComment } from './own-content';
+import { filteredColumns, type FilteredRow } from './entry';
+import { ownContent, type OwnComment, type OwnTopic } from './own-content';
 
 export const latestActivity = keyset('desc', [activity.createdAt, activity.id]);
 
 export type Recorded = typeof activity.$inferSelect & {
-  topic: TopicRow | null;
+  topic: (FilteredRow & OwnTopic & { isPulse: boolean }) | null;
   comment: (OwnComment & { authorId: string | null }) | null;
   author: { handle: string; email: string } | null;
 };
@@ -27,7 +27,16 @@ export function findRecorded(
   return db
     .select({
       ...getTableColumns(activity),
-      topic: topicColumns,
+      topic: {
+        ...filteredColumns,
+        isPulse: topics.isPulse,
+        hiddenBy: topics.hiddenBy,
+        deletedAt: topics.deletedAt,
+        participantCount: topics.participantCount,
+        options: sql<
+          OwnTopic['options']
+        >`case ${activity.kind} when 'moderation' then ${topics.options} else '[]' end`,
+      },
       comment: { id, authorId, body, hiddenBy },
       author: { handle: users.handle, email: users.email },
     })
