@@ -1,7 +1,7 @@
 import { moderationEvents } from '@live-topic-voting/contract';
 import { isNull } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { forTimeRanges, instant } from './columns';
 import { comments } from './comments';
 import { ofTopic } from './topics';
 import { owner } from './users';
@@ -29,7 +29,7 @@ export const activity = pgTable(
     index('activity_unread')
       .on(table.userId, table.createdAt, table.id)
       .where(isNull(table.readAt)),
-    index('activity_age').on(table.createdAt),
+    index('activity_age').on(table.createdAt).where(forTimeRanges(table.createdAt)),
   ],
 );
 
