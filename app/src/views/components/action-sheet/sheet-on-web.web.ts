@@ -1,13 +1,13 @@
 import { BackHandler } from 'react-native';
 
-// The action sheet listens for Android's back button everywhere, which react-native-web logs as an error.
-BackHandler.addEventListener = () => ({ remove: () => undefined });
-
 /**
  * Names the sheet that is about to open, and starts the keyboard on its first choice.
  * The library passes no props to its dialog, and makes its backdrop the first tab stop.
  */
 export function nameNextSheet(name: string): void {
+  // The sheet listens for Android's back button everywhere, which react-native-web logs as an error.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
+
   const observer = new MutationObserver(() => {
     const sheet = document.querySelector('[role="dialog"]:not([aria-label])');
     if (!sheet) return;
