@@ -171,7 +171,10 @@ for (const [name, look] of Object.entries(looks)) {
 
     await row(page, 'Nobody asked you').getByRole('checkbox').click();
     await check(page.getByRole('toolbar'));
-    await button(page, 'Suspend author').click();
+    if ('viewport' in look) {
+      await button(page, 'More actions').click();
+      await pickFromSheet(page, 'Suspend author', '1 selected');
+    } else await button(page, 'Suspend author').click();
     await button(page, 'Suspend').click();
     await check(shown(page, 'Give a reason'));
     await radio(page, 'Spam').click();

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { commentRef, topicRef } from '../../server/test/support/replies';
 import { expectGone, expectShown, launch, press, type, withServer } from './support/app';
+import { settled } from './support/write-rows';
 
 const server = withServer();
 
@@ -102,6 +103,8 @@ test('held words are added to those of another moderator, and a bad one is kept 
   await type('Words or phrases', 'casino, free money\n賭博、');
   await expectGone('Write a keyword of 1 to 40 characters');
   await press('button', 'Hold these words');
+  await expectShown('4 of 500 words');
+  await settled();
   await press('button', 'Remove casino');
   await press('button', 'Remove 賭博');
   await expectShown('2 of 500 words');

@@ -23,22 +23,27 @@ export function useSaveCommunity(form: FormOptions<Changes, void>): Write<Change
   return useWrite({ ...form, send: save });
 }
 
-export interface WordsChange {
-  add?: string[];
-  remove?: string;
-}
+const heldWordsKey = ['held words'];
 
 /** The list is sent whole, so it is read first, or another moderator's words would be lost. */
-export function useChangeHeldWords(
-  form: FormOptions<WordsChange, void> = {},
-): Write<WordsChange, void> {
+async function changeWords(change: (words: string[]) => string[], session: Session): Promise<void> {
+  const { heldWords } = await api('GET /moderation/community', {});
+  await save({ heldWords: change(heldWords) }, session);
+}
+
+export function useHoldWords(form: FormOptions<string[], void>): Write<string[], void> {
   return useWrite({
     ...form,
-    key: ['held words'],
+    key: heldWordsKey,
+    send: (added: string[], session) => changeWords((words) => [...words, ...added], session),
+  });
+}
+
+export function useRemoveHeldWord(): Write<string, void> {
+  return useWrite({
+    key: heldWordsKey,
     overlaps: true,
-    async send({ add = [], remove }: WordsChange, session) {
-      const { heldWords } = await api('GET /moderation/community', {});
-      await save({ heldWords: [...heldWords.filter((word) => word !== remove), ...add] }, session);
-    },
+    send: (removed: string, session) =>
+      changeWords((words) => words.filter((word) => word !== removed), session),
   });
 }

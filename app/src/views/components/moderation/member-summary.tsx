@@ -7,25 +7,29 @@ import { space } from '~/lib/theme';
 import { Avatar } from '../avatar';
 import { Byline } from '../byline';
 import { Text } from '../text';
+import { useCramped } from '../use-cramped';
 import { StatusBadge } from './member-link';
 
 export function MemberSummary({ record }: { record: MemberRecord }): ReactNode {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const { member, topicCount, commentCount, joinedAt } = record;
-  const facts = [
+  const counts = [
     t('{{count, number}} topics', { count: topicCount }),
     t('{{count, number}} comments', { count: commentCount }),
-    t('Joined {{date}}', { date: moment(joinedAt).format('ll') }),
   ];
   return (
     <View style={styles.row}>
-      <Avatar handle={member.handle} size={40} />
+      {!cramped && <Avatar handle={member.handle} size={40} />}
       <View style={styles.text}>
         <Byline bare handle={member.handle} isModerator={member.role === 'moderator'}>
           <StatusBadge status={member.status} />
         </Byline>
         <Text size="secondary" color="textMuted">
-          {facts.join(' · ')}
+          {counts.join(' · ')}
+        </Text>
+        <Text size="secondary" color="textMuted">
+          {t('Joined {{date}}', { date: moment(joinedAt).format('ll') })}
         </Text>
       </View>
     </View>

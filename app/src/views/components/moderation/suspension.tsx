@@ -22,7 +22,7 @@ export function SuspensionTerms({ suspension }: { suspension: Suspension }): Rea
   const end = useClock((now) => endsAt && dayAndTimeLabel(t, endsAt, now));
   return (
     <>
-      {!!reason && <Text>{reason}</Text>}
+      {!!reason && <Text size="secondary">{t('Reason: {{reason}}', { reason })}</Text>}
       <Text size="secondary" color="textMuted">
         {end ? t('Ends: {{time}}', { time: end }) : t('Until lifted')}
       </Text>

@@ -17,6 +17,7 @@ import { CollapsedCard } from '../collapsed';
 import { ModerateButton } from '../moderation/moderate-button';
 import { Skeleton } from '../skeleton';
 import { Text } from '../text';
+import { useCramped } from '../use-cramped';
 import { TopicBadges } from './badges';
 import { Fact, Facts } from './fact';
 import { OptionsLine } from './options-line';
@@ -48,7 +49,9 @@ export const TopicCard = memo(function TopicCard({
   const styles = useStyles();
   const toggleSaved = useToggleSaved();
   const noteOpening = useOpeningFromList();
-  const moderates = useIsModerator();
+  const cramped = useCramped();
+  // Under large text there is room for one button, and the topic's own menu has the same actions.
+  const moderates = useIsModerator() && !cramped && !corner;
   const [pressed, setPressed] = useState(false);
   useLiveCard(topic);
   usePhase(topic);
@@ -102,7 +105,7 @@ export const TopicCard = memo(function TopicCard({
         )}
       </Pressable>
       <View style={styles.save}>
-        {!corner && <ModerateButton topic={topic} iconOnly />}
+        {moderates && <ModerateButton topic={topic} iconOnly />}
         {corner ?? <Bookmark saved={topic.saved} onPress={() => toggleSaved(topic)} />}
       </View>
     </Card>

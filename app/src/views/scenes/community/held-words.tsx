@@ -1,7 +1,7 @@
 import { fieldMessages, heldWordSchema, limits } from '@live-topic-voting/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChangeHeldWords } from '~/hooks/moderation/settings';
+import { useHoldWords, useRemoveHeldWord } from '~/hooks/moderation/settings';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { RemovableChip } from '~/views/components/chip';
@@ -15,18 +15,20 @@ export function HeldWords({ words }: { words: string[] }): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [refusedText, setRefusedText] = useState<string>();
-  const removal = useChangeHeldWords();
-  const addition = useChangeHeldWords({
+  const removal = useRemoveHeldWord();
+  const addition = useHoldWords({
     entered: [typed, words.length],
-    onDone: (_, { add = [] }) => setTyped((now) => (wordsIn(now).join() === add.join() ? '' : now)),
+    onDone: (_, add) => setTyped((now) => (wordsIn(now).join() === add.join() ? '' : now)),
   });
 
   const hold = (): void => {
     const add = wordsIn(typed);
     if (add.length > 0 && add.every((word) => heldWordSchema.safeParse(word).success))
-      addition.run({ add });
+      addition.run(add);
     else setRefusedText(typed);
   };
+  // A removal sent meanwhile would write back the list without the new words.
+  const isAdding = Array.isArray(addition.sending);
   const error = addition.errorOf('heldWords') ?? addition.problem;
 
   return (
@@ -49,7 +51,7 @@ export function HeldWords({ words }: { words: string[] }): ReactNode {
         autoCorrect={false}
         multiline
       />
-      <Button writes label={t('Hold these words')} busy={!!addition.sending?.add} onPress={hold} />
+      <Button writes label={t('Hold these words')} busy={addition.busy} onPress={hold} />
       {words.length > 0 && (
         <>
           <WrappingRow role="group" aria-label={t('Held words')} style={{ rowGap: 0 }}>
@@ -57,7 +59,7 @@ export function HeldWords({ words }: { words: string[] }): ReactNode {
               <RemovableChip
                 key={word}
                 label={word}
-                onRemove={() => removal.run({ remove: word })}
+                onRemove={() => isAdding || removal.run(word)}
               />
             ))}
           </WrappingRow>

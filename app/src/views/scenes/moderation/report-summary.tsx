@@ -6,21 +6,28 @@ import { dayAndTimeLabel } from '~/lib/calendar';
 import { useClock } from '~/lib/clock';
 import { radius, space, themedStyles } from '~/lib/theme';
 import { Button } from '~/views/components/button';
+import { WrappingRow } from '~/views/components/moderation/wrapping-row';
 import { reasonLabel } from '~/views/components/report/reasons';
 import { Text } from '~/views/components/text';
 
 const shownForEachReason = 3;
 
+/** Those with a note go first. */
+function mostTelling(reports: Report[]): Report[] {
+  const ranked = [...reports].sort((one, other) => Number(!one.note) - Number(!other.note));
+  return ranked.slice(0, shownForEachReason);
+}
+
 function ReportLine({ report: { createdAt, note } }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const when = useClock((now) => dayAndTimeLabel(t, createdAt, now));
   return (
-    <>
+    <WrappingRow style={{ rowGap: 0 }}>
       <Text size="meta" color="textMuted">
         {when}
       </Text>
       {!!note && <Text size="secondary">{note}</Text>}
-    </>
+    </WrappingRow>
   );
 }
 
@@ -43,7 +50,7 @@ export function ReportSummary({ item: { reports, reportCount } }: { item: QueueI
           <Text bold size="secondary">
             {`${reasonLabel(t, reason)} · ${t('{{count, number}} reports', { count: given.length })}`}
           </Text>
-          {given.slice(0, unfolded ? undefined : shownForEachReason).map((report) => (
+          {(unfolded ? given : mostTelling(given)).map((report) => (
             <ReportLine key={report.id} report={report} />
           ))}
         </View>

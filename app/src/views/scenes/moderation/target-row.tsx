@@ -51,7 +51,9 @@ export function TargetRow({ item, tick }: Props): ReactNode {
       <InThread item={item} />
       {heldWords.length > 0 && (
         <Text bold size="secondary">
-          {t('Held for: {{words}}', { words: heldWords.map(isolated).join(' · ') })}
+          {t('Held for: {{words}}. Dismiss publishes it.', {
+            words: heldWords.map(isolated).join(' · '),
+          })}
         </Text>
       )}
       <ReportSummary item={item} />

@@ -75,7 +75,12 @@ export function SuspendForm({ records }: { records: MemberRecord[] }): ReactNode
         <Segments
           role="radio"
           label={t('Usual reasons')}
-          choices={usualReasons.map((value) => ({ value, label: reasonLabel(t, value) }))}
+          choices={usualReasons.map((value) => ({
+            value,
+            label: reasonLabel(t, value),
+            // Choosing one would replace what was typed.
+            disabled: hasTyped,
+          }))}
           value={chosenReason}
           onChange={(usual) => {
             setReason(reasonLabel(t, usual));
