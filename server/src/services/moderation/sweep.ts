@@ -1,6 +1,7 @@
 // A sweep hides all that a member posted, or puts it back. A decision only sets the sweep's state.
 // The work follows in slices, each a transaction that leaves enough stored for the next to go on.
 import { and, eq, inArray, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '~/lib/context';
 import type { Tx } from '~/lib/db/database';
 import {
@@ -159,6 +160,15 @@ async function sweepSlice(step: Step, authorId: string, sweepId: string): Promis
   return true;
 }
 
+/** Waits after each slice for as long as it took, which leaves ballots half of the database's time. */
+async function finishSweep(context: Context, authorId: string, sweepId: string): Promise<void> {
+  let began = performance.now();
+  while (await runStep(context, authorId, (step) => sweepSlice(step, authorId, sweepId))) {
+    await sleep(performance.now() - began);
+    began = performance.now();
+  }
+}
+
 /** Finishes these members' sweeps. As a job it finishes everyone's, which resumes after a crash. */
 export async function finishSweeps(context: Context, memberIds?: string[]): Promise<void> {
   const unfinished = await context.db
@@ -167,8 +177,5 @@ export async function finishSweeps(context: Context, memberIds?: string[]): Prom
     .innerJoin(decisions, eq(decisions.id, sweeps.decisionId))
     .where(and(isUnfinished, memberIds && inArray(decisions.memberId, memberIds)))
     .orderBy(decisions.sequence);
-  for (const { id, authorId } of unfinished) {
-    let more = true;
-    while (more) more = await runStep(context, authorId, (step) => sweepSlice(step, authorId, id));
-  }
+  for (const { id, authorId } of unfinished) await finishSweep(context, authorId, id);
 }
