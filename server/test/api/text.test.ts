@@ -79,20 +79,6 @@ test.each(everyField)('a %s is refused for stacked marks', async (_, write) => {
   expect((await write(stacked(1, 32_000))).status).toBe(422);
 });
 
-test('a handle with 200 marks is refused', async () => {
-  const verified = await server.guest.ok('POST /auth/verify', {
-    email: 'new@example.com',
-    code: '000000',
-  });
-  const handle = `ana${'\u0301'.repeat(200)}`;
-  const { status, body } = await server.guest.call('POST /auth/signup', {
-    ...verified,
-    handle,
-    birthYear: 2000,
-  });
-  expect([status, body.error.fields]).toEqual([422, { handle: fieldMessages.stackedMarks }]);
-});
-
 test.each(Object.entries(paragraphs))('a %s keeps one blank line of 490', async (_, write) => {
   expect((await write(`a${'\n'.repeat(490)}b`)).stored).toBe('a\n\nb');
 });
