@@ -37,6 +37,7 @@ const figures = {
   'Sign-ins': [limits.sessions],
   Activity: [limits.activity.days],
   "A request's body, once decompressed": [kb(limits.bodyBytes)],
+  'The file of a Pulse import': [kb(kb(limits.sheet.bytes))],
   "A request's URL and headers": [kb(maxHeaderSize)],
   'Time to send a request': [limits.stalledSeconds],
   "A refusal's body": [limits.refusalBytes],
