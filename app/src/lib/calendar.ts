@@ -5,6 +5,10 @@ import moment from 'moment';
 const slotMinutes = 30;
 const usualHour = 9;
 
+export function deviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 export function startOfDay(time: number | string): number {
   return moment(time).startOf('day').valueOf();
 }
@@ -40,11 +44,12 @@ export function timeLabel(time: number | string): string {
   return moment(time).format('LT');
 }
 
-/** "Today", "Tomorrow" or "Fri, Jan 8". */
+/** "Today", "Tomorrow" or "Fri, Jan 8", and with its year if that is in doubt. */
 export function dayLabel(t: TFunction, time: number | string, now: number): string {
   const [today, tomorrow] = daysFrom(now, 2);
   const day = startOfDay(time);
   if (day === today) return t('Today');
+  if (Math.abs(moment(day).diff(now, 'months')) >= 6) return moment(day).format('ll');
   return day === tomorrow ? t('Tomorrow') : moment(day).format(t('ddd, MMM D'));
 }
 

@@ -8,6 +8,7 @@ import { useCommentDrafts } from './comment-drafts';
 import { useAbandonedTokens, useCredentials } from './credentials';
 import { useLedger } from './notifications';
 import { useOnboarding } from './onboarding';
+import { usePastedCells } from './pasted-cells';
 import { usePulseDraft, usePulseDraftTime } from './pulse-draft';
 import { usePulsePosition } from './pulse-position';
 import { useRecentSearches } from './recent-searches';
@@ -38,6 +39,7 @@ export const deviceStores: AnyStore[] = [
 /** These hold one member's things. What a guest put in them passes to whoever they sign in as. */
 export const memberStores: AnyStore[] = [
   useCommentDrafts,
+  usePastedCells,
   usePulseDraft,
   usePulseDraftTime,
   usePulsePosition,

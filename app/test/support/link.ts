@@ -50,11 +50,16 @@ export async function startLink(serverUrl: string) {
     for await (const chunk of request) chunks.push(chunk);
     const text = Buffer.concat(chunks).toString() || undefined;
     const route = routeOf(request);
-    calls.push({ route, url: request.url, body: text && JSON.parse(text) });
+    const isFile = request.headers['content-type'] === 'application/octet-stream';
+    calls.push({ route, url: request.url, body: isFile ? text : text && JSON.parse(text) });
 
     const { host, 'accept-encoding': encoding, ...headers } = request.headers;
     const forward = () =>
-      send(serverUrl + request.url, { method: request.method, headers, body: text });
+      send(serverUrl + request.url, {
+        method: request.method,
+        headers,
+        body: isFile ? Buffer.concat(chunks) : text,
+      });
     const handle =
       nextHandlers.get(route)?.shift() ?? standingHandlers.get(route) ?? ((pass) => pass());
     const reply = await handle(forward).catch(() => undefined);

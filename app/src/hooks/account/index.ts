@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { useSession } from '~/hooks/session';
 import { useWrite, type Write } from '~/hooks/write';
 import { api } from '~/lib/http/api';
-import { handOverJson } from '~/lib/share/file';
+import { handOverFile } from '~/lib/share/file';
 import { deletionKey, requestDeletion } from './deletion';
 import { syncAccount } from './sync';
 
@@ -13,7 +13,7 @@ export function useExport(): Write {
   return useWrite({
     async send(_, session) {
       const json = JSON.stringify(await api('GET /me/export', {}), null, 2);
-      if (!session.ended) await handOverJson('live-topic-voting-export.json', json);
+      if (!session.ended) await handOverFile('live-topic-voting-export', 'json', json);
     },
   });
 }

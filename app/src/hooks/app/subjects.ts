@@ -8,6 +8,7 @@ import { moderationSubject } from '~/hooks/moderation/effects';
 import { mutesSubject } from '~/hooks/mutes/effects';
 import { myTopicsSubject } from '~/hooks/my-topics/effects';
 import { notificationsSubject } from '~/hooks/notifications/effects';
+import { pastPulseSubject } from '~/hooks/past-pulse/effects';
 import { pulseScheduleSubject } from '~/hooks/pulse-schedule/effects';
 import { pulseSubject } from '~/hooks/pulse/effects';
 import { reportsSubject } from '~/hooks/reports/effects';
@@ -26,6 +27,7 @@ export const subjects: Subject[] = [
   mutesSubject,
   myTopicsSubject,
   notificationsSubject,
+  pastPulseSubject,
   pulseScheduleSubject,
   pulseSubject,
   reportsSubject,

@@ -90,3 +90,6 @@ export function useWithdrawPulse(id: string): Write {
     },
   });
 }
+
+/** A Pulse question has no comments, so it cannot be a Debate. */
+export const pulseFormats = ['standard', 'battle'] as const;

@@ -20,7 +20,7 @@ const client = axios.create({
 
 /** Resolves to our server's reply, whatever its status. */
 export async function exchange(
-  { method, path, body }: HttpRequest,
+  { method, path, body, file }: HttpRequest,
   { idempotencyKey, signal, token }: CallOptions,
 ): Promise<AxiosResponse<unknown>> {
   const askedAt = Date.now();
@@ -28,8 +28,12 @@ export async function exchange(
     .request<unknown>({
       method,
       url: serverUrl() + path,
-      data: body,
-      headers: { 'Idempotency-Key': idempotencyKey, Authorization: token && `Bearer ${token}` },
+      data: file ?? body,
+      headers: {
+        'Idempotency-Key': idempotencyKey,
+        Authorization: token && `Bearer ${token}`,
+        ...(file !== undefined && { 'Content-Type': 'application/octet-stream' }),
+      },
       signal,
     })
     .catch((error: unknown) => {

@@ -29,6 +29,9 @@ export type StackRoutes = {
   Suspend: { userIds: string };
   PulseSchedule: undefined;
   PulseComposer: undefined;
+  PulseImport: undefined;
+  PulseReword: { id: string };
+  PulsePast: undefined;
   Mutes: undefined;
   Blocks: undefined;
   MyTopics: undefined;

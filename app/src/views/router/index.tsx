@@ -23,6 +23,9 @@ import { MyTopicsScene } from '~/views/scenes/my-topics';
 import { OnboardingScene } from '~/views/scenes/onboarding';
 import { PasskeysScene } from '~/views/scenes/passkeys';
 import { PulseComposerScene } from '~/views/scenes/pulse-composer';
+import { PulseImportScene } from '~/views/scenes/pulse-import';
+import { PulsePastScene } from '~/views/scenes/pulse-past';
+import { PulseRewordScene } from '~/views/scenes/pulse-reword';
 import { PulseScheduleScene } from '~/views/scenes/pulse-schedule';
 import { ReportScene } from '~/views/scenes/report';
 import { SearchScene } from '~/views/scenes/search';
@@ -131,6 +134,21 @@ export function Router({ atHome }: Props): ReactNode {
               name="PulseComposer"
               component={PulseComposerScene}
               options={{ title: t('New Pulse question') }}
+            />
+            <Stack.Screen
+              name="PulseImport"
+              component={PulseImportScene}
+              options={{ title: t('Import questions') }}
+            />
+            <Stack.Screen
+              name="PulseReword"
+              component={PulseRewordScene}
+              options={{ title: t('Reword question') }}
+            />
+            <Stack.Screen
+              name="PulsePast"
+              component={PulsePastScene}
+              options={{ title: t('Past questions') }}
             />
             <Stack.Screen name="Mutes" component={MutesScene} options={{ title: t('Mutes') }} />
             <Stack.Screen

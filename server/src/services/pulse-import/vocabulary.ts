@@ -7,7 +7,7 @@ export const columnNames = {
   time: { en: ['time'], es: ['hora'], ja: ['時刻', '時間', '配信時刻', '公開時刻'] },
   question: { en: ['question'], es: ['pregunta'], ja: ['質問', '質問文', '設問'] },
   option: { en: ['option', 'choice', 'answer'], es: ['opción', 'respuesta'], ja: ['選択肢'] },
-  category: { en: ['category'], es: ['categoría'], ja: ['カテゴリ', 'カテゴリー'] },
+  category: { en: ['category'], es: ['categoría'], ja: ['カテゴリー', 'カテゴリ'] },
   maxChoices: {
     en: ['max choices', 'maximum choices'],
     es: ['máx. opciones', 'máximo de opciones', 'opciones máximas'],

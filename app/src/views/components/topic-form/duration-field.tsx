@@ -20,11 +20,13 @@ interface Props {
 
 export function DurationField({ minutes, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const choices = durations.map((duration) => ({
+  // An imported question may have a duration that is not on offer.
+  const offered = [...new Set([...durations, minutes])].sort((a, b) => a - b);
+  const choices = offered.map((duration) => ({
     value: String(duration),
     label:
-      duration < day
-        ? t('{{count}} hours', { count: duration / hour })
+      duration % day > 0
+        ? t('{{count}} hours', { count: Math.round((duration / hour) * 100) / 100 })
         : t('{{count}} days', { count: duration / day }),
   }));
   return (

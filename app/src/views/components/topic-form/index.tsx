@@ -1,180 +1,64 @@
-import { limits, type NewTopic, type PublishedTopic } from '@live-topic-voting/contract';
-import { useRef, useState, type ReactNode } from 'react';
+import type { PublishedTopic } from '@live-topic-voting/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
-import { useCategoryIds } from '~/hooks/categories';
 import { usePublishDraft, type Publisher } from '~/hooks/publishing';
-import { space, useTheme } from '~/lib/theme';
-import { checkDraft, hasWriting } from '~/hooks/publishing/draft';
-import { categoryLabel } from '~/hooks/topics/labels';
-import { useSettings } from '~/store/settings';
-import type { Draft } from '~/store/topic-draft';
-import { Button } from '../button';
-import { Card } from '../card';
-import { confirm } from '../confirm';
 import { InlineMessage } from '../inline-message';
-import { Input } from '../input';
-import { ScrollScreen } from '../screen';
-import { Select } from '../select';
-import { DurationField } from './duration-field';
-import { FormatField } from './format-field';
-import { OptionsField, type OptionsHandle } from './options-field';
-import { TypeFields } from './type-fields';
+import { DraftForm, type DraftFormProps } from './draft-form';
 
-interface Props {
+interface Props extends Pick<DraftFormProps, 'formats' | 'notices' | 'children'> {
   publisher: Publisher;
-  formats: readonly Draft['format'][];
-  /** What the author should know before writing. */
-  notices?: ReactNode;
   /** Runs once the draft has been cleared. */
   onPublished: (topic: PublishedTopic) => void;
   /** In place of "Publish". */
   submitLabel?: string;
-  /** More cards above the button. `topic` is undefined while the form is not valid. */
-  children?: (topic: NewTopic | undefined) => ReactNode;
 }
 
-/** The whole screen for writing a topic or a Pulse question. */
+/** The whole screen for writing a new topic or Pulse question. */
 export function TopicForm({
   publisher,
-  formats,
-  notices,
   onPublished,
   submitLabel,
   children,
+  ...form
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { reduceMotion } = useTheme();
   const useDraft = publisher.draft;
   const draft = useDraft();
-  const categories = useCategoryIds();
-  const defaultCategory = useSettings(({ interests }) => interests[0] ?? 'life');
-  const scroller = useRef<ScrollView>(null);
-  const titleInput = useRef<TextInput>(null);
-  const descriptionInput = useRef<TextInput>(null);
-  const optionsField = useRef<OptionsHandle>(null);
-  const optionsTop = useRef(0);
-  const [tried, setTried] = useState(false);
-  const { topic, errors } = checkDraft(draft, defaultCategory);
-
-  const publishing = usePublishDraft(publisher, {
+  const { run, busy, reply, problem, clear } = usePublishDraft(publisher, {
     onDone(done) {
       if (!done.draftKept) onPublished(done.topic);
     },
   });
-  const { reply, problem } = publishing;
-
-  const edit = (changes: Partial<Draft>): void => useDraft.setState(changes);
-
-  const goToFirstError = (): void => {
-    if (errors.title) titleInput.current?.focus();
-    else if (errors.description) descriptionInput.current?.focus();
-    else optionsField.current?.focusFault(errors);
-    const y = errors.title || errors.description ? 0 : optionsTop.current;
-    scroller.current?.scrollTo({ y, animated: !reduceMotion });
-  };
-
-  const submit = (): void => {
-    setTried(true);
-    if (!topic) goToFirstError();
-    else publishing.run(topic);
-  };
-
-  const discard = async (): Promise<void> => {
-    const question = {
-      title: t('Discard this draft?'),
-      message: t('What you have written will be lost.'),
-      action: t('Discard'),
-    };
-    if (!(await confirm(question))) return;
+  const discard = (): void => {
     publisher.clearDraft();
-    setTried(false);
-    publishing.clear();
-  };
-
-  /** Nothing is called wrong before the first try at publishing. */
-  const errorOf = (field: string): string | undefined => {
-    const message = errors[field];
-    return tried && message ? t(message) : undefined;
+    clear();
   };
 
   return (
-    <ScrollScreen ref={scroller}>
-      <View
-        style={styles.top}
-        onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.height)}
-      >
-        {notices}
-        <Card>
-          <Input
-            ref={titleInput}
-            label={t('Question')}
-            placeholder={t('What do you want to ask?')}
-            value={draft.title}
-            onChangeText={(title) => edit({ title })}
-            limit={limits.title.max}
-            error={errorOf('title')}
-            multiline
-            scrollEnabled={false}
-            returnKeyType="next"
-            onSubmitEditing={() => descriptionInput.current?.focus()}
-          />
-          <Input
-            ref={descriptionInput}
-            label={t('Description')}
-            placeholder={t('Optional')}
-            value={draft.description}
-            onChangeText={(description) => edit({ description })}
-            limit={limits.description.max}
-            error={errorOf('description')}
-            multiline
-            scrollEnabled={false}
-          />
-        </Card>
-      </View>
-      <Card>
-        <OptionsField
-          ref={optionsField}
-          draft={draft}
-          onChange={(options) => edit({ options })}
-          errorOf={errorOf}
-        />
-      </Card>
-      <Card>
-        <FormatField
-          formats={formats}
-          value={draft.format}
-          onChange={(format) => edit({ format })}
-        />
-        <TypeFields draft={draft} onChange={edit} />
-        <Select
-          label={t('Category')}
-          choices={categories.map((value) => ({ value, label: categoryLabel(t, value) }))}
-          value={draft.categoryId ?? defaultCategory}
-          onChange={(categoryId) => edit({ categoryId })}
-        />
-        <DurationField
-          minutes={draft.durationMinutes}
-          onChange={(durationMinutes) => edit({ durationMinutes })}
-        />
-      </Card>
-      {children?.(topic)}
-      {reply?.draftKept && (
-        <InlineMessage
-          tone="note"
-          message={t(
-            '“{{title}}” went through without your later changes. They are kept here, and sending them makes a second question',
-            { title: reply.topic.title },
+    <DraftForm
+      {...form}
+      draft={draft}
+      onChange={(changes) => useDraft.setState(changes)}
+      submitLabel={submitLabel ?? t('Publish')}
+      busy={busy}
+      problem={problem}
+      onSubmit={run}
+      onDiscard={discard}
+    >
+      {(topic) => (
+        <>
+          {children?.(topic)}
+          {reply?.draftKept && (
+            <InlineMessage
+              tone="note"
+              message={t(
+                '“{{title}}” went through without your later changes. They are kept here, and sending them makes a second question',
+                { title: reply.topic.title },
+              )}
+            />
           )}
-        />
+        </>
       )}
-      <InlineMessage message={problem} />
-      <Button writes label={submitLabel ?? t('Publish')} busy={publishing.busy} onPress={submit} />
-      {hasWriting(draft) && !publishing.busy && (
-        <Button kind="plain" label={t('Discard draft')} onPress={() => void discard()} />
-      )}
-    </ScrollScreen>
+    </DraftForm>
   );
 }
-
-const styles = StyleSheet.create({ top: { gap: space.sm } });

@@ -1,6 +1,7 @@
-import type { Topic } from '@live-topic-voting/contract';
+import { maySeeResults, type Topic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useResultsFile } from '~/hooks/csv-files';
 import type { ColorName } from '~/lib/theme';
 import { useUser } from '~/store/credentials';
 import { useActionSheet, type SheetAction } from '../action-sheet';
@@ -11,7 +12,10 @@ import { useBlockActions } from '../use-block-actions';
 import { useAskToDeleteTopic } from './use-ask-to-delete';
 
 interface Props {
-  topic: Pick<Topic, 'id' | 'authorId' | 'authorHandle' | 'authorIsModerator'>;
+  topic: Pick<
+    Topic,
+    'id' | 'authorId' | 'authorHandle' | 'authorIsModerator' | 'status' | 'myOptionIds'
+  >;
   color?: ColorName;
 }
 
@@ -24,7 +28,11 @@ export function TopicMenu({ topic, color = 'textMuted' }: Props): ReactNode {
   const report = useReport('topic', topic);
   const blockActions = useBlockActions(topic);
   const moderatorActions = useModeratorActions('topic', topic);
+  const resultsFile = useResultsFile(topic.id);
 
+  const downloads: SheetAction[] = maySeeResults(topic.status, topic.myOptionIds !== null)
+    ? [{ label: t('Download results (CSV)'), onPress: () => resultsFile.run() }]
+    : [];
   const actions: SheetAction[] = isMine
     ? [{ label: t('Delete topic'), destructive: true, onPress: askToDelete }]
     : [{ label: t('Report'), onPress: report }, ...blockActions];
@@ -36,7 +44,7 @@ export function TopicMenu({ topic, color = 'textMuted' }: Props): ReactNode {
       icon="ellipsis-horizontal"
       label={t('More actions')}
       color={color}
-      onPress={() => showSheet(title, [...moderatorActions, ...actions])}
+      onPress={() => showSheet(title, [...downloads, ...moderatorActions, ...actions])}
     />
   );
 }

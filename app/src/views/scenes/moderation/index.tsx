@@ -2,11 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useQueueCount } from '~/hooks/moderation';
+import { useComingWeek } from '~/hooks/pulse-schedule/week';
 import type { SceneProps } from '~/lib/nav/routes';
 import { space } from '~/lib/theme';
 import { Column } from '~/views/components/column';
 import { FullRow } from '~/views/components/full-row';
 import { ModeratorsOnly } from '~/views/components/moderators-only';
+import { RunningLow } from '~/views/components/pulse/running-low';
 import { Screen } from '~/views/components/screen';
 import { Segments } from '~/views/components/segments';
 import { ActionButton } from '~/views/components/topic/action-button';
@@ -17,6 +19,10 @@ import { Queue } from './queue';
 import { SuspendedMembers } from './suspended';
 
 const lists = { queue: Queue, hidden: HiddenPosts, suspended: SuspendedMembers, log: Log };
+
+function PulseWarning(): ReactNode {
+  return <RunningLow week={useComingWeek().week} style={styles.warning} />;
+}
 
 export function ModerationScene({ navigation }: SceneProps<'Moderation'>): ReactNode {
   const { t } = useTranslation();
@@ -69,7 +75,14 @@ export function ModerationScene({ navigation }: SceneProps<'Moderation'>): React
           </FullRow>
         </Column>
         {/* Held in place under large text, the links would leave the list half of the screen. */}
-        <List header={cramped && links} />
+        <List
+          header={
+            <>
+              {cramped && links}
+              <PulseWarning />
+            </>
+          }
+        />
       </Screen>
     </ModeratorsOnly>
   );
@@ -83,5 +96,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     paddingHorizontal: 0,
   },
+  warning: { borderRadius: 0, paddingHorizontal: space.lg },
   tabs: { paddingVertical: space.sm, paddingHorizontal: space.sm },
 });

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dropAbandonedTime, pulsePublisher } from '~/hooks/pulse-schedule';
+import { dropAbandonedTime, pulseFormats, pulsePublisher } from '~/hooks/pulse-schedule';
 import { serverNow, useClock } from '~/lib/clock';
 import type { SceneProps } from '~/lib/nav/routes';
 import { daysFrom, morningOf } from '~/lib/calendar';
@@ -8,13 +8,10 @@ import { setDraftTime, usePulseDraftTime } from '~/store/pulse-draft';
 import { Card } from '~/views/components/card';
 import { Field } from '~/views/components/field';
 import { ModeratorsOnly } from '~/views/components/moderators-only';
+import { Preview } from '~/views/components/pulse/preview';
 import { TimeFields } from '~/views/components/pulse/time-fields';
 import { Segments } from '~/views/components/segments';
 import { TopicForm } from '~/views/components/topic-form';
-import { Preview } from './preview';
-
-/** A Pulse question has no comments, so it cannot be a Debate. */
-const formats = ['standard', 'battle'] as const;
 
 function When({ pulseAt }: { pulseAt: number | null }): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +48,7 @@ export function PulseComposerScene({ navigation }: SceneProps<'PulseComposer'>):
     <ModeratorsOnly>
       <TopicForm
         publisher={pulsePublisher}
-        formats={formats}
+        formats={pulseFormats}
         onPublished={() => navigation.popTo('PulseSchedule')}
         submitLabel={isLater ? t('Schedule') : undefined}
       >

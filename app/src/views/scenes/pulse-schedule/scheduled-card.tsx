@@ -64,9 +64,10 @@ interface Props {
   /** Whether its time is being changed. */
   moving: boolean;
   onMoving: (moving: boolean) => void;
+  onReword: () => void;
 }
 
-export function ScheduledCard({ topic, moving, onMoving }: Props): ReactNode {
+export function ScheduledCard({ topic, moving, onMoving, onReword }: Props): ReactNode {
   const { t } = useTranslation();
   const when = useClock((now) => dayAndTimeLabel(t, topic.opensAt, now));
   return (
@@ -85,6 +86,13 @@ export function ScheduledCard({ topic, moving, onMoving }: Props): ReactNode {
         <TimeChange topic={topic} onDone={() => onMoving(false)} />
       ) : (
         <View style={styles.buttons}>
+          <Button
+            small
+            kind="secondary"
+            label={t('Reword')}
+            onPress={onReword}
+            style={styles.button}
+          />
           <Button
             small
             kind="secondary"

@@ -1,9 +1,8 @@
-import type { Topic } from '@live-topic-voting/contract';
 import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { startOfDay } from '~/lib/calendar';
+import type { WeekDay } from '~/hooks/pulse-schedule/week';
 import { radius, space, themedStyles, touchTarget, useTheme } from '~/lib/theme';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
@@ -12,9 +11,7 @@ import { Text } from '~/views/components/text';
 /** Below this window width, seven days that a thumb can hit do not fit in one row. */
 const oneRowWidth = 360;
 
-interface DayProps {
-  day: number;
-  count: number;
+interface DayProps extends WeekDay {
   onPress: () => void;
 }
 
@@ -56,17 +53,15 @@ function Day({ day, count, onPress }: DayProps): ReactNode {
 }
 
 interface Props {
-  days: number[];
-  questions: Topic[];
+  days: WeekDay[];
   onPress: (day: number) => void;
 }
 
 /** Which of the coming days have a question, and which are empty. */
-export function Week({ days, questions, onPress }: Props): ReactNode {
+export function Week({ days, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const taken = questions.map(({ opensAt }) => startOfDay(opensAt));
-  const empty = days.filter((day) => !taken.includes(day)).length;
+  const empty = days.filter(({ count }) => count === 0).length;
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
@@ -78,13 +73,8 @@ export function Week({ days, questions, onPress }: Props): ReactNode {
         </Text>
       </View>
       <View style={styles.days}>
-        {days.map((day) => (
-          <Day
-            key={day}
-            day={day}
-            count={taken.filter((each) => each === day).length}
-            onPress={() => onPress(day)}
-          />
+        {days.map(({ day, count }) => (
+          <Day key={day} day={day} count={count} onPress={() => onPress(day)} />
         ))}
       </View>
     </Card>

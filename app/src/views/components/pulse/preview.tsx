@@ -3,12 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '~/lib/theme';
-import { Card } from '~/views/components/card';
-import { BallotOptions } from '~/views/components/poll/ballot-options';
-import { QuestionHeading } from '~/views/components/pulse/question-heading';
-import { Text } from '~/views/components/text';
+import { Card } from '../card';
+import { BallotOptions } from '../poll/ballot-options';
+import { QuestionHeading } from './question-heading';
+import { Text } from '../text';
 
-function Ballot({ topic }: { topic: NewTopic }): ReactNode {
+export function PreviewBallot({
+  topic,
+}: {
+  topic: Omit<NewTopic, 'durationMinutes' | 'categoryId'> & { categoryId: string };
+}): ReactNode {
   const options = topic.options.map((label, position) => ({ id: label, label, position }));
   return (
     <>
@@ -35,7 +39,7 @@ export function Preview({ topic }: { topic: NewTopic | undefined }): ReactNode {
       </Text>
       <Card>
         {topic ? (
-          <Ballot topic={topic} />
+          <PreviewBallot topic={topic} />
         ) : (
           <Text color="textMuted">{t('Write the question and its options to see it here.')}</Text>
         )}
