@@ -125,3 +125,19 @@ test('a link to a reply opens it on a screen that is already open, and again lat
   follow();
   await expectShown('[deleted]');
 });
+
+test('more new comments than a page holds load the list afresh, newest first', async () => {
+  const writers = [await server.member(), await server.member(), await server.member()];
+  const topic = await writers[0].publish();
+  await launch({ path: pathOf(topic) });
+  await expectShown('No comments yet');
+  await press('tab', 'Top');
+  await expectShown('No comments yet');
+  for (let count = 1; count <= 21; count++)
+    await writers[count % 3].comment(topic, `Remark ${count}`);
+
+  await press('button', /^New comments$/);
+  await expectShown('Remark 21');
+  expect(screen.getByRole('tab', { name: 'Newest' })).toBeSelected();
+  await expectGone(/new comments?$/i);
+});
