@@ -52,8 +52,9 @@ export function signInStep<Request, Result>(
     } catch (error) {
       for (const { reject } of batch) reject(error);
     }
-    // In a crowd, rest for as long as the batch took, which leaves the votes half the connection.
-    if (turn.pendingCount > 0) await sleep(Math.min(performance.now() - began, longestRestMs));
+    // In a crowd, rest for three times the batch's length, so that a vote meets one batch at most.
+    if (turn.pendingCount > 0 && context.signInPolicy.throttled)
+      await sleep(Math.min(3 * (performance.now() - began), longestRestMs));
   }
 
   return (context, request) =>
