@@ -29,7 +29,7 @@ export function CommentMenu({ comment }: { comment: Comment }): ReactNode {
       icon="ellipsis-horizontal"
       label={t('More actions')}
       color="textMuted"
-      onPress={() => showSheet(title, [...moderatorActions, ...actions])}
+      onPress={() => showSheet(title, [...actions, ...moderatorActions])}
     />
   );
 }
