@@ -117,7 +117,7 @@ test('a topic is created, discussed and moderated by keyboard alone', async ({
     await expect(row(page, 'Cheap shoes')).toBeFocused();
     await pressOn(rowButton(page, 'Cheap shoes', 'Dismiss'));
     await expect(shown(page, 'No open reports')).toBeVisible();
-    await expect(tab(page, 'Suspended')).toBeFocused();
+    await expect(tab(page, 'Log')).toBeFocused();
   });
 });
 
