@@ -33,7 +33,14 @@ export const limits = {
   pageSize: 20,
   bodyBytes: 64 * 1024,
   /** A file of Pulse questions. Three years hold its rows at one a day. */
-  sheet: { bytes: 2 ** 20, unpackedBytes: 10 * 2 ** 20, rows: 1000, yearsAhead: 3 },
+  sheet: {
+    bytes: 2 ** 20,
+    unpackedBytes: 10 * 2 ** 20,
+    rows: 1000,
+    yearsAhead: 3,
+    readSeconds: 10,
+    readMegabytes: 256,
+  },
   refusalBytes: 4000,
   /** How long a client may take to send a request, to read on in a stream, or to answer a ping. */
   stalledSeconds: 30,

@@ -11,7 +11,8 @@ const rows = [...page.matchAll(/^\| (\w.*?) +\| (.*?) +\|/gm)].filter(
 
 const range = ({ min, max }) => (min > 0 ? [min, max] : [max]);
 const kb = (bytes) => bytes / 1024;
-const { callsInFlight, socket } = limits;
+const mb = (bytes) => kb(kb(bytes));
+const { callsInFlight, sheet, socket } = limits;
 
 const figures = {
   Title: range(limits.title),
@@ -47,6 +48,10 @@ const figures = {
   'An export that is not being read': [limits.stalledSeconds],
   'Votes waiting to be written': [maxQueuedBallots],
   'Wait for a PostgreSQL connection, and for a query': Object.values(limits.databaseSeconds),
+  'A file': [mb(sheet.bytes)],
+  'A workbook, unpacked': [mb(sheet.unpackedBytes)],
+  'Questions in a file': [sheet.rows],
+  'Time and memory to read one': [sheet.readSeconds, sheet.readMegabytes],
   'A message': [kb(socket.messageBytes)],
   Messages: [socket.messagesPerSecond],
   Subscriptions: [socket.subscriptions],

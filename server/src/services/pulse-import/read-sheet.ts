@@ -1,4 +1,4 @@
-import { sheetMessages } from '@live-topic-voting/contract';
+import { limits, sheetMessages } from '@live-topic-voting/contract';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { sheetThreadScript } from '~/bundled-paths';
@@ -22,10 +22,12 @@ export async function readSheet(order: SheetOrder): Promise<ReadSheet> {
     maxThreads: 1,
     // Long enough to stay for the import that follows a preview.
     idleTimeout: 60 * SECOND,
-    resourceLimits: { maxOldGenerationSizeMb: 256 },
+    resourceLimits: { maxOldGenerationSizeMb: limits.sheet.readMegabytes },
   }));
   try {
-    return await oneAtATime(() => reader.run(order, { signal: AbortSignal.timeout(10 * SECOND) }));
+    return await oneAtATime(() =>
+      reader.run(order, { signal: AbortSignal.timeout(limits.sheet.readSeconds * SECOND) }),
+    );
   } catch (error) {
     if (!exceededLimit(error as Error)) throw error;
     return { questions: [], problems: [{ row: 'file', message: sheetMessages.unpacksTooLarge }] };
