@@ -10,7 +10,7 @@ import { caller, signIn } from './api-client';
 const fixtures = join(import.meta.dirname, '../fixtures');
 
 /** What make-release-fixture.ts kept of each release. Never remake one that has shipped. */
-export const releases = readdirSync(fixtures);
+export const releases = readdirSync(fixtures).filter((name) => /^\d/.test(name));
 export const fixtureOf = (release, file) => join(fixtures, release, file);
 
 /** Release 1.0.0 sent the id of a topic's author without their handle. Now only the author gets it. */

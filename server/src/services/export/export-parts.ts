@@ -123,7 +123,9 @@ export const exportParts: Record<string, ExportPart> = {
   saves: exportPart(saves, 'userId', ['topicId']),
   mutes: exportPart(mutes, 'userId', ['createdAt', 'id']),
   blocks: exportPart(blocks, 'userId', ['blockedId'], presentBlocks),
-  reports: exportPart(reports, 'reporterId', ['targetId'], (_, rows) => rows.map(presentReport)),
+  reports: exportPart(reports, 'reporterId', ['targetId'], (_, rows) =>
+    rows.map((report) => ({ ...presentReport(report), reporterId: report.reporterId })),
+  ),
   activity: exportPart(activity, 'userId', ['createdAt', 'id']),
   decisions: exportPart(decisions, 'memberId', ['sequence'], (_, rows) =>
     rows.map(presentDecision),
