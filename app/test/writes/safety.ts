@@ -37,4 +37,14 @@ export const rows: WriteRow[] = [
       return confirmed(fromSheet('Delete topic'), 'Delete');
     },
   },
+  {
+    route: 'DELETE /topics/:id',
+    from: 'Activity, while it is hidden',
+    async open({ me, server }) {
+      const target = { targetType: 'topic', targetId: (await me.publish()).id };
+      await (await server.member('moderator')).ok('POST /moderation/hide', target);
+      await launch({ as: me, path: 'activity' });
+      return confirmed('Delete', 'Delete');
+    },
+  },
 ];
