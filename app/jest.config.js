@@ -13,10 +13,10 @@ const untranspiled = [
   'standard-navigation',
 ];
 
-const project = (platform, extensions) => ({
+const project = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  testMatch: extensions.map((extension) => `<rootDir>/test/**/*.test.${extension}`),
+  testMatch,
   globalSetup: '<rootDir>/../server/test/support/start-demo-host.ts',
   setupFilesAfterEnv: ['<rootDir>/test/support/native-modules.ts'],
   moduleNameMapper: {
@@ -28,8 +28,14 @@ const project = (platform, extensions) => ({
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
 });
 
-// Tests that draw screens (.tsx) run under both phones' presets, and the rest (.ts) once.
+const [plainTests, screenTests] = ['<rootDir>/test/**/*.test.ts', '<rootDir>/test/**/*.test.tsx'];
+const notRaces = ['!**/*-races.test.tsx', '!**/every-write.test.tsx'];
+
 module.exports = {
-  projects: [project('ios', ['ts', 'tsx']), project('android', ['tsx'])],
+  // Pure rules and the data layer's races are the same on both phones, so they run once.
+  projects: [
+    project('ios', [plainTests, screenTests]),
+    project('android', [screenTests, ...notRaces]),
+  ],
   testTimeout: 180_000,
 };

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '~/lib/nav/navigation-ref';
 import { expectShown, launch, press, signInOnScreen, withServer } from './support/app';
 import { probeFinds } from './support/device';
 
@@ -139,10 +140,12 @@ test('a read sent before my vote, and answered after it, does not undo it', asyn
 });
 
 test('a load that takes 15 s swaps its skeleton for Retry', async () => {
-  const topic = await (await server.member()).publish();
+  await launch();
+  await expectShown('No topics yet');
+  const { id } = await (await server.member()).publish();
   const runOutTime = watchTimeLimits();
   const mend = server.link().interceptAll(reading, () => new Promise(() => undefined));
-  await launch({ path: `topic/${topic.id}` });
+  navigationRef.navigate('Topic', { id });
   await screen.findByRole('progressbar', { name: 'Loading' });
   await waitFor(() => expect(server.link().callsTo(reading)).not.toEqual([]));
   runOutTime();

@@ -93,11 +93,12 @@ export async function type(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export const expectShown = async (text: string | RegExp) =>
-  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+export const expectShown = (text: string | RegExp) =>
+  waitFor(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
 
+// By the count, because each failed try would otherwise print whole elements.
 export const expectGone = (text: string | RegExp) =>
-  waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Fills in the open Sign-in screen for a member who has an account, and waits for it to close. */
 export async function signInOnScreen({ email }: Member): Promise<void> {
