@@ -9,7 +9,6 @@ import { useClock } from '~/lib/clock';
 import { api } from '~/lib/http/api';
 import { errorMessage, hasCode } from '~/lib/http/api-error';
 import { i18n } from '~/lib/i18n';
-import { navigationRef } from '~/lib/nav/navigation-ref';
 import { showToast } from '~/lib/toast';
 import { useUser } from '~/store/credentials';
 import { emptyDraft, useTopicDraft, type DraftStore } from '~/store/topic-draft';
@@ -38,10 +37,7 @@ export const topicPublisher: Publisher = {
     }
     setTopic(session, topic);
     session.events.emit('topicPublished', topic);
-    showToast(i18n.t('Your topic is published'), {
-      label: i18n.t('View'),
-      onPress: () => navigationRef.navigate('Topic', { id: topic.id }),
-    });
+    showToast(i18n.t('Your topic is published'));
     return topic;
   },
 };

@@ -1,5 +1,5 @@
 import { limits, type NewTopic } from '@live-topic-voting/contract';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
 import { useCategoryIds } from '~/hooks/categories';
@@ -26,6 +26,8 @@ export interface DraftFormProps {
   formats: readonly Draft['format'][];
   /** What the author should know before writing. */
   notices?: ReactNode;
+  /** Translated. What came of the last try, if the draft outlived it. The form scrolls up to it. */
+  news?: string;
   /** More above the button. `topic` is undefined while the form is not valid. */
   children?: (topic: NewTopic | undefined) => ReactNode;
   submitLabel: string;
@@ -43,6 +45,7 @@ export function DraftForm({
   onChange: edit,
   formats,
   notices,
+  news,
   children,
   submitLabel,
   busy,
@@ -61,6 +64,10 @@ export function DraftForm({
   const optionsTop = useRef(0);
   const [tried, setTried] = useState(false);
   const { topic, errors } = checkDraft(draft, defaultCategory);
+
+  useEffect(() => {
+    if (news) scroller.current?.scrollTo({ y: 0, animated: !reduceMotion });
+  }, [news, reduceMotion]);
 
   const goToFirstError = (): void => {
     if (errors.title) titleInput.current?.focus();
@@ -100,6 +107,11 @@ export function DraftForm({
         onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.height)}
       >
         {notices}
+        {!!news && (
+          <Card>
+            <InlineMessage tone="note" message={news} />
+          </Card>
+        )}
         <Card>
           <Input
             ref={titleInput}

@@ -2,7 +2,6 @@ import type { PublishedTopic } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePublishDraft, type Publisher } from '~/hooks/publishing';
-import { InlineMessage } from '../inline-message';
 import { DraftForm, type DraftFormProps } from './draft-form';
 
 interface Props extends Pick<DraftFormProps, 'formats' | 'notices' | 'children'> {
@@ -14,13 +13,7 @@ interface Props extends Pick<DraftFormProps, 'formats' | 'notices' | 'children'>
 }
 
 /** The whole screen for writing a new topic or Pulse question. */
-export function TopicForm({
-  publisher,
-  onPublished,
-  submitLabel,
-  children,
-  ...form
-}: Props): ReactNode {
+export function TopicForm({ publisher, onPublished, submitLabel, ...form }: Props): ReactNode {
   const { t } = useTranslation();
   const useDraft = publisher.draft;
   const draft = useDraft();
@@ -44,21 +37,14 @@ export function TopicForm({
       problem={problem}
       onSubmit={run}
       onDiscard={discard}
-    >
-      {(topic) => (
-        <>
-          {children?.(topic)}
-          {reply?.draftKept && (
-            <InlineMessage
-              tone="note"
-              message={t(
-                '“{{title}}” went through without your later changes. They are kept here, and sending them makes a second question',
-                { title: reply.topic.title },
-              )}
-            />
-          )}
-        </>
-      )}
-    </DraftForm>
+      news={
+        reply?.draftKept
+          ? t(
+              '“{{title}}” went through without your later changes. They are kept here, and sending them makes a second question',
+              { title: reply.topic.title },
+            )
+          : undefined
+      }
+    />
   );
 }
