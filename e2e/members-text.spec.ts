@@ -5,10 +5,13 @@ import { expect, test } from './support/fixtures';
 
 /** Puts into the server's replies what release 1.0.0 stored, and no route takes any more. */
 const asStored = (typed: string, stored: string) => (page: Page) =>
-  page.route(/\/topics\//, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, body: (await response.text()).replaceAll(typed, stored) });
-  });
+  page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, body: (await response.text()).replaceAll(typed, stored) });
+    },
+  );
 
 /** An element's words as they lie on the screen, from left to right. */
 const wordsOnScreen = (text: Locator): Promise<string> =>
@@ -40,6 +43,7 @@ for (const [kind, stored, name] of [
       before: asStored('Tea', stored),
     });
     expect(await wordsOnScreen(page.getByText('leads by 12').first())).toBe(`${name} leads by 12`);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 }
 
@@ -55,4 +59,5 @@ test('a stored comment of stacked marks draws nothing outside its own lines', as
   const body = row(page, ada.user.handle).getByText(/\u0301/);
   await expect(body).toHaveCSS('overflow', 'hidden');
   expect((await body.textContent())?.length).toBe(8 * 11);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
