@@ -1,8 +1,16 @@
 import { advanceClock } from '../server/test/support/api-client';
-import { publishMany, scrollList } from './support/archive';
+import { bookmark, publishMany, scrollList } from './support/archive';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { filter, mountedNumbers, numberedCard, scrollTo } from './support/home';
-import { button, field, shown, tab, topicCard, voteOnScreen } from './support/steps';
+import {
+  button,
+  field,
+  shown,
+  signInOnScreen,
+  tab,
+  topicCard,
+  voteOnScreen,
+} from './support/steps';
 
 const numberOf = ({ title }) => Number(/\d+/.exec(title)?.[0]);
 
@@ -67,6 +75,24 @@ for (const view of ['new', 'live']) {
     await expect(button(page, 'New topics')).toHaveCount(0);
   });
 }
+
+test('signing in far down a list keeps my place, and marks what I saved before', async ({
+  device,
+  member,
+  server,
+}) => {
+  const ada = await member('ada');
+  await publishMany(server.url, 30);
+  const [target, saved] = (await ada.all('GET /topics')).slice(24);
+  await ada.save(saved);
+  const page = await device();
+  await scrollTo(page, topicCard(page, saved.title));
+  await bookmark(page, target.title).click();
+  await signInOnScreen(page, 'ada');
+  for (const { title } of [target, saved])
+    await expect(bookmark(page, title)).toHaveAccessibleName('Unsave');
+  await expect(topicCard(page, target.title)).toBeInViewport();
+});
 
 test('Live holds a topic that I have just voted on, though I saw it empty a moment ago', async ({
   device,

@@ -6,7 +6,7 @@ import type { TopicList } from '~/hooks/next-question';
 import { useSession } from '~/hooks/session';
 import type { Pages } from '~/lib/http/paging';
 import { feedList, isNarrowed, type FeedInput } from './queries';
-import { loadTop, startAgainFrom } from './top';
+import { loadPage, startAgainFrom } from './refresh';
 import { watchTop } from './watch-top';
 
 export { isNarrowed, type FeedInput };
@@ -63,7 +63,7 @@ export function useFeed(input: FeedInput): Feed {
     query,
     hasNewer,
     async refresh() {
-      await startAgainFrom(session, input, await loadTop(session, input));
+      await startAgainFrom(session, input, await loadPage(session, input));
       setHasNewer(false);
     },
     noteScrolled: (now) => void (scrolled.current = now),

@@ -5,7 +5,7 @@ import { perSession, type Session } from '~/hooks/session';
 import { itemsOf, type Pages } from '~/lib/http/paging';
 import { stopAll, type Stop } from '~/lib/listeners';
 import { feedList, type FeedInput } from './queries';
-import { hasNewTopics, loadTop, startAgainFrom } from './top';
+import { catchUpInPlace, hasNewTopics, loadPage, startAgainFrom } from './refresh';
 
 const checkEveryMs = 30_000;
 /** Live, Trend and Popular may take five seconds to count a ballot. */
@@ -32,13 +32,14 @@ export function watchTop(session: Session, { input, list, isScrolled, onChecked 
 
   async function check(arriving: boolean): Promise<void> {
     if (!held()) return queryClient.prefetchInfiniteQuery(list);
-    const top = await loadTop(session, input, watching.signal);
+    const top = await loadPage(session, input, watching.signal);
     const shown = itemsOf(held());
     if (shown.length === 0 || (arriving && !isScrolled())) {
       await startAgainFrom(session, input, top);
       return onChecked(false);
     }
     onChecked(hasNewTopics(top.items, shown, held()?.pages.at(-1)?.nextCursor === null));
+    await catchUpInPlace(session, input);
   }
 
   function checkIfAble(arriving: boolean): void {
@@ -56,6 +57,7 @@ export function watchTop(session: Session, { input, list, isScrolled, onChecked 
   return stopAll([
     onlineManager.subscribe(() => checkIfAble(true)),
     focusManager.subscribe(() => checkIfAble(true)),
+    session.events.on('postsRestored', () => checkIfAble(true)),
     () => clearTimeout(afterVote),
     () => clearInterval(regularly),
     () => watching.abort(),

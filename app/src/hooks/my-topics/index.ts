@@ -1,5 +1,7 @@
 import type { ListedTopic } from '@live-topic-voting/contract';
+import { useState } from 'react';
 import { useList, type PagedQuery } from '~/hooks/cache/use-list';
+import type { TopicList } from '~/hooks/next-question';
 import { useWrite, type Write } from '~/hooks/write';
 import { api } from '~/lib/http/api';
 import { i18n } from '~/lib/i18n';
@@ -7,8 +9,9 @@ import { mapPages } from '~/lib/http/paging';
 import { showToast } from '~/lib/toast';
 import { myTopicsList } from './queries';
 
-export function useMyTopics(): PagedQuery<ListedTopic> {
-  return useList(myTopicsList.options({}));
+export function useMyTopics(): { list: TopicList; query: PagedQuery<ListedTopic> } {
+  const [list] = useState(() => myTopicsList.options({}));
+  return { list, query: useList(list) };
 }
 
 export function useDeleteTopic(id: string): Write {

@@ -1,5 +1,5 @@
 import type { Topic } from '@live-topic-voting/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatLabel } from '~/hooks/topics/labels';
@@ -8,22 +8,31 @@ import { space } from '~/lib/theme';
 import { Badge } from '../badge';
 import { Category } from './category';
 
-/** A topic's category, type and, unless it is standard, format. */
-export function TopicBadges({
-  topic,
+type Kind = Pick<Topic, 'categoryId' | 'type' | 'format'>;
+type OnCategory = { onCategory?: (id: string) => void };
+
+const Badges = memo(function Badges({
+  categoryId,
+  type,
+  format,
   onCategory,
-}: {
-  topic: Pick<Topic, 'categoryId' | 'type' | 'format'>;
-  onCategory?: (id: string) => void;
-}): ReactNode {
+}: Kind & OnCategory): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <Category id={topic.categoryId} onPress={onCategory} />
-      <Badge label={questionTypes[topic.type].label(t)} />
-      {topic.format !== 'standard' && <Badge tone="info" label={formatLabel(t, topic.format)} />}
+      <Category id={categoryId} onPress={onCategory} />
+      <Badge label={questionTypes[type].label(t)} />
+      {format !== 'standard' && <Badge tone="info" label={formatLabel(t, format)} />}
     </View>
   );
+});
+
+/** A topic's category, type and, unless it is standard, format. A tally does not redraw them. */
+export function TopicBadges({
+  topic: { categoryId, type, format },
+  onCategory,
+}: { topic: Kind } & OnCategory): ReactNode {
+  return <Badges categoryId={categoryId} type={type} format={format} onCategory={onCategory} />;
 }
 
 const styles = StyleSheet.create({

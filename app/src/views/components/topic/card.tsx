@@ -37,6 +37,24 @@ interface Props {
   onOpen?: () => unknown;
 }
 
+interface FootProps {
+  handle: string | null;
+  isModerator: boolean;
+  voted: boolean;
+}
+
+const Foot = memo(function Foot({ voted, ...author }: FootProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!author.handle && !voted) return null;
+  return (
+    <View style={styles.foot}>
+      <Byline {...author} />
+      {voted && <Badge tone="accent" icon="checkmark" label={t('Voted')} />}
+    </View>
+  );
+});
+
 export const TopicCard = memo(function TopicCard({
   topic,
   finalMark,
@@ -97,12 +115,11 @@ export const TopicCard = memo(function TopicCard({
           )}
           <TimeLeft topic={topic} />
         </Facts>
-        {(!!topic.authorHandle || topic.myOptionIds) && (
-          <View style={styles.foot}>
-            <Byline handle={topic.authorHandle} isModerator={topic.authorIsModerator} />
-            {topic.myOptionIds && <Badge tone="accent" icon="checkmark" label={t('Voted')} />}
-          </View>
-        )}
+        <Foot
+          handle={topic.authorHandle}
+          isModerator={topic.authorIsModerator}
+          voted={!!topic.myOptionIds}
+        />
       </Pressable>
       <View style={styles.save}>
         {moderates && <ModerateButton topic={topic} iconOnly />}

@@ -1,11 +1,17 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '~/lib/theme';
 import { Icon, type IconName } from '../icon';
 import { Text } from '../text';
 
 /** One small fact about a topic, after its icon. */
-export function Fact({ icon, children }: { icon: IconName; children: string }): ReactNode {
+export const Fact = memo(function Fact({
+  icon,
+  children,
+}: {
+  icon: IconName;
+  children: string;
+}): ReactNode {
   return (
     <View style={styles.fact}>
       <Icon name={icon} size={15} color="textMuted" />
@@ -14,7 +20,7 @@ export function Fact({ icon, children }: { icon: IconName; children: string }): 
       </Text>
     </View>
   );
-}
+});
 
 export function Facts({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.facts}>{children}</View>;

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMyTopics } from '~/hooks/my-topics';
+import { TopicListContext } from '~/hooks/next-question';
 import type { SceneProps } from '~/lib/nav/routes';
 import { useUser } from '~/store/credentials';
 import { Card } from '~/views/components/card';
@@ -36,21 +37,24 @@ function Row({ topic }: { topic: ListedTopic }): ReactNode {
 
 function MyTopics({ onCreate }: { onCreate: () => void }): ReactNode {
   const { t } = useTranslation();
+  const { list, query } = useMyTopics();
   return (
-    <PagedList
-      query={useMyTopics()}
-      keyOf={({ id }) => id}
-      renderRow={(topic) => <Row topic={topic} />}
-      skeleton={<TopicCardsSkeleton />}
-      empty={
-        <EmptyState
-          icon="create-outline"
-          title={t('You have not asked anything yet')}
-          hint={t('The topics you publish show here.')}
-          action={{ label: t('Create topic'), onPress: onCreate }}
-        />
-      }
-    />
+    <TopicListContext value={list}>
+      <PagedList
+        query={query}
+        keyOf={({ id }) => id}
+        renderRow={(topic) => <Row topic={topic} />}
+        skeleton={<TopicCardsSkeleton />}
+        empty={
+          <EmptyState
+            icon="create-outline"
+            title={t('You have not asked anything yet')}
+            hint={t('The topics you publish show here.')}
+            action={{ label: t('Create topic'), onPress: onCreate }}
+          />
+        }
+      />
+    </TopicListContext>
   );
 }
 
