@@ -1,7 +1,7 @@
 import { advanceClock } from '../server/test/support/api-client';
 import { bookmark, publishMany, scrollList } from './support/archive';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { filter, mountedNumbers, numberedCard, scrollTo } from './support/home';
+import { filter, numbersInView, numberedCard, scrollTo } from './support/home';
 import {
   button,
   field,
@@ -30,7 +30,7 @@ for (const view of ['new', 'live']) {
     const opened = numberedCard(page, order[26]);
     await scrollTo(page, opened);
     await opened.hover();
-    const [place, around] = [await opened.boundingBox(), await mountedNumbers(page)];
+    const [place, around] = [await opened.boundingBox(), await numbersInView(page)];
     await opened.click();
 
     // The last ten of Live rise to its top, and ten new topics arrive in both views.
@@ -46,7 +46,7 @@ for (const view of ['new', 'live']) {
 
     await expect(button(page, 'New topics')).toBeInViewport();
     expect(await opened.boundingBox()).toEqual(place);
-    expect(await mountedNumbers(page)).toEqual(around);
+    expect(await numbersInView(page)).toEqual(around);
     await expectAccessible(page);
 
     // After an hour the ranking is gone, and Live goes on with the topics that it has not shown.
@@ -56,17 +56,18 @@ for (const view of ['new', 'live']) {
       });
     const rest = order.slice(order.indexOf(around[0]));
     const passed = new Set(around);
-    const repeated = [];
-    let mounted = around;
+    // A card that came twice would follow two different cards.
+    const neighbours = new Map<string, number>();
     await expect(async () => {
-      await scrollList(page, 400);
-      const before = mounted;
-      mounted = await mountedNumbers(page);
-      repeated.push(...mounted.filter((number) => passed.has(number) && !before.includes(number)));
-      for (const number of mounted) passed.add(number);
+      await scrollList(page, 300);
+      const inView = await numbersInView(page);
+      for (const number of inView) passed.add(number);
+      inView
+        .slice(1)
+        .forEach((number, index) => neighbours.set(`${inView[index]} ${number}`, number));
       expect(rest.filter((number) => !passed.has(number))).toEqual([]);
-    }).toPass({ intervals: [100] });
-    expect(repeated).toEqual([]);
+    }).toPass({ intervals: [50] });
+    expect([...neighbours.values()]).toEqual([...new Set(neighbours.values())]);
     expect([...passed].filter((number) => number < 100 && !rest.includes(number))).toEqual([]);
 
     await button(page, 'New topics').click();
@@ -155,6 +156,6 @@ test('my new topic is in sight, wherever I was and whatever was filtered', async
   await scrollList(page, 2000);
   const bottomOf = async (target) => target.boundingBox().then(({ y, height }) => y + height);
   const { y: plusTop } = await button(page, 'Create topic').boundingBox();
-  const lastCard = numberedCard(page, (await mountedNumbers(page)).at(-1));
+  const lastCard = numberedCard(page, (await numbersInView(page)).at(-1));
   await expect.poll(() => bottomOf(lastCard)).toBeLessThan(plusTop);
 });

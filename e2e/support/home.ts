@@ -7,10 +7,14 @@ export function filter(page: Page, name: string): Locator {
   return page.getByRole('checkbox', { name, exact: true });
 }
 
-/** The numbers of `publishMany`'s cards that are mounted, from top to bottom. */
-export async function mountedNumbers(page: Page): Promise<number[]> {
+/** The numbers of `publishMany`'s cards that are in view, from top to bottom. */
+export async function numbersInView(page: Page): Promise<number[]> {
   const texts = await cards(page).evaluateAll((found) =>
     found
+      .filter((card) => {
+        const { top, bottom } = card.getBoundingClientRect();
+        return bottom > 0 && top < window.innerHeight;
+      })
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
       .map((card) => card.textContent),
   );
@@ -22,11 +26,10 @@ export const numberedCard = (page: Page, number: number): Locator =>
 
 /** Scrolls down until the target is in view, and returns the numbers of the cards that it passed. */
 export async function scrollTo(page: Page, target: Locator): Promise<number[]> {
-  const passed = new Set(await mountedNumbers(page));
+  const passed = new Set(await numbersInView(page));
   await expect(async () => {
     await scrollList(page, 500);
-    const mounted = await mountedNumbers(page);
-    for (const number of mounted) passed.add(number);
+    for (const number of await numbersInView(page)) passed.add(number);
     await expect(target).toBeInViewport({ timeout: 150 });
   }).toPass({ intervals: [0] });
   return [...passed];
