@@ -1,6 +1,6 @@
 import type { Topic } from '@live-topic-voting/contract';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useList, type PagedQuery } from '~/hooks/cache/use-list';
 import type { TopicList } from '~/hooks/next-question';
 import { useSession } from '~/hooks/session';
@@ -72,5 +72,6 @@ export function useFeed(input: FeedInput): Feed {
 
 export function useTopicPublished(listener: () => void): void {
   const { events } = useSession();
-  useEffect(() => events.on('topicPublished', listener), [events, listener]);
+  const onPublished = useEffectEvent(listener);
+  useEffect(() => events.on('topicPublished', () => onPublished()), [events]);
 }

@@ -1,5 +1,5 @@
 import { feedViews } from '@live-topic-voting/contract';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTopicPublished } from '~/hooks/feed';
@@ -32,12 +32,10 @@ export function HomeScene({ navigation, route }: TabSceneProps<'Home'>): ReactNo
   const [filters, setFilters] = useState<FeedFilters>({});
   const [timesPublished, setTimesPublished] = useState(0);
   // Create returns to New, which must then show the topic: unfiltered, and from the top.
-  useTopicPublished(
-    useCallback(() => {
-      setFilters({});
-      setTimesPublished((times) => times + 1);
-    }, []),
-  );
+  useTopicPublished(() => {
+    setFilters({});
+    setTimesPublished((times) => times + 1);
+  });
 
   return (
     <Screen>
