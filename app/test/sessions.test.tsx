@@ -7,6 +7,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { serverNow } from '~/lib/clock';
 import { deviceStores, memberStores } from '~/store/all-stores';
+import { signOut } from '~/store/change-account';
 import { editCommentDraft } from '~/store/comment-drafts';
 import { useCredentials } from '~/store/credentials';
 import { advanceClock } from '../../server/test/support/api-client';
@@ -171,6 +172,22 @@ describe('leaving', () => {
     await press('button', /^Home/);
     await storedOnDevice(drink);
     expect(await AsyncStorage.getItem('query-cache')).not.toContain('"myOptionIds":[');
+  });
+
+  test('a comment that is answered after its writer has left leaves the next draft alone', async () => {
+    const ada = await server.member();
+    const topic = await ada.publish();
+    await launch({ as: ada, path: `topic/${topic.id}/comments` });
+    const late = server.link().holdNextReply('POST /topics/:id/comments');
+    await type('Your comment', 'Tea');
+    await press('button', 'Comment');
+    await late.answered;
+    act(signOut);
+    await type('Your comment', 'Tea');
+    late.release();
+    await press('button', 'Comment');
+    await signInOnScreen(await server.member());
+    expect(await valueOf('Your comment')).toBe('Tea');
   });
 
   test.each([

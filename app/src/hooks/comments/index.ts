@@ -28,6 +28,8 @@ async function sendDraft(topicId: string, session: Session): Promise<Comment> {
       throw error;
     },
   );
+  // The drafts, and the screen, are somebody else's by now.
+  if (session.ended) return comment;
 
   const held = comment.status === 'hidden';
   const posted = held ? asStored(body) : comment.body;
