@@ -13,24 +13,6 @@ const resolveWith = (project) => ({
   'import-x/resolver-next': [createTypeScriptImportResolver({ project })],
 });
 
-/** Imports run one way: `files` may not reach up into any folder of `above`. */
-const layer = (files, above) => ({
-  files: files.map((folder) => `${folder}/**`),
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          {
-            group: above.flatMap((folder) => [`~/${folder}`, `~/${folder}/**`]),
-            message: 'Imports run one way.',
-          },
-        ],
-      },
-    ],
-  },
-});
-
 const missingInHermes = [
   ...['Segmenter', 'PluralRules', 'RelativeTimeFormat'].map((property) => ({
     object: 'Intl',
@@ -41,7 +23,16 @@ const missingInHermes = [
   { property: 'groupBy' },
 ].map((api) => ({ ...api, message: 'Hermes lacks this.' }));
 
+const inServer = (folders) => folders.map((folder) => `server/src/${folder}`);
 const serverEdges = ['controllers', 'express', 'middleware', 'live', 'jobs', 'stand-ins'];
+const oneWay = (target, from) => ({ target, from, message: 'Imports run one way.' });
+
+const serverZones = [
+  oneWay(inServer(['services', 'lib']), inServer(serverEdges)),
+  oneWay(inServer(['lib']), inServer(['services'])),
+  oneWay('contract/src', ['app', 'server', 'utils']),
+  { target: 'server/src/lib/db/backfills', from: 'server/src/lib/db/schema' },
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'app/ios', 'app/android', 'data', 'test-results']),
@@ -85,18 +76,9 @@ export default defineConfig(
       'no-restricted-syntax': ['error', ...missingSyntax],
     },
   },
-  layer(['server/src/services'], serverEdges),
-  layer(['server/src/lib'], ['services', ...serverEdges]),
   {
-    files: ['server/src/lib/db/backfills/**'],
-    rules: {
-      'import-x/no-restricted-paths': [
-        'error',
-        {
-          zones: [{ target: 'server/src/lib/db/backfills', from: 'server/src/lib/db/schema' }],
-        },
-      ],
-    },
+    files: ['{contract,server}/src/**'],
+    rules: { 'import-x/no-restricted-paths': ['error', { zones: serverZones }] },
   },
   ...appWiring,
   {

@@ -36,7 +36,7 @@ const zones = [
   })),
   {
     target: inSource(['views']),
-    from: inSource(['lib/http/api.ts', 'hooks/write/checked-call.ts']),
+    from: inSource(['lib/http/api.ts', 'lib/http/transport.ts', 'hooks/write/checked-call.ts']),
     message: 'A screen calls the server through its subject’s hooks.',
   },
 ];
@@ -46,15 +46,15 @@ export const missingSyntax = [
 ];
 
 const runsOnImport = {
-  selector: 'Program > :matches(ExpressionStatement, ForOfStatement, IfStatement)',
+  selector: 'Program > :statement:not(:declaration)',
   message: 'Nothing runs on import. Put it in a subject’s effects, or in startApp.',
 };
 
-/** @type {(importNames: string[], message: string) => import('eslint').Linter.RulesRecord} */
-const withoutFromReactQuery = (importNames, message) => ({
+/** @type {(restriction: object) => import('eslint').Linter.RulesRecord} */
+const restrictReactQuery = (restriction) => ({
   'no-restricted-imports': [
     'error',
-    { paths: [{ name: '@tanstack/react-query', importNames, message }] },
+    { paths: [{ name: '@tanstack/react-query', ...restriction }] },
   ],
 });
 
@@ -64,7 +64,10 @@ export const appWiring = [
     files: [`${source}/**`],
     rules: {
       'import-x/no-restricted-paths': ['error', { zones }],
-      ...withoutFromReactQuery(['useMutation'], 'Every write runs through useWrite.'),
+      ...restrictReactQuery({
+        importNames: ['useMutation'],
+        message: 'Every write runs through useWrite.',
+      }),
     },
   },
   {
@@ -75,9 +78,9 @@ export const appWiring = [
   },
   {
     files: [`${source}/views/**`],
-    rules: withoutFromReactQuery(
-      ['useMutation', 'useQuery', 'useInfiniteQuery', 'useQueryClient'],
-      'A screen reads and writes through its subject’s hooks.',
-    ),
+    rules: restrictReactQuery({
+      allowTypeImports: true,
+      message: 'A screen reads and writes through its subject’s hooks.',
+    }),
   },
 ];
