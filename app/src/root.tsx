@@ -41,6 +41,7 @@ function Screens({ session: { queryClient } }: { session: Session }): ReactNode 
           {(recovered) => <Router atHome={recovered} />}
         </CrashBoundary>
       </ActionSheetProvider>
+      <ConfirmHost />
     </QueryClientProvider>
   );
 }
@@ -59,7 +60,6 @@ export function Root(): ReactNode {
               <StatusBar style="light" />
               {/* Keyed, so that no screen keeps what one member typed or saw for the next. */}
               <Screens key={generation} session={session} />
-              <ConfirmHost />
               <ToastHost />
             </SecondTapGuard>
           </Themed>

@@ -8,7 +8,7 @@ type Stored = Record<string, unknown>;
 export interface OnDevice {
   name: string;
   version: number;
-  /** Reads the store from the device. */
+  /** Replaces the state with what the device holds. */
   read: () => Promise<void>;
   /** Takes a state that was kept elsewhere, at the version that it had then. */
   restore: (state: unknown, version: number) => void;
@@ -53,7 +53,7 @@ export function persistedStore<State extends object>(
       skipHydration: true,
       version,
       migrate,
-      merge: (stored, present) => withStoredFields(schema, present, stored),
+      merge: (stored) => withStoredFields(schema, initial, stored),
     }),
   );
   const onDevice: OnDevice = {

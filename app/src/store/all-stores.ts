@@ -50,8 +50,8 @@ export const memberStores: AnyStore[] = [
   useUnsentSettings,
 ];
 
-export async function readStores(): Promise<void> {
-  await Promise.all(
-    [...deviceStores, ...memberStores].map(async ({ onDevice }) => onDevice?.read()),
-  );
+/** Reads the store of that name, or all of them. */
+export async function readStores(name: string | null = null): Promise<void> {
+  const stores = [...deviceStores, ...memberStores].flatMap(({ onDevice }) => onDevice ?? []);
+  await Promise.all(stores.filter((one) => !name || one.name === name).map(({ read }) => read()));
 }

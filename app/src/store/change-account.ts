@@ -1,6 +1,8 @@
-// The three ways in which the device changes hands, and what each does to the stores.
+// The ways in which the device changes hands, and what each does to the stores.
 import type { SignedIn } from '@live-topic-voting/contract';
-import { memberStores, type AnyStore } from './all-stores';
+import type { Stop } from '~/lib/listeners';
+import { onStoredElsewhere } from '~/lib/other-tabs';
+import { memberStores, readStores, type AnyStore } from './all-stores';
 import { guest, useAbandonedTokens, useCredentials } from './credentials';
 import { useSetAside } from './set-aside';
 import { keepOnlyLookAndLanguage } from './settings';
@@ -64,4 +66,17 @@ export function continueAsGuest(): void {
   const { user } = useCredentials.getState();
   if (user) setDraftsAside(user.id);
   signOut();
+}
+
+async function takeFromOtherTab(name: string | null): Promise<void> {
+  const before = useCredentials.getState().user;
+  await readStores(name);
+  // The other tab has emptied the stores that are on the device.
+  if (before && before.id !== useCredentials.getState().user?.id)
+    memberStores.filter(({ onDevice }) => !onDevice).forEach(empty);
+}
+
+/** A browser's tabs share one storage. One that fell behind would write over the others' account. */
+export function followOtherTabs(): Stop {
+  return onStoredElsewhere((name) => void takeFromOtherTab(name));
 }

@@ -7,7 +7,7 @@ import { watchConnectivity } from '~/lib/connectivity';
 import { speak } from '~/lib/i18n';
 import { stopAll, type Stop } from '~/lib/listeners';
 import { readStores } from '~/store/all-stores';
-import { expireSetAsideDrafts } from '~/store/change-account';
+import { expireSetAsideDrafts, followOtherTabs } from '~/store/change-account';
 import { useClockOffset } from '~/store/clock-offset';
 import { useCredentials } from '~/store/credentials';
 import { useSettings } from '~/store/settings';
@@ -63,7 +63,7 @@ function keepClockOffset(): Stop {
 export function startApp(): Stop {
   let stopped = false;
   followAppState();
-  const stops = [watchConnectivity(), () => void (stopped = true)];
+  const stops = [watchConnectivity(), followOtherTabs(), () => void (stopped = true)];
   void readStores().then(() => {
     if (stopped) return;
     expireSetAsideDrafts();

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
+import type { Stop } from '~/lib/listeners';
+import { navigationRef } from '~/lib/nav/navigation-ref';
 import { space, themedStyles } from '~/lib/theme';
 import { Button } from '../button';
 import { Card } from '../card';
@@ -22,11 +24,24 @@ export function ask(question: Question): Promise<string | null> {
   });
 }
 
+const cancel = (): void => useAsking.getState().question?.answer(null);
+
+/** The browser's Back, or Sign-in, can take away the screen that asked. */
+function cancelOnLeaving(): Stop {
+  const asker = navigationRef.getCurrentRoute()?.key;
+  return navigationRef.addListener('state', () => {
+    if (navigationRef.getCurrentRoute()?.key !== asker) cancel();
+  });
+}
+
 /** Alert does nothing in a browser, so the dialog is drawn here. */
 export function ConfirmHost(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { question } = useAsking();
+  useEffect(() => question && cancelOnLeaving(), [question]);
+  // It is mounted for one session, and no question is left for the next.
+  useEffect(() => cancel, []);
   if (!question) return null;
 
   const { title, message, actions, answer } = question;
