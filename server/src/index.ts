@@ -1,4 +1,4 @@
-import { systemClock } from './lib/clock';
+import { steadyClock } from './lib/clock';
 import { requireEncryptedTransport, type Config } from './lib/config';
 import { openStoredDatabase } from './lib/db/open-stored';
 import { createLogger } from './lib/logger';
@@ -14,7 +14,7 @@ export async function startStoredServer(config: Config): Promise<RunningServer> 
     config,
     log,
     database: await openStoredDatabase(config, log),
-    clock: systemClock,
+    clock: steadyClock(),
     mailer: createMailer(config, log),
     signInPolicy: realSignInPolicy,
   });

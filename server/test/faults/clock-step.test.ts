@@ -1,5 +1,5 @@
-import { afterEach, beforeEach, expect, test } from 'vitest';
-import { HOUR } from '~/lib/clock';
+import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { DAY, HOUR, MINUTE, steadyClock } from '~/lib/clock';
 import { loadTopicRow } from '~/services/topics/topic-row';
 import { ballotQueue } from '~/services/voting/ballot-queue';
 import { connectLive } from '../support/live-client';
@@ -61,4 +61,30 @@ test('an answered Pulse question cannot be moved or withdrawn after the clock st
   expect(await outcome(move)).toBe('409 pulse_published');
   const withdrawal = moderator.call('DELETE /moderation/pulse/:id', { id });
   expect(await outcome(withdrawal)).toBe('409 pulse_published');
+});
+
+test('a topic that closed at its deadline stays closed when the machine’s clock steps back', async () => {
+  const machine = { time: Date.now(), elapsed: 0 };
+  const pass = (ms) =>
+    Object.assign(machine, { time: machine.time + ms, elapsed: machine.elapsed + ms });
+  const clock = steadyClock(
+    () => machine.time,
+    () => machine.elapsed,
+  );
+  const steady = await startTestServer({ parts: { clock } });
+  onTestFinished(steady.stop);
+  const [author, late] = await steady.members(2);
+  const topic = await author.publish({ durationMinutes: 60 });
+  pass(61 * MINUTE);
+  expect(await steady.guest.read(topic)).toMatchObject({ status: 'closed' });
+
+  machine.time -= HOUR;
+  expect(await outcome(late.tryVote(topic, 0))).toBe('403 topic_closed');
+  const aheadMs = () => clock.now().getTime() - machine.time;
+  for (const expected of [HOUR / 2, 0, 0]) {
+    pass(HOUR);
+    expect(aheadMs()).toBe(expected);
+  }
+  machine.time -= 2 * DAY;
+  expect(aheadMs()).toBe(0);
 });
