@@ -20,8 +20,12 @@ export const dueWork: Job[] = [
   purgeScoreChanges,
 ];
 
-/** Runs the jobs now and every minute. Returns how to stop. */
-export function startJobs(context: Context, database: Database): () => Promise<void> {
+/** Runs the jobs now, and again after each wait. Returns how to stop. */
+export function startJobs(
+  context: Context,
+  database: Database,
+  everyMs = MINUTE,
+): () => Promise<void> {
   const maintain: Job = () => maintainEmbedded(database);
   const jobs = database.embedded ? [...dueWork, maintain] : dueWork;
   const runAll = async (): Promise<void> => {
@@ -36,7 +40,7 @@ export function startJobs(context: Context, database: Database): () => Promise<v
     while (!stopping.signal.aborted) {
       await runAll();
       // A timer, because a schedule by the time of day would pause when the clock steps back.
-      await sleep(MINUTE, undefined, stopping).catch(() => undefined);
+      await sleep(everyMs, undefined, stopping).catch(() => undefined);
     }
   };
   const running = repeat();
