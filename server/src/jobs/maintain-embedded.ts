@@ -1,4 +1,5 @@
 import type { Database } from '~/lib/db/database';
+import { restAfter } from '~/lib/rest-after';
 
 /**
  * Autovacuum's own thresholds, over the catalogs too. Every statement holds the only connection, so a
@@ -21,6 +22,10 @@ export async function maintainEmbedded({ db, isBeingCopied }: Database): Promise
   if (isBeingCopied?.()) return;
   await db.execute('select pg_stat_force_next_flush()');
   const { rows } = await db.execute<{ statement: string }>(choresDue);
-  for (const { statement } of rows) await db.execute(statement);
+  for (const { statement } of rows) {
+    const began = performance.now();
+    await db.execute(statement);
+    await restAfter(began, 3);
+  }
   await db.execute('checkpoint');
 }

@@ -1,14 +1,13 @@
 import { limits } from '@live-topic-voting/contract';
-import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { SECOND } from '~/lib/clock';
 import { perServer, type Context } from '~/lib/context';
 import type { Tx } from '~/lib/db/database';
 import { Refusal } from '~/lib/refusal';
+import { restAfter } from '~/lib/rest-after';
 
 /** Small, because on the embedded database a vote may have to wait for one batch. */
 const batchSize = 50;
-const longestRestMs = 100;
 const signInLock = 0x17_70_02;
 
 /** Reads what a batch needs, decides its requests in order, and writes. One outcome for each. */
@@ -52,9 +51,7 @@ export function signInStep<Request, Result>(
     } catch (error) {
       for (const { reject } of batch) reject(error);
     }
-    // In a crowd, rest for three times the batch's length, so that a vote meets one batch at most.
-    if (turn.pendingCount > 0 && context.signInPolicy.throttled)
-      await sleep(Math.min(3 * (performance.now() - began), longestRestMs));
+    if (turn.pendingCount > 0 && context.signInPolicy.throttled) await restAfter(began, 3);
   }
 
   return (context, request) =>

@@ -7,7 +7,9 @@ import { perServer, type Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { users } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
+import { restAfter } from '~/lib/rest-after';
 import { settingsOf } from '../accounts/settings';
+import type { ExportPart } from './export-part';
 import { exportParts } from './export-parts';
 
 const exportsOf = perServer(() => ({
@@ -15,6 +17,13 @@ const exportsOf = perServer(() => ({
   /** However many members export at once, a vote waits behind one batch at most. */
   oneBatchAtATime: pLimit(1),
 }));
+
+async function nextBatch(batches: ReturnType<ExportPart>): Promise<object[] | void> {
+  const began = performance.now();
+  const { value } = await batches.next();
+  if (value) await restAfter(began, 1);
+  return value;
+}
 
 async function* exportJson(context: Context, member: User): AsyncGenerator<string> {
   const { db, clock } = context;
@@ -31,9 +40,9 @@ async function* exportJson(context: Context, member: User): AsyncGenerator<strin
     yield `,"${name}":[`;
     const batches = part(context, member);
     for (let separator = ''; ; separator = ',') {
-      const { done, value } = await exportsOf(context).oneBatchAtATime(() => batches.next());
-      if (done) break;
-      yield separator + JSON.stringify(value).slice(1, -1);
+      const batch = await exportsOf(context).oneBatchAtATime(nextBatch, batches);
+      if (!batch) break;
+      yield separator + JSON.stringify(batch).slice(1, -1);
     }
     yield ']';
   }
