@@ -47,6 +47,7 @@ test('400 codes all pass through a server that allows three connections', async 
   const outcomes = await Promise.all(emails.map((to) => mailer.sendCode(to, code)));
   expect(outcomes).toEqual(times(400, () => 'accepted'));
   expect(await Promise.all(emails.map(server.codeFor))).toEqual(times(400, () => code));
+  expect(mailer.logged()).toMatch(/Too many connected.*maxConnections/);
 });
 
 test('a member is answered while a slow server still holds the mail, which then arrives', async () => {
@@ -77,6 +78,13 @@ test('a refusal is reported at once, and logged without the address', async () =
   expect([await mailer.sendCode(email, code), attempts]).toEqual(['refused', 1]);
   expect(mailer.logged()).toContain('550 5.1.1');
   expect(mailer.logged()).not.toContain('ann@');
+});
+
+test('an address that no mail can be sent to is logged with a cause, and not quoted', async () => {
+  const mailer = mailerFor((await mailServer()).url);
+  expect(await mailer.sendCode('.ann@example.com', code)).toBe('refused');
+  expect(mailer.logged()).toContain('"cause":"A malformed address"');
+  expect(mailer.logged()).not.toContain('ann');
 });
 
 test('a wrong password is logged as such, and not quoted', async () => {

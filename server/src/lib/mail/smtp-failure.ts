@@ -31,8 +31,10 @@ const advice: Record<string, string> = {
     'The server would not start TLS. Use smtps://, or add ?requireTLS=false to SMTP_URL to send in clear',
   'MAIL FROM': 'Check that the server lets this account send as MAIL_FROM',
   'RCPT TO': 'If it happens for every address, check that the server lets this account relay',
+  API: 'If it happens for every address, check MAIL_FROM',
   EAUTH: 'Check the user and the password in SMTP_URL, which must be percent-encoded',
   EDNS: unreachable,
+  EPROTOCOL: 'If the server limits connections, add ?maxConnections= with its limit to SMTP_URL',
   ESOCKET: unreachable,
   ETLS: unreachable,
   ETIMEDOUT: 'The server is slow, or a firewall blocks its port',
@@ -42,10 +44,12 @@ const advice: Record<string, string> = {
 export function describeFailure(error: Error): object {
   const { code = '', command = '', message, response = '' } = error as SmtpError;
   const mayQuoteMail = command !== 'MAIL FROM' && (code === 'EENVELOPE' || code === 'EMESSAGE');
+  // With no reply, it was Nodemailer that would not send it.
+  const status = /^\d{3}([ -]\d\.\d+\.\d+)?/.exec(response)?.[0] ?? 'A malformed address';
   return {
     code,
     command,
-    cause: mayQuoteMail ? /^\d{3}([ -]\d\.\d+\.\d+)?/.exec(response)?.[0] : message,
+    cause: mayQuoteMail ? status : message,
     advice: advice[command] ?? advice[code],
   };
 }
