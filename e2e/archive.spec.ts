@@ -79,9 +79,7 @@ test('a Joined card tells my share, the leader or a tie, and the summary counts 
   await expect(topicCard(page, commute)).toContainText('Your vote · TiedBus50%TiedBike50%');
   await expect(topicCard(page, snack)).toContainText(/Your vote · LeadingNuts100%.*left/);
   await expect(page.getByLabel('Topics joined, 3')).toBeVisible();
-  await expect(
-    page.getByLabel('With the leading option, 50%, In 1 of 2 closed topics'),
-  ).toBeVisible();
+  await expect(page.getByLabel('With the top option, 50%, In 1 of 2 closed topics')).toBeVisible();
   // They closed before this device knew of the account.
   await expect(shown(page, 'Closed since you last looked')).toHaveCount(0);
 });

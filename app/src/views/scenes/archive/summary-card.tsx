@@ -54,7 +54,7 @@ export function SummaryCard(): ReactNode {
       <View style={styles.rule} />
       <Figure
         icon="trophy-outline"
-        label={t('With the leading option')}
+        label={t('With the top option')}
         value={closed > 0 ? `${percentOf(withLeader, closed)}%` : undefined}
         detail={
           closed > 0
