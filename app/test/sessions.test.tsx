@@ -135,12 +135,14 @@ describe('leaving', () => {
   test('a sign-out made offline reaches the server, even after a restart', async () => {
     const ada = await server.member();
     await launch({ as: ada, path: 'profile' });
+    const mend = server.link().interceptAll('POST /auth/signout', async () => undefined);
     act(() => onlineManager.setOnline(false));
     await press('button', 'Sign out');
     await expectShown('Have your say');
     await restart();
     expect(await statusFor(ada)).toBe(200);
 
+    mend();
     act(() => onlineManager.setOnline(true));
     await waitFor(async () => expect(await statusFor(ada)).toBe(401));
     expect(screen.queryByText(signedOut)).toBeNull();

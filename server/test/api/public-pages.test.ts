@@ -85,12 +85,14 @@ test('the OpenAPI document describes each route with its status, and no stand-in
   const described = Object.entries(paths).flatMap(([path, methods]) =>
     Object.entries(methods).map(([method, { responses }]) => [
       `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`,
-      Number(Object.keys(responses)[0]),
+      Object.keys(responses)
+        .map(Number)
+        .filter((status) => status < 300),
     ]),
   );
   expect(described.sort()).toEqual(
     Object.entries(routes)
-      .map(([name, { status }]) => [name, status])
+      .map(([name, { status, dryRunStatus }]) => [name, [dryRunStatus ?? [], status].flat()])
       .sort(),
   );
 });

@@ -73,8 +73,10 @@ test('a folder belongs to one process, and its database to one user', async () =
   const { url } = await serve(storage);
 
   await expectOneLine(storage, /^The data folder .* is in use by another process$/);
-  const backup = await runToEnd(['backup', join(scratchFolder(), 'backup')], storage);
-  expect(backup).toEqual({ code: 1, output: expect.stringContaining('is in use') });
+  const backup = join(scratchFolder(), 'backup');
+  expect((await runToEnd(['backup', backup], storage)).code).toBe(0);
+  const restore = await runToEnd(['restore', backup], storage);
+  expect(restore).toEqual({ code: 1, output: expect.stringContaining('is in use') });
   expect((await caller(url).call('GET /health')).status).toBe(200);
   expect(statSync(join(storage.DATA_DIR, 'database')).mode & 0o777).toBe(0o700);
 });
