@@ -136,6 +136,8 @@ test('a link lets neither a member nor a guest into Moderation', async ({ device
       'moderation/pulse',
       'moderation/pulse/new',
       'moderation/community',
+      'moderation/community/categories',
+      'moderation/community/usage',
       `moderation/members/${unknownId}`,
       `moderation/suspend/${unknownId}`,
     ]) {

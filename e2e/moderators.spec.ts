@@ -183,7 +183,7 @@ for (const [name, look] of Object.entries(looks)) {
     await check(row(page, 'Suspended a member and hid their posts'));
     await page.goto(`/app/moderation/members/${ada.user.id}`);
     await check(row(page, 'Hidden by suspension'));
-    await page.goto('/app/moderation/community');
+    await page.goto('/app/moderation/community/held-words');
     await check(button(page, 'Remove casino'));
   });
 }

@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#BC4B08" />
     <link rel="icon" href="/app/favicon.ico" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -25,7 +27,7 @@
       }
       /* Shown until the app has loaded, which takes a while on a slow link. */
       #root:empty::before {
-        content: 'Live Topic Voting';
+        content: attr(data-name);
         flex: 1;
         align-self: start;
         font:
@@ -35,6 +37,9 @@
           Roboto,
           sans-serif;
         text-align: center;
+        white-space: nowrap;
+        overflow: hidden;
+        text-overflow: ellipsis;
         color: #fff;
         background: #bc4b08;
       }
@@ -74,6 +79,6 @@
   </head>
   <body>
     <noscript>Live Topic Voting needs JavaScript.</noscript>
-    <main id="root"></main>
+    <main id="root" data-name="Live Topic Voting"></main>
   </body>
 </html>

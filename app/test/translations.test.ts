@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
-  categoryNames,
+  starterCategoryNames,
   fieldMessages,
   languages,
   refusals,
@@ -55,7 +55,7 @@ const sentences = [
   ...Object.values(refusals).map(({ message }) => message),
   ...Object.values(fieldMessages),
   ...Object.values(sheetMessages),
-  ...Object.values(categoryNames),
+  ...Object.values(starterCategoryNames),
   ...(['offline', 'timeout', 'bad_reply'] as const).map((mishap) => ApiError.from(mishap).message),
   resultsNotice,
 ];

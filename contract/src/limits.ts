@@ -21,6 +21,15 @@ export const limits = {
   /** How many of a member's latest reports keep their targets collapsed for that member. */
   reportsCollapsed: 1000,
   heldWords: 500,
+  communityName: { min: 0, max: 40 },
+  communityAbout: { min: 0, max: 140 },
+  communityRules: { min: 0, max: 2000 },
+  emailDomains: 20,
+  categoryName: { min: 1, max: 30 },
+  /** Retired ones count. */
+  categories: 100,
+  appointedModerators: 100,
+  usageDays: 30,
   decisionReason: { min: 0, max: 300 },
   decisionsAtOnce: 50,
   suspensionHours: 366 * 24,

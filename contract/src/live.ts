@@ -44,6 +44,8 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('account') }),
   /** To moderators, when the queue, the log or the community's settings may have changed. */
   z.object({ type: z.literal('moderation') }),
+  /** To everyone, when what the community says of itself, or its categories, may have changed. */
+  z.object({ type: z.literal('community') }),
   /** `now` is the server's clock in epoch ms. */
   z.object({ type: z.literal('pong'), now: z.number() }),
   z.object({

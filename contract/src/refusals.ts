@@ -11,6 +11,8 @@ export const refusals = {
   deletion_pending: { status: 403, message: 'This account is being deleted' },
   suspended: { status: 403, message: 'Your account is suspended' },
   moderators_only: { status: 403, message: 'Only moderators can do this' },
+  owners_only: { status: 403, message: 'Only owners can do this' },
+  domain_not_allowed: { status: 403, message: 'This community is not open to that address' },
   moderator_protected: { status: 403, message: 'A moderator cannot be suspended' },
   not_yours: { status: 403, message: 'Only its author can do this' },
   own_content: { status: 403, message: 'You cannot report your own content' },
@@ -27,6 +29,10 @@ export const refusals = {
     status: 409,
     message: 'This mailbox already has an account. Sign in with the address you first used',
   },
+  category_taken: { status: 409, message: 'A category already has this name' },
+  last_category: { status: 409, message: 'Keep at least one category' },
+  member_suspended: { status: 409, message: 'Lift this member’s suspension first' },
+  owner_protected: { status: 409, message: 'An owner is always a moderator' },
   pulse_published: { status: 409, message: 'This question is already published' },
   decision_replaced: { status: 409, message: 'A later decision has replaced this one' },
   too_large: { status: 413, message: 'The request is too large' },
@@ -38,6 +44,14 @@ export const refusals = {
   too_many_saves: {
     status: 422,
     message: `You can save at most ${limits.saves} topics. Unsave one first`,
+  },
+  too_many_categories: {
+    status: 422,
+    message: `There can be at most ${limits.categories} categories. Rename one instead`,
+  },
+  too_many_moderators: {
+    status: 422,
+    message: `You can appoint at most ${limits.appointedModerators} moderators`,
   },
   too_many_passkeys: { status: 422, message: `You can have at most ${limits.passkeys} passkeys` },
   too_many_topics: {

@@ -30,7 +30,7 @@ test.each([
   ['a long title', { title: 'x'.repeat(141) }, 'title', 'title'],
   ['a NUL', { title: 'Tea or\0 coffee?' }, 'title', 'unstorableText'],
   ['a long description', { description: 'x'.repeat(1001) }, 'description', 'description'],
-  ['an unknown category', { categoryId: 'gossip' }, 'categoryId', 'category'],
+  ['a category’s name for its id', { categoryId: 'Food & drink' }, 'categoryId', 'category'],
   ['one option', { options: ['Tea'] }, 'options', 'tooFewOptions'],
   ['nine options', { options: [...'abcdefghi'] }, 'options', 'tooManyOptions'],
   ['a blank option', { options: ['Tea', ' '] }, 'options.1', 'optionLabel'],

@@ -13,7 +13,7 @@ export interface MailServer {
 interface MailServerOptions extends SMTPServerOptions {
   port?: number;
   /** Runs before a mail is taken. It may be slow, and refuses the mail by rejecting. */
-  inspect?: (email: string) => Promise<unknown>;
+  inspect?: (email: string, mail: string) => Promise<unknown>;
 }
 
 /** A real SMTP server on loopback, with no TLS unless the options allow STARTTLS. */
@@ -26,7 +26,7 @@ export async function startMailServer({
   const arrivals = new EventEmitter().setMaxListeners(0);
 
   async function take(email: string, mail: string): Promise<void> {
-    await inspect?.(email);
+    await inspect?.(email, mail);
     codes.set(email, /Enter (\d{6})/.exec(mail)?.[1] ?? '');
     arrivals.emit(email);
   }

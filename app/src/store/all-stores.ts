@@ -5,6 +5,7 @@ import { useInstallation } from '~/lib/push/installation';
 import { useLocalPush } from '~/lib/push/local-push';
 import { useClockOffset } from './clock-offset';
 import { useCommentDrafts } from './comment-drafts';
+import { useCommunity } from './community';
 import { useAbandonedTokens, useCredentials } from './credentials';
 import { useLedger } from './notifications';
 import { useOnboarding } from './onboarding';
@@ -25,6 +26,7 @@ export type AnyStore = StoreApi<object> & { onDevice?: OnDevice };
 export const deviceStores: AnyStore[] = [
   useAbandonedTokens,
   useClockOffset,
+  useCommunity,
   useCredentials,
   useInstallation,
   useLedger,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { categoryIds, categoryIdSchema } from '../shapes/category';
+import { limits } from '../limits';
+import { categoryIdSchema } from '../shapes/category';
 import { boundedArray, boundedString, emptySchema, timeSchema } from '../shapes/common';
 import type { RouteTable } from './route';
 
@@ -18,7 +19,7 @@ export const settingsSchema = z.object({
   notifyClosing: z.boolean(),
   pushToken: boundedString(512).nullable(),
   /** Category ids that pickers list first. */
-  interests: boundedArray(z.array(categoryIdSchema), categoryIds.length),
+  interests: boundedArray(z.array(categoryIdSchema), limits.categories),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

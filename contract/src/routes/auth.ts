@@ -22,6 +22,21 @@ export const emailSchema = boundedString(320, fieldMessages.email)
   .max(254, fieldMessages.email)
   .check(z.email({ pattern: z.regexes.html5Email, error: fieldMessages.email }));
 
+/** As an address's domain is stored: in lower case and punycode. It may be typed as `@school.example`. */
+export const emailDomainSchema = boundedString(320, fieldMessages.emailDomain)
+  .overwrite((text) => plainAddress(asTyped(text).replace(/^@?\*?\.?/, '')))
+  .max(253, fieldMessages.emailDomain)
+  .regex(/^(?:(?!-)[a-z\d-]{1,63}(?<!-)\.)+[a-z][a-z\d-]{1,62}$/, fieldMessages.emailDomain);
+
+export const readableDomain = (domain: string): string => {
+  try {
+    return punycode.toUnicode(domain);
+  } catch {
+    // A label can begin with xn-- and yet not be punycode.
+    return domain;
+  }
+};
+
 const codeSchema = boundedString(64, fieldMessages.code)
   .overwrite((code) => asTyped(code).replace(/[\s\p{Pd}]/gu, ''))
   .regex(/^\d{6}$/, fieldMessages.code);

@@ -2,9 +2,9 @@ import type { z } from 'zod';
 
 /**
  * Who may call. `public` ignores any token; `guest` needs none, but checks one that is sent;
- * `active` is a member who is not suspended.
+ * `active` is a member who is not suspended; `owner` is a moderator in MODERATOR_EMAILS.
  */
-export type Access = 'public' | 'guest' | 'member' | 'active' | 'moderator';
+export type Access = 'public' | 'guest' | 'member' | 'active' | 'moderator' | 'owner';
 
 export interface Route {
   summary: string;

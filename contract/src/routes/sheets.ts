@@ -22,7 +22,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-const timeZoneSchema = boundedString(64, sheetMessages.timeZone).refine(
+export const timeZoneSchema = boundedString(64, sheetMessages.timeZone).refine(
   isTimeZone,
   sheetMessages.timeZone,
 );

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { categorySchema } from '../shapes/category';
 import {
   boundedArray,
   boundedString,
@@ -94,13 +93,6 @@ export const topicRoutes = {
     access: 'member',
     input: emptySchema,
     output: z.object({ limitedUntil: timeSchema.nullable() }),
-    status: 200,
-  },
-  'GET /categories': {
-    summary: 'Every category',
-    access: 'guest',
-    input: emptySchema,
-    output: pageOf(categorySchema),
     status: 200,
   },
 } as const satisfies RouteTable;

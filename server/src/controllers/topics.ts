@@ -1,13 +1,12 @@
 import type { topicRoutes } from '@live-topic-voting/contract';
 import { idempotencyKeyOf } from '~/middleware/idempotency';
-import { listCategories } from '~/services/categories/list-categories';
 import { readFeed } from '~/services/feeds/read-feed';
 import { closeTopic } from '~/services/topics/close-topic';
 import { publishTopic, readTopicLimit } from '~/services/topics/publish-topic';
 import { listMyTopics, readTopic } from '~/services/topics/read-topic';
 import { castVote } from '~/services/voting/cast-vote';
 import { readInsights } from '~/services/voting/insights';
-import { wholeList, type Controllers } from './controller';
+import { type Controllers } from './controller';
 
 export const topicControllers: Controllers<typeof topicRoutes> = {
   'POST /topics/:id/votes': ({ context, caller, input }) =>
@@ -21,5 +20,4 @@ export const topicControllers: Controllers<typeof topicRoutes> = {
     readInsights(context, input.id, caller),
   'GET /me/topics': ({ context, caller, input }) => listMyTopics(context, caller, input.cursor),
   'GET /me/topic-limit': ({ context, caller }) => readTopicLimit(context, caller),
-  'GET /categories': ({ context }) => wholeList(listCategories(context)),
 };

@@ -12,6 +12,7 @@ import escape from 'escape-html';
 import type { RequestHandler } from 'express';
 import type { Context } from '~/lib/context';
 import { asRefusal, found } from '~/lib/refusal';
+import { nameOnPages } from '~/services/community/settings';
 import { readTopic } from '~/services/topics/read-topic';
 
 const style = `
@@ -20,22 +21,22 @@ const style = `
   body { margin: 0; background: var(--page); color: var(--text); font: 1rem/1.4 system-ui, sans-serif; overflow-wrap: anywhere }
   header { background: var(--chrome); color: #FFF; padding: 14px; text-align: center; font-size: 1.125rem }
   main { max-width: 36rem; margin: 8px auto; padding: 16px; background: var(--card); border: 1px solid var(--line); border-radius: 8px }
-  h1 { font-size: 1.375rem; margin: 0 } p { white-space: pre-line } small { color: var(--muted) } h1, p, bdi { overflow: hidden }
+  h1 { font-size: 1.375rem; margin: 0 } p { white-space: pre-line } small { color: var(--muted) } header, h1, p, bdi { overflow: hidden }
   ul { list-style: none; padding: 0 } li { display: flex; justify-content: space-between; gap: 16px; padding: 12px 0; border-top: 1px solid var(--line) }
   b { white-space: nowrap } a { display: block; padding: 12px; text-align: center; font-weight: bold; color: var(--action) }
   a.primary { background: var(--chrome); color: #FFF; border-radius: 4px; text-decoration: none }`;
 
-function page(title: string, head: string, body: string): string {
+function page(name: string, title: string, head: string, body: string): string {
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escape(title)}</title><link rel="icon" href="/app/favicon.ico">${head}<style>${style}</style></head>
-<body><header>Live Topic Voting</header><main><h1 dir="auto">${escape(title)}</h1>${body}</main></body></html>`;
+<body><header dir="auto">${escape(name)}</header><main><h1 dir="auto">${escape(title)}</h1>${body}</main></body></html>`;
 }
 
-function previewTags(topic: Topic, url: string): string {
+function previewTags(name: string, topic: Topic, url: string): string {
   const tags = {
     'og:type': 'website',
-    'og:site_name': 'Live Topic Voting',
+    'og:site_name': name,
     'og:url': url,
     'og:title': cleanLine(topic.title),
     'og:description': topic.options.map(({ label }) => isolated(label)).join(' · '),
@@ -77,20 +78,24 @@ function topicBody(topic: Topic, scheme: string): string {
 export function sharedPage(context: Context): RequestHandler {
   return async (request, response) => {
     response.set('cache-control', 'no-store').type('html');
+    const naming = nameOnPages(context);
     try {
       const topic = await readTopic(
         context,
         found(idSchema.safeParse(request.params.id).data),
         null,
       );
-      const head = previewTags(topic, `${context.publicUrl()}/t/${topic.id}`);
+      const name = await naming;
+      const head = previewTags(name, topic, `${context.publicUrl()}/t/${topic.id}`);
       response.send(
-        page(cleanLine(topic.title), head, topicBody(topic, context.config.APP_SCHEME)),
+        page(name, cleanLine(topic.title), head, topicBody(topic, context.config.APP_SCHEME)),
       );
     } catch (error) {
       const { status, message } = refusals[asRefusal(error, context.log).code];
       const title = status < 500 ? refusals.topic_hidden.message : message;
-      response.status(status).send(page(title, '', '<a href="/app/">See other topics</a>'));
+      response
+        .status(status)
+        .send(page(await naming, title, '', '<a href="/app/">See other topics</a>'));
     }
   };
 }

@@ -8,6 +8,7 @@ export const changeKinds = [
   'activityRead',
   'pulse',
   'moderation',
+  'community',
 ] as const;
 type ChangeKind = (typeof changeKinds)[number];
 

@@ -96,6 +96,10 @@ export function startLive(context: Context, server: Server): () => void {
       'moderation',
       coalesced(() => members.announceModeration()),
     )
+    .on(
+      'community',
+      coalesced(() => forEachYielding(peers, (peer) => peer.send({ type: 'community' }))),
+    )
     .on('resync', () => {
       subscriptions.checkDeadlines();
       catchUp();

@@ -4,6 +4,7 @@ import type { Context } from '~/lib/context';
 import { Refusal } from '~/lib/refusal';
 import { digest } from '~/lib/secrets';
 import type { Viewer } from '~/services/accounts/member';
+import { ownsCommunity } from '~/services/accounts/role';
 import { memberOfSession } from '~/services/accounts/sessions';
 
 export function bearerToken({ headers }: Request): string | undefined {
@@ -21,8 +22,10 @@ export async function authenticate(
 
   const member = token && (await memberOfSession(context, digest(token)));
   if (!member) throw new Refusal('sign_in_required');
-  if (access === 'moderator' && member.role !== 'moderator') throw new Refusal('moderators_only');
-  if ((access === 'active' || access === 'moderator') && member.status !== 'active')
-    throw new Refusal('suspended');
+  if (access === 'guest' || access === 'member') return member;
+  if (access !== 'active' && member.role !== 'moderator') throw new Refusal('moderators_only');
+  if (member.status !== 'active') throw new Refusal('suspended');
+  if (access === 'owner' && !(await ownsCommunity(context, member)))
+    throw new Refusal('owners_only');
   return member;
 }

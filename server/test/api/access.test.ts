@@ -1,4 +1,5 @@
 import { routes } from '@live-topic-voting/contract';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { topicInput } from '../support/api-client';
 import { createAuthenticator } from '../support/authenticator';
@@ -54,6 +55,9 @@ async function newPasskey(member, device = createAuthenticator(server.context.pu
 }
 const passkey = async ({ owner }, device = undefined) =>
   owner.ok('POST /auth/passkeys/register', await newPasskey(owner, device));
+
+const newCategory = async () => ({ name: randomUUID().slice(0, 8) });
+const colleague = async () => ({ handle: (await server.member()).user.handle });
 
 const callers = ['guest', 'owner', 'another member', 'suspended owner', 'moderator'];
 const ok = 'ok';
@@ -155,6 +159,15 @@ const table = {
   'GET /community': [anyone, nothing],
   'GET /moderation/community': [moderators, nothing],
   'PUT /moderation/community': [moderators, async () => ({ heldWords: ['casino'] })],
+  'POST /moderation/categories': [moderators, newCategory],
+  'PUT /moderation/categories/:categoryId': [
+    moderators,
+    async () => ({ categoryId: 'games', position: 0 }),
+  ],
+  'GET /moderation/moderators': [moderators, nothing],
+  'POST /moderation/moderators': [moderators, colleague],
+  'DELETE /moderation/moderators/:userId': [moderators, ownerId],
+  'GET /moderation/usage': [moderators, busy],
 
   'POST /auth/code': [anyone, async ({ owner }) => ({ email: owner.email })],
   'POST /auth/verify': [anyone, () => fixedCode('new@example.com')],

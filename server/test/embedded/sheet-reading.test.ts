@@ -1,4 +1,4 @@
-import { categoryNames, fieldMessages, sheetMessages } from '@live-topic-voting/contract';
+import { starterCategoryNames, fieldMessages, sheetMessages } from '@live-topic-voting/contract';
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
@@ -131,7 +131,7 @@ describe('categories', () => {
     const folder = `app/assets/locales/${language}`;
     const files = readdirSync(folder).map((name) => readFileSync(`${folder}/${name}`, 'utf8'));
     const shown = Object.assign({}, ...files.map((json) => JSON.parse(json)));
-    for (const name of Object.values(categoryNames))
+    for (const name of Object.values(starterCategoryNames))
       expect(categoryTranslations[name][language]).toBe(shown[name]);
   });
 });

@@ -109,9 +109,10 @@ const names = Object.keys(routes).sort((a, b) => lateness(a) - lateness(b));
 
 test.each(names)('%s answers any input in good order', async (name) => {
   const route = routes[name];
-  const newCaller = () => (route.access === 'moderator' ? moderator : server.member());
+  const moderates = route.access === 'moderator' || route.access === 'owner';
+  const newCaller = () => (moderates ? moderator : server.member());
   const fields = fieldsOf(route);
-  let member = route.access === 'moderator' || endsSignIn(name) ? await newCaller() : author;
+  let member = moderates || endsSignIn(name) ? await newCaller() : author;
   let pastValidation = 0;
   const [valid] = fc.sample(fc.record(fields), { seed: fuzzing.seed, numRuns: 1 });
   const oversized = Object.keys(fields).flatMap((field) =>

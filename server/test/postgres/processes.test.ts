@@ -139,3 +139,20 @@ test('processes that run the same job together do its work once, and change no c
   });
   expect(await seeded.election.audit(leaving)).toMatchObject({ miscounted: 0 });
 });
+
+test('a name, a category and an appointment made on one hold on the other at once', async () => {
+  const [here, there] = nextMember();
+  const live = await connectLive(there);
+  await moderator.ok('PUT /moderation/community', { name: 'Hill School' });
+  const { id } = await moderator.ok('POST /moderation/categories', { name: 'Clubs' });
+  const { handle } = await here.ok('GET /me');
+  const { userId } = await moderator.ok('POST /moderation/moderators', { handle });
+  expect((await guests[1].ok('GET /community')).name).toBe('Hill School');
+  expect((await there.publishPulse({ categoryId: id })).categoryId).toBe(id);
+  await expect
+    .poll(() => live.messages.map(({ type }) => type))
+    .toEqual(expect.arrayContaining(['community', 'account']));
+
+  await moderator.ok('DELETE /moderation/moderators/:userId', { userId });
+  expect((await there.call('GET /moderation/queue')).status).toBe(403);
+});

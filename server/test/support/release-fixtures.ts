@@ -1,3 +1,4 @@
+import { starterCategories } from '@live-topic-voting/contract';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect } from 'vitest';
@@ -47,6 +48,11 @@ export async function expectDataWhole(release, storage) {
     ]);
 
     const topic = await member.read({ id: topicId });
+    expect(await member.all('GET /categories')).toEqual(starterCategories);
+    const added = await moderator.ok('POST /moderation/categories', { name: 'Clubs' });
+    expect(await member.all('GET /categories')).toEqual([...starterCategories, added]);
+    expect(starterCategories.map(({ id }) => id)).toContain(topic.categoryId);
+
     const voted = await (await signIn(url)).vote(topic, 0);
     expect(voted.participantCount).toBe(topic.participantCount + 1);
   } finally {

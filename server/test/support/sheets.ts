@@ -1,9 +1,9 @@
-import { categoryNames } from '@live-topic-voting/contract';
+import { starterCategoryNames } from '@live-topic-voting/contract';
 import Papa from 'papaparse';
 import { expect } from 'vitest';
 import readSheetFile from '~/services/pulse-import/sheet/sheet-thread';
 
-export const categories = Object.entries(categoryNames).map(([id, name]) => ({ id, name }));
+export const categories = Object.entries(starterCategoryNames).map(([id, name]) => ({ id, name }));
 const now = new Date('2027-01-06T12:00Z');
 
 export const read = (file, order = {}) =>

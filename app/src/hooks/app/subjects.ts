@@ -3,6 +3,7 @@ import { activitySubject } from '~/hooks/activity/effects';
 import { archiveSubject } from '~/hooks/archive/effects';
 import { blocksSubject } from '~/hooks/blocks/effects';
 import { commentsSubject } from '~/hooks/comments/effects';
+import { communitySubject } from '~/hooks/community/effects';
 import { feedSubject } from '~/hooks/feed/effects';
 import { moderationSubject } from '~/hooks/moderation/effects';
 import { mutesSubject } from '~/hooks/mutes/effects';
@@ -22,6 +23,7 @@ export const subjects: Subject[] = [
   archiveSubject,
   blocksSubject,
   commentsSubject,
+  communitySubject,
   feedSubject,
   moderationSubject,
   mutesSubject,

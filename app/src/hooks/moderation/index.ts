@@ -3,11 +3,20 @@ import type {
   MemberRecord,
   QueueItem,
   SuspendedMember,
+  Usage,
 } from '@live-topic-voting/contract';
 import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useList, type PagedQuery } from '~/hooks/cache/use-list';
+import { deviceTimeZone } from '~/lib/calendar';
 import { useUser } from '~/store/credentials';
-import { logList, memberQuery, queueCountQuery, suspendedList, targetLists } from './queries';
+import {
+  logList,
+  memberQuery,
+  queueCountQuery,
+  suspendedList,
+  targetLists,
+  usageQuery,
+} from './queries';
 
 export type TargetList = keyof typeof targetLists;
 
@@ -46,4 +55,8 @@ export function useMemberRecords(userIds: string[]): UseQueryResult<MemberRecord
   return useQueries({
     queries: userIds.map((userId) => ({ ...memberQuery.options({ userId }), ...alwaysReloaded })),
   });
+}
+
+export function useUsage(): UseQueryResult<Usage> {
+  return useQuery({ ...usageQuery.options({ timeZone: deviceTimeZone() }), ...alwaysReloaded });
 }

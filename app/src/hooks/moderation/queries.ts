@@ -40,6 +40,17 @@ export const settingsQuery = defineQuery({
   source: fromRoute('GET /moderation/community'),
 });
 
+export const moderatorsQuery = defineQuery({
+  prefix: [...moderationKey, 'moderators'],
+  source: fromRoute('GET /moderation/moderators'),
+});
+
+/** Under a key of its own, or every report would have it counted again. */
+export const usageQuery = defineQuery({
+  prefix: ['usage'],
+  source: fromRoute('GET /moderation/usage'),
+});
+
 const reloadsOf = perSession<{ running: Promise<void>; waiting?: Promise<void> }>(() => ({
   running: Promise.resolve(),
 }));

@@ -1,5 +1,6 @@
 import type { CommunitySettings, RequestOf } from '@live-topic-voting/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { communityChanged } from '~/hooks/community';
 import type { Session } from '~/hooks/session';
 import { useWrite, type FormOptions, type Write } from '~/hooks/write';
 import { checkedCall } from '~/hooks/write/checked-call';
@@ -12,38 +13,47 @@ export function useCommunitySettings(): UseQueryResult<CommunitySettings> {
   return useQuery({ ...settingsQuery.options({}), staleTime: 0 });
 }
 
-async function save(changes: Changes, { queryClient }: Session): Promise<void> {
+async function save(changes: Changes, session: Session): Promise<void> {
+  const { queryClient } = session;
   const saved = await checkedCall('PUT /moderation/community', changes);
   const queryKey = settingsQuery.key({});
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, saved);
+  if (!changes.heldWords) communityChanged(session);
 }
 
 export function useSaveCommunity(form: FormOptions<Changes, void>): Write<Changes, void> {
   return useWrite({ ...form, send: save });
 }
 
-const heldWordsKey = ['held words'];
+export type SettingList = 'heldWords' | 'emailDomains';
 
-/** The list is sent whole, so it is read first, or another moderator's words would be lost. */
-async function changeWords(change: (words: string[]) => string[], session: Session): Promise<void> {
-  const { heldWords } = await api('GET /moderation/community', {});
-  await save({ heldWords: change(heldWords) }, session);
+/** A list is sent whole, so it is read first, or what another moderator added would be lost. */
+async function changeList(
+  list: SettingList,
+  change: (items: string[]) => string[],
+  session: Session,
+): Promise<void> {
+  const settings = await api('GET /moderation/community', {});
+  await save({ [list]: change(settings[list]) }, session);
 }
 
-export function useHoldWords(form: FormOptions<string[], void>): Write<string[], void> {
+export function useAddToList(
+  list: SettingList,
+  form: FormOptions<string[], void>,
+): Write<string[], void> {
   return useWrite({
     ...form,
-    key: heldWordsKey,
-    send: (added: string[], session) => changeWords((words) => [...words, ...added], session),
+    key: [list],
+    send: (added: string[], session) => changeList(list, (items) => [...items, ...added], session),
   });
 }
 
-export function useRemoveHeldWord(): Write<string, void> {
+export function useRemoveFromList(list: SettingList): Write<string, void> {
   return useWrite({
-    key: heldWordsKey,
+    key: [list],
     overlaps: true,
     send: (removed: string, session) =>
-      changeWords((words) => words.filter((word) => word !== removed), session),
+      changeList(list, (items) => items.filter((item) => item !== removed), session),
   });
 }

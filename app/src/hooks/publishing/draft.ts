@@ -3,7 +3,6 @@ import {
   limits,
   newTopicSchema,
   textLength,
-  type CategoryId,
   type NewTopic,
   type PublishedTopic,
 } from '@live-topic-voting/contract';
@@ -72,7 +71,7 @@ export function withMarkers(options: DraftOption[], unmarked: UnmarkedRow[]): Dr
 /** Errors are untranslated, by field. An option's is under `option:<its key>`. */
 export function checkDraft(
   draft: Draft,
-  defaultCategory: CategoryId,
+  defaultCategory: string,
 ): { topic?: NewTopic; errors: Record<string, string> } {
   const filled = draft.options.filter(isFilled);
   const type = effectiveType(draft);
@@ -97,7 +96,7 @@ export function checkDraft(
 
 /** Whether publishing the draft as it stands would make this same topic. */
 export function isDraftOf(draft: Draft, published: PublishedTopic): boolean {
-  const { topic } = checkDraft(draft, published.categoryId as CategoryId);
+  const { topic } = checkDraft(draft, published.categoryId);
   if (!topic) return false;
   const { options, durationMinutes, description = null, maxChoices = 1, ...plain } = topic;
   const asked = { ...plain, description, maxChoices };

@@ -31,7 +31,7 @@ export function draftOf(topic: Topic): Draft {
     ...emptyDraft,
     title,
     description: description ?? '',
-    categoryId: categoryId as Draft['categoryId'],
+    categoryId,
     type,
     format,
     options: options.map(({ label }, key) => ({ key, label })),

@@ -2,6 +2,7 @@ import type { Language } from '@live-topic-voting/contract';
 import enActivity from '../../../assets/locales/en/activity.json';
 import enArchive from '../../../assets/locales/en/archive.json';
 import enCommon from '../../../assets/locales/en/common.json';
+import enCommunity from '../../../assets/locales/en/community.json';
 import enDiscussion from '../../../assets/locales/en/discussion.json';
 import enHome from '../../../assets/locales/en/home.json';
 import enModeration from '../../../assets/locales/en/moderation.json';
@@ -13,6 +14,7 @@ import enVoting from '../../../assets/locales/en/voting.json';
 import esActivity from '../../../assets/locales/es/activity.json';
 import esArchive from '../../../assets/locales/es/archive.json';
 import esCommon from '../../../assets/locales/es/common.json';
+import esCommunity from '../../../assets/locales/es/community.json';
 import esDiscussion from '../../../assets/locales/es/discussion.json';
 import esHome from '../../../assets/locales/es/home.json';
 import esModeration from '../../../assets/locales/es/moderation.json';
@@ -24,6 +26,7 @@ import esVoting from '../../../assets/locales/es/voting.json';
 import jaActivity from '../../../assets/locales/ja/activity.json';
 import jaArchive from '../../../assets/locales/ja/archive.json';
 import jaCommon from '../../../assets/locales/ja/common.json';
+import jaCommunity from '../../../assets/locales/ja/community.json';
 import jaDiscussion from '../../../assets/locales/ja/discussion.json';
 import jaHome from '../../../assets/locales/ja/home.json';
 import jaModeration from '../../../assets/locales/ja/moderation.json';
@@ -47,6 +50,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...enProfile,
     ...enSafety,
     ...enSheets,
+    ...enCommunity,
   },
   es: {
     ...esCommon,
@@ -60,6 +64,7 @@ export const translations: Record<Language, Record<string, string>> = {
     ...esProfile,
     ...esSafety,
     ...esSheets,
+    ...esCommunity,
   },
   ja: {
     ...jaCommon,
@@ -73,5 +78,6 @@ export const translations: Record<Language, Record<string, string>> = {
     ...jaProfile,
     ...jaSafety,
     ...jaSheets,
+    ...jaCommunity,
   },
 };

@@ -24,6 +24,12 @@ export type StackRoutes = {
   Report: TargetRef & Partial<Block> & { reason?: ReportReason };
   Moderation: undefined;
   Community: undefined;
+  CommunityAbout: undefined;
+  Categories: undefined;
+  Domains: undefined;
+  Moderators: undefined;
+  HeldWords: undefined;
+  Usage: undefined;
   Member: { userId: string };
   /** With commas between, as a link holds them. */
   Suspend: { userIds: string };

@@ -1,9 +1,8 @@
-import { categoryIds, type CategoryId } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '~/lib/theme';
-import { categoryLabel } from '~/hooks/topics/labels';
+import { useOfferedCategories } from '~/hooks/categories';
 import { changeSettings, useSettings } from '~/store/settings';
 import { Chip } from './chip';
 import { Field } from './field';
@@ -11,7 +10,8 @@ import { Field } from './field';
 export function Interests({ hideLabel }: { hideLabel?: boolean }): ReactNode {
   const { t } = useTranslation();
   const interests = useSettings((settings) => settings.interests);
-  const toggle = (id: CategoryId): void =>
+  const categories = useOfferedCategories(interests);
+  const toggle = (id: string): void =>
     changeSettings({
       interests: interests.includes(id)
         ? interests.filter((other) => other !== id)
@@ -25,10 +25,10 @@ export function Interests({ hideLabel }: { hideLabel?: boolean }): ReactNode {
       hint={t('These come first when you choose a category.')}
     >
       <View role="group" aria-label={t('Your interests')} style={styles.chips}>
-        {categoryIds.map((id) => (
+        {categories.map(({ id, label }) => (
           <Chip
             key={id}
-            label={categoryLabel(t, id)}
+            label={label}
             selected={interests.includes(id)}
             onPress={() => toggle(id)}
           />

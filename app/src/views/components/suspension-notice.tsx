@@ -1,24 +1,20 @@
 import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useIsSuspended, useSuspensionTerms } from '~/hooks/account/suspension';
-import { showToast } from '~/lib/toast';
 import { radius, space, themedStyles, touchTarget } from '~/lib/theme';
 import { Icon } from './icon';
 import { Text } from './text';
+import { writeTo } from './write-to';
 
 function Contact({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const write = (): void =>
-    void Linking.openURL(`mailto:${encodeURI(email)}`).catch(() =>
-      showToast(t('No mail app is set up on this device')),
-    );
   return (
     <Pressable
       role="link"
-      onPress={write}
+      onPress={() => writeTo(t, email)}
       style={({ pressed }) => [styles.contact, pressed && styles.pressed]}
     >
       <Text size="secondary" bold color="warnText" style={styles.underlined}>

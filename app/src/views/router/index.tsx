@@ -8,12 +8,12 @@ import { linkingOptions } from '~/lib/nav/linking';
 import { navigationRef } from '~/lib/nav/navigation-ref';
 import type { StackRoutes } from '~/lib/nav/routes';
 import { useTheme } from '~/lib/theme';
+import { useCommunity } from '~/store/community';
 import { useOnboarding } from '~/store/onboarding';
 import { IconButton } from '~/views/components/icon-button';
 import { ActivityScene, HiddenPostsScene } from '~/views/scenes/activity';
 import { BlocksScene } from '~/views/scenes/blocks';
 import { CommentsScene } from '~/views/scenes/comments';
-import { CommunityScene } from '~/views/scenes/community';
 import { CreateScene } from '~/views/scenes/create';
 import { LanguageScene } from '~/views/scenes/language';
 import { MemberScene } from '~/views/scenes/member';
@@ -32,6 +32,7 @@ import { SearchScene } from '~/views/scenes/search';
 import { SignInScene } from '~/views/scenes/sign-in';
 import { SuspendScene } from '~/views/scenes/suspend';
 import { TopicScene } from '~/views/scenes/topic';
+import { communityScreens } from './community-screens';
 import { useHeaderOptions } from './header-options';
 import { navigationTheme } from './navigation-theme';
 import { Tabs } from './tabs';
@@ -56,6 +57,7 @@ export function Router({ atHome }: Props): ReactNode {
   const theme = useTheme();
   const headerOptions = useHeaderOptions();
   const onboarded = useOnboarding(({ done }) => done);
+  const communityName = useCommunity(({ name }) => name);
   const [linking] = useState(linkingOptions);
   // After a change of account, the last session's router is still mounted, and its place is kept.
   const [initialState] = useState(() => (atHome ? home : placeOfLastRouter()));
@@ -75,6 +77,10 @@ export function Router({ atHome }: Props): ReactNode {
       }}
       onStateChange={checkSignIn}
       theme={containerTheme}
+      documentTitle={{
+        formatter: (options) =>
+          [...new Set([options?.title, communityName])].filter(Boolean).join(' · '),
+      }}
     >
       <Stack.Navigator
         // A link opened on first launch is followed once Onboarding is done.
@@ -119,11 +125,9 @@ export function Router({ atHome }: Props): ReactNode {
               component={ModerationScene}
               options={{ title: t('Moderation') }}
             />
-            <Stack.Screen
-              name="Community"
-              component={CommunityScene}
-              options={{ title: t('Community') }}
-            />
+            {communityScreens(t).map(({ name, scene, title }) => (
+              <Stack.Screen key={name} name={name} component={scene} options={{ title }} />
+            ))}
             <Stack.Screen name="Member" component={MemberScene} options={{ title: t('Member') }} />
             <Stack.Screen
               name="PulseSchedule"

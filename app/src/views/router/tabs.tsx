@@ -12,7 +12,7 @@ import { fontSizes, useTheme } from '~/lib/theme';
 import { Icon } from '~/views/components/icon';
 import { ArchiveScene } from '~/views/scenes/archive';
 import { HomeScene } from '~/views/scenes/home';
-import { homeHeader } from '~/views/scenes/home/header';
+import { useHomeHeader } from '~/views/scenes/home/header';
 import { ProfileScene } from '~/views/scenes/profile';
 import { PulseScene } from '~/views/scenes/pulse';
 import { useHeaderOptions } from './header-options';
@@ -31,6 +31,7 @@ function badge(count: number, tabBarAccessibilityLabel: string): BottomTabNaviga
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const headerOptions = useHeaderOptions();
+  const homeHeader = useHomeHeader();
   const { bottom } = useSafeAreaInsets();
   const { colors } = useTheme();
   const waiting = usePulseCount();
@@ -70,7 +71,7 @@ export function Tabs(): ReactNode {
         ),
       })}
     >
-      <Tab.Screen name="Home" component={HomeScene} options={{ ...homeHeader, title: t('Home') }} />
+      <Tab.Screen name="Home" component={HomeScene} options={homeHeader} />
       <Tab.Screen
         name="Pulse"
         component={PulseScene}

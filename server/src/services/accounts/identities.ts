@@ -4,7 +4,9 @@ import type { Context } from '~/lib/context';
 import type { Db, Tx } from '~/lib/db/database';
 import { identityClaims, users } from '~/lib/db/schema';
 import { claimsOf, mailboxClaim } from '~/lib/identity';
+import { Refusal } from '~/lib/refusal';
 import { userColumns, type UserRow } from './member';
+import { isOwner } from './role';
 
 export type NewUser = Pick<
   typeof users.$inferInsert,
@@ -27,19 +29,31 @@ export async function heldClaims(tx: Tx, claims: string[]): Promise<Set<string>>
   return new Set(rows.map(({ claim }) => claim));
 }
 
-/** By the exact address. Nothing that others do may stop an owner from signing up. */
-export const isOwner = ({ config }: Context, email: string): boolean =>
-  config.MODERATOR_EMAILS.includes(email);
+const isAt = (email: string, domain: string): boolean =>
+  email.endsWith(`@${domain}`) || email.endsWith(`.${domain}`);
 
-export const isMailboxTaken = (context: Context, held: Set<string>, email: string): boolean =>
-  held.has(mailboxClaim(email)) && !isOwner(context, email);
+/** Why an address with no account may not sign up, given the claims held and the domains allowed. */
+export function refusalToJoin(
+  context: Context,
+  email: string,
+  held: Set<string>,
+  domains: string[],
+): Refusal | undefined {
+  if (isOwner(context, email)) return undefined;
+  if (held.has(mailboxClaim(email))) return new Refusal('mailbox_taken');
+  if (domains.length > 0 && !domains.some((domain) => isAt(email, domain)))
+    return new Refusal('domain_not_allowed');
+  return undefined;
+}
+
+export const handleKeyOf = (handle: string): string => foldCase(handle.normalize('NFKC'));
 
 /** Leaves out any whose very address or handle is taken. Look-alikes are the caller's to refuse. */
 export async function createUsers(db: Db | Tx, wanted: NewUser[]): Promise<Map<string, UserRow>> {
   if (wanted.length === 0) return new Map();
   const created = await db
     .insert(users)
-    .values(wanted.map((user) => ({ ...user, handleKey: foldCase(user.handle.normalize('NFKC')) })))
+    .values(wanted.map((user) => ({ ...user, handleKey: handleKeyOf(user.handle) })))
     .onConflictDoNothing()
     .returning(userColumns);
   const claims = created.flatMap((user) =>

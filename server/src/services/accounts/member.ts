@@ -4,11 +4,11 @@ import type { Context } from '~/lib/context';
 import type { Tx } from '~/lib/db/database';
 import { users } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
-import { roleOf } from './role';
+import { roleColumns, roleOf } from './role';
 
 export const userColumns = {
   id: users.id,
-  email: users.email,
+  ...roleColumns,
   handle: users.handle,
   suspendedAt: users.suspendedAt,
   suspendedUntil: users.suspendedUntil,
@@ -33,7 +33,7 @@ function statusOf(row: UserRow, now: Date): User['status'] {
 }
 
 export function presentUser(context: Context, row: UserRow): User {
-  const role = roleOf(context, row.email);
+  const role = roleOf(context, row);
   return { id: row.id, handle: row.handle, role, status: statusOf(row, context.clock.now()) };
 }
 

@@ -5,6 +5,7 @@ import type { Context } from '~/lib/context';
 import { signInCodes } from '~/lib/db/schema';
 import { mailboxOf } from '~/lib/identity';
 import { Refusal } from '~/lib/refusal';
+import { readCommunitySettings } from '../community/settings';
 import { readAllowances, refund, useOf, type Use } from './allowances';
 import { hashCode, randomCode, receiptFor, type HashedCode } from './code';
 import { signInStep } from './sign-in-step';
@@ -22,7 +23,8 @@ function usesOfSending(code: HashedCode, mailbox: string, network: string): Use[
   ];
 }
 
-const storeCode = signInStep<{ code: HashedCode; uses: Use[] }, undefined>(
+/** Resolves to the community's name for the mail, which a batch then reads only once. */
+const storeCode = signInStep<{ code: HashedCode; uses: Use[] }, string | null>(
   async (context, tx, requests) => {
     const allowances = await readAllowances(
       context,
@@ -36,7 +38,8 @@ const storeCode = signInStep<{ code: HashedCode; uses: Use[] }, undefined>(
     );
     await allowances.save();
     if (codes.length > 0) await tx.insert(signInCodes).values(codes);
-    return refusals;
+    const { name } = await readCommunitySettings(tx);
+    return refusals.map((refusal) => refusal ?? name);
   },
 );
 
@@ -59,7 +62,10 @@ const withdrawCode = signInStep<HashedCode, never>(async (_, tx, codes) => {
 export async function sendCode(context: Context, email: string, network: string): Promise<void> {
   const digits = randomCode();
   const code = hashCode(email, digits);
-  await storeCode(context, { code, uses: usesOfSending(code, mailboxOf(email), network) });
-  if ((await context.mailer.sendCode(email, digits)) === 'refused')
+  const name = await storeCode(context, {
+    code,
+    uses: usesOfSending(code, mailboxOf(email), network),
+  });
+  if ((await context.mailer.sendCode(email, digits, name)) === 'refused')
     return withdrawCode(context, code);
 }

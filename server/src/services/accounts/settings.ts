@@ -2,6 +2,7 @@ import { defaultSettings, type Settings } from '@live-topic-voting/contract';
 import { eq, sql } from 'drizzle-orm';
 import { only, type Db, type Tx } from '~/lib/db/database';
 import { users } from '~/lib/db/schema';
+import { requireKnown } from '../categories/list-categories';
 
 const withDefaults = (rows: { chosen: Partial<Settings> }[]): Settings => ({
   ...defaultSettings,
@@ -20,6 +21,7 @@ export async function changeSettings(
   userId: string,
   changes: Partial<Settings>,
 ): Promise<Settings> {
+  if (changes.interests) await requireKnown(db, 'interests', changes.interests);
   return withDefaults(
     await db
       .update(users)

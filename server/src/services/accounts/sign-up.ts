@@ -8,16 +8,11 @@ import {
 import type { Context } from '~/lib/context';
 import { claimsOf, handleClaims, isReservedHandle } from '~/lib/identity';
 import { Refusal } from '~/lib/refusal';
+import { readCommunitySettings } from '../community/settings';
 import { readAllowances, useOf, type Use } from './allowances';
-import {
-  createUsers,
-  heldClaims,
-  isMailboxTaken,
-  isOwner,
-  usersByEmail,
-  type NewUser,
-} from './identities';
+import { createUsers, heldClaims, refusalToJoin, usersByEmail, type NewUser } from './identities';
 import type { UserRow } from './member';
+import { isOwner } from './role';
 import { startSession } from './sessions';
 import { signInStep } from './sign-in-step';
 import { emailInSignupToken, signupTicket } from './signup-token';
@@ -54,12 +49,14 @@ const admit = signInStep<Application, UserRow>(async (context, tx, applications)
     tx,
     verified.flatMap(({ uses }) => uses),
   );
+  const { emailDomains } = await readCommunitySettings(tx);
   const admitted: Application[] = [];
 
   function decide(application: Application): Refusal | string {
     const { ticket, user, uses } = application;
     if (!good.has(ticket) || emails.has(user.email)) return new Refusal('signup_expired');
-    if (isMailboxTaken(context, held, user.email)) return new Refusal('mailbox_taken');
+    const barred = refusalToJoin(context, user.email, held, emailDomains);
+    if (barred) return barred;
     if (isReservedHandle(user.handle) || handleClaims(user.handle).some((claim) => held.has(claim)))
       return handleTaken();
     const refusal = allowances.spend(uses);

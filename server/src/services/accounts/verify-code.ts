@@ -5,9 +5,10 @@ import type { Tx } from '~/lib/db/database';
 import { signInCodes } from '~/lib/db/schema';
 import { mailboxClaim, mailboxOf } from '~/lib/identity';
 import { Refusal } from '~/lib/refusal';
+import { readCommunitySettings } from '../community/settings';
 import { readAllowances, refund, useOf, type Use } from './allowances';
 import { hashCode, receiptFor, type HashedCode } from './code';
-import { heldClaims, isMailboxTaken, usersByEmail } from './identities';
+import { heldClaims, refusalToJoin, usersByEmail } from './identities';
 import type { UserRow } from './member';
 import { startSession } from './sessions';
 import { signInStep } from './sign-in-step';
@@ -88,10 +89,12 @@ const identify = signInStep<Guess, UserRow | { signupToken: string }>(
     const proven = guesses.filter((_, index) => !refusals[index]).map(({ email }) => email);
     const members = await usersByEmail(tx, proven);
     const held = await heldClaims(tx, proven.map(mailboxClaim));
+    const { emailDomains } = await readCommunitySettings(tx);
     const tickets: string[] = [];
 
     function invite(email: string): Refusal | { signupToken: string } {
-      if (isMailboxTaken(context, held, email)) return new Refusal('mailbox_taken');
+      const refusal = refusalToJoin(context, email, held, emailDomains);
+      if (refusal) return refusal;
       const signupToken = newSignupToken(email);
       tickets.push(signupTicket(signupToken));
       return { signupToken };

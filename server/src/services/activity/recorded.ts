@@ -4,8 +4,9 @@ import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { activity, comments, topics, users } from '~/lib/db/schema';
 import { keyset } from '~/lib/paging';
-import { roleOf } from '../accounts/role';
+import { roleColumns, roleOf } from '../accounts/role';
 import type { ViewerFilter } from '../filters/viewer-filter';
+import type { Author } from '../topics/topic-author';
 import { isRemoved } from '../topics/visibility';
 import { filteredColumns, type FilteredRow } from './entry';
 import { ownContent, type OwnComment, type OwnTopic } from './own-content';
@@ -15,7 +16,7 @@ export const latestActivity = keyset('desc', [activity.createdAt, activity.id]);
 export type Recorded = typeof activity.$inferSelect & {
   topic: (FilteredRow & OwnTopic & { isPulse: boolean }) | null;
   comment: (OwnComment & { authorId: string | null }) | null;
-  author: { handle: string; email: string } | null;
+  author: Author | null;
 };
 
 export function findRecorded(
@@ -38,7 +39,7 @@ export function findRecorded(
         >`case ${activity.kind} when 'moderation' then ${topics.options} else '[]' end`,
       },
       comment: { id, authorId, body, hiddenBy },
-      author: { handle: users.handle, email: users.email },
+      author: { handle: users.handle, ...roleColumns },
     })
     .from(activity)
     .leftJoin(topics, eq(topics.id, activity.topicId))
@@ -76,7 +77,7 @@ export function presentRecorded(
     commentId: comment.id,
     title: topic.title,
     authorHandle: author.handle,
-    authorIsModerator: roleOf(context, author.email) === 'moderator',
+    authorIsModerator: roleOf(context, author) === 'moderator',
     body: comment.body,
   };
 }

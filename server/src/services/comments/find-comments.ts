@@ -3,7 +3,7 @@ import type { Context } from '~/lib/context';
 import { comments, likes, users } from '~/lib/db/schema';
 import { keyset, type Key, type Keyset } from '~/lib/paging';
 import type { Viewer } from '../accounts/member';
-import { roleOf } from '../accounts/role';
+import { roleColumns, roleOf } from '../accounts/role';
 import type { CommentRow } from './comment-row';
 import type { ShownComment } from './present-comment';
 
@@ -26,14 +26,18 @@ export async function findComments(
     ? sql<boolean>`exists (select from ${likes} where ${likes.userId} = ${viewer.id} and ${likes.commentId} = ${comments.id})`
     : sql<boolean>`false`;
   const rows = await context.db
-    .select({ ...getTableColumns(comments), handle: users.handle, email: users.email, liked })
+    .select({
+      ...getTableColumns(comments),
+      author: { handle: users.handle, ...roleColumns },
+      liked,
+    })
     .from(comments)
     .leftJoin(users, eq(users.id, comments.authorId))
     .where(where)
     .orderBy(...order.orderBy)
     .limit(limit);
-  return rows.map(({ handle, email, ...comment }) => ({
+  return rows.map(({ author, ...comment }) => ({
     ...comment,
-    author: handle && email ? { handle, role: roleOf(context, email) } : null,
+    author: author && { handle: author.handle, role: roleOf(context, author) },
   }));
 }

@@ -10,6 +10,7 @@ import type { Context } from '~/lib/context';
 import { only } from '~/lib/db/database';
 import { mutes } from '~/lib/db/schema';
 import { Refusal } from '~/lib/refusal';
+import { requireKnown } from '../categories/list-categories';
 import { changeFilter } from './viewer-filter';
 
 const muteColumns = { id: mutes.id, kind: mutes.kind, value: mutes.value };
@@ -29,6 +30,7 @@ export function addMute(
 ): Promise<Mute> {
   const valueKey = foldKeyword(value);
   return changeFilter(context, member, async (tx) => {
+    if (kind === 'category') await requireKnown(tx, 'value', [value]);
     const mine = await tx.select(muteColumns).from(mutes).where(eq(mutes.userId, member.id));
     // Folded afresh, because release 1.0.0 stored keys that tell more keywords apart.
     const same = mine.find((mute) => mute.kind === kind && foldKeyword(mute.value) === valueKey);

@@ -37,7 +37,7 @@ async function plan(context: Context, asked: NewDecision[]): Promise<Planned[]> 
       return { decision, memberId: found(post).authorId };
     }
     const { id, role } = found(members.get(decision.userId));
-    // Or the last moderator could be locked out. The operator removes one from MODERATOR_EMAILS.
+    // Or the last moderator could be locked out. They must first stop being one.
     if (decision.action === 'suspend' && role === 'moderator')
       throw new Refusal('moderator_protected');
     return { decision, memberId: id };

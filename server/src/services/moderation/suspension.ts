@@ -4,7 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE, shifted } from '~/lib/clock';
 import { only } from '~/lib/db/database';
 import { users, type StoredSuspension } from '~/lib/db/schema';
+import { Refusal } from '~/lib/refusal';
 import { isSuspended } from '../accounts/member';
+import { roleColumns } from '../accounts/role';
 import { latestSweepId, logDecision, type DecisionRow } from './decision-row';
 import type { Step } from './step';
 import { startHiding, startHidingAgain, startRestoring } from './sweep';
@@ -23,8 +25,12 @@ async function readStanding(
   return only(await tx.select(columns).from(users).where(eq(users.id, userId)));
 }
 
-async function setTerms({ tx, announce }: Step, userId: string, terms: Terms): Promise<void> {
-  await tx.update(users).set(terms).where(eq(users.id, userId));
+async function setTerms({ tx, now, announce }: Step, userId: string, terms: Terms): Promise<void> {
+  const { appointedAt } = only(
+    await tx.update(users).set(terms).where(eq(users.id, userId)).returning(roleColumns),
+  );
+  // They were appointed while this decision was on its way, or since the one that is being undone.
+  if (appointedAt && isSuspended(terms, now)) throw new Refusal('moderator_protected');
   announce('sessions', userId);
 }
 

@@ -12,6 +12,7 @@ import type { Context } from '~/lib/context';
 import { topics } from '~/lib/db/schema';
 import { cutPage, keyset, pageProbe } from '~/lib/paging';
 import { Refusal } from '~/lib/refusal';
+import { requireOffered } from '../categories/list-categories';
 import { isOpen } from '../topics/closing';
 import { wordingOf } from '../topics/new-topic-row';
 import { available, presentAvailablePage, presentOne } from '../topics/present-topic';
@@ -106,11 +107,14 @@ export function movePulse(
   return changeScheduled(context, moderator, id, { opensAt, closesAt });
 }
 
-export function rewordPulse(
+/** A question may keep a category that has since been retired. */
+export async function rewordPulse(
   context: Context,
   moderator: User,
   { id, ...draft }: InputOf<'PUT /moderation/pulse/:id/question'>,
 ): Promise<Topic> {
+  if ((await loadTopicRow(context, id))?.categoryId !== draft.categoryId)
+    await requireOffered(context.db, draft.categoryId);
   const closesAt = sql`${topics.opensAt} + make_interval(mins => ${draft.durationMinutes})`;
   return changeScheduled(context, moderator, id, { ...wordingOf(draft), closesAt });
 }

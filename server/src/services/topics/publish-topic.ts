@@ -12,6 +12,7 @@ import { only } from '~/lib/db/database';
 import { topics } from '~/lib/db/schema';
 import { withMemberLock } from '../accounts/member';
 import { enforceRate, limitedUntil, type RateLimit } from '../accounts/rate-limit';
+import { requireOffered } from '../categories/list-categories';
 import { announceHeld, recordHeld, screenPost } from '../moderation/held-words';
 import { topicPost } from '../moderation/posts';
 import { addToSearch } from '../search/add-to-search';
@@ -58,6 +59,7 @@ export async function publishTopic(
         .where(and(eq(topics.authorId, author.id), eq(topics.idempotencyKey, idempotencyKey)));
       if (earlier) return { row: earlier };
     }
+    await requireOffered(tx, draft.categoryId);
     const now = context.clock.now();
     if (!pulseAt) await enforceRate(tx, dailyTopics, countedTopics(author), now);
     const parts = [draft.title, draft.description, ...draft.options];

@@ -1,18 +1,16 @@
 import type { Topic } from '@live-topic-voting/contract';
 import type { Context } from '~/lib/context';
 import type { Viewer } from '../accounts/member';
-import { roleOf } from '../accounts/role';
+import { roleOf, type RoleHolder } from '../accounts/role';
 
-/** The address decides the moderator's badge, and is never sent. */
-export interface Author {
+export interface Author extends RoleHolder {
   handle: string;
-  email: string;
 }
 
 /** SQL for the `Author` of a row of `topics`, or null if the topic shows none. */
 export const shownAuthor = `(
-  select json_build_object('handle', handle, 'email', email) from users
-  where topics.shows_author and users.id = topics.author_id and deletion_requested_at is null)`;
+  select json_build_object('handle', handle, 'email', email, 'appointedAt', appointed_at)
+  from users where topics.shows_author and users.id = topics.author_id and deletion_requested_at is null)`;
 
 export type Byline = Pick<Topic, 'authorId' | 'authorHandle' | 'authorIsModerator'>;
 
@@ -26,6 +24,6 @@ export function bylineFor(
   return {
     authorId: mayKnowId ? authorId : null,
     authorHandle: author?.handle ?? null,
-    authorIsModerator: author !== null && roleOf(context, author.email) === 'moderator',
+    authorIsModerator: author !== null && roleOf(context, author) === 'moderator',
   };
 }

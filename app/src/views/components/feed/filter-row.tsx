@@ -1,9 +1,8 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useCategoryIds } from '~/hooks/categories';
+import { useCategoryChoices } from '~/hooks/categories';
 import type { FeedFilters } from '~/hooks/feed/filters';
-import { categoryLabel } from '~/hooks/topics/labels';
 import { space, useTheme } from '~/lib/theme';
 import { categoryLook } from '../topic/category';
 import { FilterChip } from './filter-chip';
@@ -18,8 +17,7 @@ export function FilterRow({ filters, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { reduceMotion } = useTheme();
   const { categoryId, interests = false, unvoted = false } = filters;
-  const known: string[] = useCategoryIds();
-  const categoryIds = categoryId && !known.includes(categoryId) ? [categoryId, ...known] : known;
+  const categories = useCategoryChoices([categoryId]);
 
   // A card's category can choose a chip that is out of sight.
   const scroller = useRef<ScrollView>(null);
@@ -53,10 +51,10 @@ export function FilterRow({ filters, onChange }: Props): ReactNode {
           checked={interests}
           onPress={() => onChange({ unvoted, interests: !interests })}
         />
-        {categoryIds.map((id) => (
+        {categories.map(({ id, label }) => (
           <FilterChip
             key={id}
-            label={categoryLabel(t, id)}
+            label={label}
             icon={categoryLook(id).icon}
             iconColor={categoryLook(id).accent}
             checked={id === categoryId}

@@ -8,11 +8,7 @@ import { BallotOptions } from '../poll/ballot-options';
 import { QuestionHeading } from './question-heading';
 import { Text } from '../text';
 
-export function PreviewBallot({
-  topic,
-}: {
-  topic: Omit<NewTopic, 'durationMinutes' | 'categoryId'> & { categoryId: string };
-}): ReactNode {
+export function PreviewBallot({ topic }: { topic: Omit<NewTopic, 'durationMinutes'> }): ReactNode {
   const options = topic.options.map((label, position) => ({ id: label, label, position }));
   return (
     <>

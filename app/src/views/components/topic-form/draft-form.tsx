@@ -2,11 +2,10 @@ import { limits, type NewTopic } from '@live-topic-voting/contract';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView, type TextInput } from 'react-native';
-import { useCategoryIds } from '~/hooks/categories';
+import { useCategoryChoices, useDefaultCategoryId } from '~/hooks/categories';
+import { useFreshCommunity } from '~/hooks/community';
 import { space, useTheme } from '~/lib/theme';
 import { checkDraft, hasWriting } from '~/hooks/publishing/draft';
-import { categoryLabel } from '~/hooks/topics/labels';
-import { useSettings } from '~/store/settings';
 import type { Draft } from '~/store/topic-draft';
 import { Button } from '../button';
 import { Card } from '../card';
@@ -55,8 +54,9 @@ export function DraftForm({
 }: DraftFormProps): ReactNode {
   const { t } = useTranslation();
   const { reduceMotion } = useTheme();
-  const categories = useCategoryIds();
-  const defaultCategory = useSettings(({ interests }) => interests[0] ?? 'life');
+  useFreshCommunity();
+  const categories = useCategoryChoices([draft.categoryId]);
+  const defaultCategory = useDefaultCategoryId();
   const scroller = useRef<ScrollView>(null);
   const titleInput = useRef<TextInput>(null);
   const descriptionInput = useRef<TextInput>(null);
@@ -156,7 +156,10 @@ export function DraftForm({
         <TypeFields draft={draft} onChange={edit} />
         <Select
           label={t('Category')}
-          choices={categories.map((value) => ({ value, label: categoryLabel(t, value) }))}
+          choices={categories.map(({ id, label, retired }) => ({
+            value: id,
+            label: retired ? t('{{category}} (retired)', { category: label }) : label,
+          }))}
           value={draft.categoryId ?? defaultCategory}
           onChange={(categoryId) => edit({ categoryId })}
         />

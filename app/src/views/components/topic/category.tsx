@@ -1,8 +1,8 @@
-import { categoryIdSchema, type CategoryId } from '@live-topic-voting/contract';
+import type { StarterCategoryId } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { categoryLabel } from '~/hooks/topics/labels';
+import { useCategoryLabel } from '~/hooks/categories';
 import {
   accentFor,
   radius,
@@ -20,25 +20,26 @@ interface Look {
   accent: Accent;
 }
 
-const looks: Record<CategoryId, Look> = {
-  food: { icon: 'restaurant', accent: 'orange' },
-  life: { icon: 'sunny', accent: 'gold' },
-  school: { icon: 'school', accent: 'blue' },
-  tech: { icon: 'hardware-chip', accent: 'teal' },
-  games: { icon: 'game-controller', accent: 'purple' },
-  music: { icon: 'musical-notes', accent: 'pink' },
-  film: { icon: 'film', accent: 'red' },
-  sports: { icon: 'football', accent: 'green' },
-  travel: { icon: 'airplane', accent: 'teal' },
-  nature: { icon: 'paw', accent: 'green' },
-  style: { icon: 'shirt', accent: 'purple' },
-  society: { icon: 'people', accent: 'blue' },
-};
+const looks = new Map<string, Look>(
+  Object.entries({
+    food: { icon: 'restaurant', accent: 'orange' },
+    life: { icon: 'sunny', accent: 'gold' },
+    school: { icon: 'school', accent: 'blue' },
+    tech: { icon: 'hardware-chip', accent: 'teal' },
+    games: { icon: 'game-controller', accent: 'purple' },
+    music: { icon: 'musical-notes', accent: 'pink' },
+    film: { icon: 'film', accent: 'red' },
+    sports: { icon: 'football', accent: 'green' },
+    travel: { icon: 'airplane', accent: 'teal' },
+    nature: { icon: 'paw', accent: 'green' },
+    style: { icon: 'shirt', accent: 'purple' },
+    society: { icon: 'people', accent: 'blue' },
+  } satisfies Record<StarterCategoryId, Look>),
+);
 
-/** A category that is newer than the app gets a tag, in an accent that its id decides. */
+/** A community's own category gets a tag, in an accent that its id decides. */
 export function categoryLook(id: string): Look {
-  const known = categoryIdSchema.safeParse(id).data;
-  return known ? looks[known] : { icon: 'pricetag', accent: accentFor(id) };
+  return looks.get(id) ?? { icon: 'pricetag', accent: accentFor(id) };
 }
 
 interface Props {
@@ -53,7 +54,7 @@ export function Category({ id, onPress }: Props): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { icon, accent } = categoryLook(id);
-  const name = categoryLabel(t, id);
+  const name = useCategoryLabel(id);
   const label = (
     <>
       <View style={[styles.tile, { backgroundColor: colors[`${accent}Tint`] }]}>
@@ -98,6 +99,7 @@ const useStyles = themedStyles((colors) => ({
   button: {
     minHeight: touchTarget,
     marginVertical: (tileSize - touchTarget) / 2,
+    paddingVertical: (touchTarget - tileSize) / 2,
     marginStart: -space.xs,
     paddingStart: space.xs,
     borderRadius: radius.card,

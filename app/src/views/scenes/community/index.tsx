@@ -1,32 +1,69 @@
+import type { CommunitySettings } from '@live-topic-voting/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useCommunitySettings } from '~/hooks/moderation/settings';
-import { LoadState } from '~/views/components/load-state';
-import { ModeratorsOnly } from '~/views/components/moderators-only';
-import { ScrollScreen } from '~/views/components/screen';
-import { Skeleton } from '~/views/components/skeleton';
-import { ContactAddress } from './contact-address';
-import { HeldWords } from './held-words';
+import { useTranslation } from 'react-i18next';
+import { useOfferedCategories } from '~/hooks/categories';
+import { ListRow, SectionLabel } from '~/views/components/list-row';
+import { domainList } from '~/views/components/use-joining-notice';
+import { SettingsScreen } from './settings-screen';
 
-function Settings(): ReactNode {
-  const query = useCommunitySettings();
-  if (!query.data) {
-    const cards = [180, 260].map((height) => <Skeleton key={height} height={height} />);
-    return <LoadState query={query} skeleton={cards} />;
-  }
+function OwnersRows({ name, emailDomains }: CommunitySettings): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const categories = useOfferedCategories();
   return (
     <>
-      <ContactAddress saved={query.data.contactEmail ?? ''} />
-      <HeldWords words={query.data.heldWords} />
+      <SectionLabel>{t('Your community')}</SectionLabel>
+      <ListRow
+        icon="create-outline"
+        label={t('Name and rules')}
+        detail={name ?? t('No name yet')}
+        onPress={() => navigation.navigate('CommunityAbout')}
+      />
+      <ListRow
+        icon="lock-closed-outline"
+        label={t('Who can join')}
+        detail={domainList(emailDomains) || t('Any email address')}
+        onPress={() => navigation.navigate('Domains')}
+      />
+      <ListRow
+        icon="pricetags-outline"
+        label={t('Categories')}
+        value={String(categories.length)}
+        onPress={() => navigation.navigate('Categories')}
+      />
     </>
   );
 }
 
 export function CommunityScene(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <ModeratorsOnly>
-      <ScrollScreen>
-        <Settings />
-      </ScrollScreen>
-    </ModeratorsOnly>
+    <SettingsScreen flush>
+      {(settings) => (
+        <>
+          {settings.isOwner && <OwnersRows {...settings} />}
+          <SectionLabel>{t('Moderation')}</SectionLabel>
+          <ListRow
+            icon="shield-checkmark-outline"
+            label={t('Moderators')}
+            onPress={() => navigation.navigate('Moderators')}
+          />
+          <ListRow
+            icon="hand-left-outline"
+            label={t('Held words')}
+            value={String(settings.heldWords.length)}
+            onPress={() => navigation.navigate('HeldWords')}
+          />
+          <ListRow
+            icon="bar-chart-outline"
+            label={t('Participation')}
+            detail={t('Members, voters, topics and comments')}
+            onPress={() => navigation.navigate('Usage')}
+          />
+        </>
+      )}
+    </SettingsScreen>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '~/lib/theme';
+import { useCommunity } from '~/store/community';
 import { ActivityBell } from '~/views/components/activity-bell';
 import { IconButton } from '~/views/components/icon-button';
 import { Logo } from '~/views/components/logo';
@@ -26,11 +27,29 @@ function Actions(): ReactNode {
 
 const styles = StyleSheet.create({
   logo: { paddingHorizontal: space.md },
+  // A long name gives way to the buttons.
+  name: { flex: 1, marginStart: 0 },
+  besideName: { flexGrow: 0, flexBasis: 'auto' },
   actions: { flexDirection: 'row', paddingEnd: space.xs },
 });
 
-export const homeHeader: BottomTabNavigationOptions = {
+const controls: BottomTabNavigationOptions = {
   headerLeft: () => <Logo />,
   headerLeftContainerStyle: styles.logo,
   headerRight: () => <Actions />,
 };
+
+/** Home is headed by the community's name, once it has one. */
+export function useHomeHeader(): BottomTabNavigationOptions {
+  const { t } = useTranslation();
+  const name = useCommunity((community) => community.name);
+  if (!name) return { ...controls, title: t('Home') };
+  return {
+    ...controls,
+    title: name,
+    tabBarLabel: t('Home'),
+    headerTitleAlign: 'left',
+    headerTitleContainerStyle: styles.name,
+    headerRightContainerStyle: styles.besideName,
+  };
+}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useAccountSyncOnFocus } from '~/hooks/account';
 import { useUser } from '~/store/credentials';
 import { ScrollScreen } from '~/views/components/screen';
+import { AboutCommunity } from './about-community';
 import { AccountActions } from './account-actions';
 import { DisplaySettings } from './display-settings';
 import { Identity } from './identity';
@@ -17,6 +18,7 @@ export function ProfileScene(): ReactNode {
       {user && <MemberLinks user={user} />}
       {user && <NotificationSettings />}
       <DisplaySettings />
+      <AboutCommunity />
       {user && <AccountActions />}
     </ScrollScreen>
   );

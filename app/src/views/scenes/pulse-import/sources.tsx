@@ -1,7 +1,9 @@
+import { usualCategory } from '@live-topic-voting/contract';
 import { limits } from '@live-topic-voting/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCategoryLabel, useOfferedCategories } from '~/hooks/categories';
 import { useTemplateFile } from '~/hooks/csv-files';
 import { pastedSheet, usePickSheet, type Sheet } from '~/hooks/pulse-import';
 import { deviceTimeZone } from '~/lib/calendar';
@@ -15,12 +17,16 @@ import { Text } from '~/views/components/text';
 
 function Columns(): ReactNode {
   const { t } = useTranslation();
+  const category = useCategoryLabel(usualCategory(useOfferedCategories())?.id ?? '');
   const template = useTemplateFile();
   const columns = [
     [t('date, question'), t('One question in each row')],
     [t('option 1 to option 8'), t('At least two')],
     [t('time'), t('09:00 if empty, in {{zone}}', { zone: deviceTimeZone() })],
-    [t('category, max choices, hours open'), t('If empty: Everyday life, one choice, 24 hours')],
+    [
+      t('category, max choices, hours open'),
+      t('If empty: {{category}}, one choice, 24 hours', { category }),
+    ],
   ];
   return (
     <Card>

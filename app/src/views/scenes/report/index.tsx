@@ -6,6 +6,7 @@ import { useSendReport } from '~/hooks/reports';
 import type { SceneProps } from '~/lib/nav/routes';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
+import { CommunityRules } from '~/views/components/community-rules';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Input } from '~/views/components/input';
 import { ListRow } from '~/views/components/list-row';
@@ -74,6 +75,7 @@ export function ReportScene({ navigation, route: { params } }: SceneProps<'Repor
         disabled={suspended}
         onPress={send}
       />
+      <CommunityRules />
     </ScrollScreen>
   );
 }

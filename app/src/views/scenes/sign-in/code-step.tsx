@@ -8,7 +8,7 @@ import { Button } from '~/views/components/button';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Input } from '~/views/components/input';
 import { Text } from '~/views/components/text';
-import { MailboxTaken } from './turned-away';
+import { DomainNotAllowed, MailboxTaken } from './turned-away';
 
 export function CodeStep({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +24,7 @@ export function CodeStep({ email }: { email: string }): ReactNode {
   const verify = (): void => form.run({ email, code });
 
   if (hasCode(form.error, 'mailbox_taken')) return <MailboxTaken />;
+  if (hasCode(form.error, 'domain_not_allowed')) return <DomainNotAllowed />;
   return (
     <>
       <Text heading size="heading">

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFreshCommunity } from '~/hooks/community';
 import { finishSignIn } from '~/hooks/session/sign-in-gate';
 import { useCredentials } from '~/store/credentials';
 import { forgetSignInProgress, useSignInProgress } from '~/store/sign-in-progress';
@@ -29,6 +30,7 @@ export function SignInScene(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ended = useCredentials((credentials) => credentials.ended);
+  useFreshCommunity();
   useEffect(() => navigation.addListener('beforeRemove', forgetSignInProgress), [navigation]);
 
   return (

@@ -7,12 +7,13 @@ import { useClock } from '~/lib/clock';
 import { hasCode } from '~/lib/http/api-error';
 import { forgetSignInProgress } from '~/store/sign-in-progress';
 import { Button } from '~/views/components/button';
+import { CommunityRules } from '~/views/components/community-rules';
 import { Field } from '~/views/components/field';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Input } from '~/views/components/input';
 import { Segments } from '~/views/components/segments';
 import { Text } from '~/views/components/text';
-import { MailboxTaken, SignUpPaused } from './turned-away';
+import { DomainNotAllowed, MailboxTaken, SignUpPaused } from './turned-away';
 
 export function SignUpStep({ signupToken }: { signupToken: string }): ReactNode {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ export function SignUpStep({ signupToken }: { signupToken: string }): ReactNode 
 
   if (!offersSignUp) return <SignUpPaused />;
   if (hasCode(form.error, 'mailbox_taken')) return <MailboxTaken />;
+  if (hasCode(form.error, 'domain_not_allowed')) return <DomainNotAllowed />;
   return (
     <>
       <Text heading size="heading">
@@ -82,6 +84,7 @@ export function SignUpStep({ signupToken }: { signupToken: string }): ReactNode 
           />
         </Field>
       )}
+      <CommunityRules />
       <InlineMessage message={form.problem} />
       {hasCode(form.error, 'signup_expired') ? (
         <Button label={t('Send a new code')} onPress={forgetSignInProgress} />

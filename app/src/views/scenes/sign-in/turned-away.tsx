@@ -2,15 +2,17 @@ import { refusals } from '@live-topic-voting/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFreshCommunity } from '~/hooks/community';
 import { forgetSignInProgress } from '~/store/sign-in-progress';
 import { Button, type ButtonProps } from '~/views/components/button';
 import { InlineMessage } from '~/views/components/inline-message';
 import { Text } from '~/views/components/text';
+import { useJoiningNotice } from '~/views/components/use-joining-notice';
 
 interface Props {
   title: string;
   reason: string;
-  hint: string;
+  hint: string | undefined;
   action: ButtonProps;
 }
 
@@ -35,6 +37,19 @@ export function MailboxTaken(): ReactNode {
       title={t('You already have an account')}
       reason={t(refusals.mailbox_taken.message)}
       hint={t('Addresses that differ only by a +tag, or by dots in Gmail, reach the same mailbox.')}
+      action={{ label: t('Use another address'), onPress: forgetSignInProgress }}
+    />
+  );
+}
+
+export function DomainNotAllowed(): ReactNode {
+  const { t } = useTranslation();
+  useFreshCommunity();
+  return (
+    <TurnedAway
+      title={t('An account cannot be created')}
+      reason={t(refusals.domain_not_allowed.message)}
+      hint={useJoiningNotice()}
       action={{ label: t('Use another address'), onPress: forgetSignInProgress }}
     />
   );

@@ -3,7 +3,6 @@ import { isNotNull } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
-/** A role is not stored: moderators are the addresses in MODERATOR_EMAILS. */
 export const users = pgTable(
   'users',
   {
@@ -20,6 +19,8 @@ export const users = pgTable(
     /** Null for a suspension that lasts until it is lifted. */
     suspendedUntil: instant(),
     suspensionReason: text(),
+    /** When an owner made them a moderator. Owners are the addresses in MODERATOR_EMAILS. */
+    appointedAt: instant(),
     deletionRequestedAt: instant(),
     /** Rises with every change to the member's mutes or blocks. */
     filterRevision: integer().notNull().default(0),
@@ -27,6 +28,7 @@ export const users = pgTable(
   },
   (table) => [
     index('users_suspended').on(table.suspendedAt, table.id).where(isNotNull(table.suspendedAt)),
+    index('users_appointed').on(table.appointedAt).where(isNotNull(table.appointedAt)),
     index('users_leaving')
       .on(table.deletionRequestedAt)
       .where(isNotNull(table.deletionRequestedAt)),

@@ -1,12 +1,18 @@
-import { newTopicSchema, sheetMessages, type NewTopic } from '@live-topic-voting/contract';
-import type { Category } from '../../categories/list-categories';
+import {
+  foldOption,
+  limits,
+  newTopicSchema,
+  sheetMessages,
+  usualCategory,
+  type Category,
+  type NewTopic,
+} from '@live-topic-voting/contract';
 import { categoryTranslations } from '../vocabulary';
 import type { SheetRow } from './columns';
 import { nameKey } from './names';
 import type { Cell } from './tables';
 import { plainText } from './times';
 
-const usualCategory = 'life';
 const usualHours = 24;
 
 /** Finds a category's id by its name in any of the app's languages, or by the id itself. */
@@ -23,8 +29,13 @@ export function categoryFinder(categories: Category[]): (cell: Cell) => string |
       ...categories,
     ].map(({ id, name }) => [nameKey(name), id]),
   );
-  const usual = categories.find(({ id }) => id === usualCategory) ?? categories[0];
-  return ({ text }) => (text ? idByName.get(nameKey(text)) : usual?.id);
+  // Tried first, since only punctuation tells "C++" from "C#".
+  const idByExactName = new Map(categories.map(({ id, name }) => [foldOption(name), id]));
+  return ({ text }) =>
+    text
+      ? (idByExactName.get(foldOption(text.slice(0, limits.title.max))) ??
+        idByName.get(nameKey(text)))
+      : usualCategory(categories)?.id;
 }
 
 /** NaN unless it is a number, which may have a decimal comma. */

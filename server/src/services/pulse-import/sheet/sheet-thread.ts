@@ -1,7 +1,11 @@
 // The worker thread that reads a file. It is bundled apart, and read-sheet.ts is its other end.
-import { sheetMessages, type DateOrder, type NewTopic } from '@live-topic-voting/contract';
+import {
+  type Category,
+  sheetMessages,
+  type DateOrder,
+  type NewTopic,
+} from '@live-topic-voting/contract';
 import { Temporal } from 'temporal-polyfill';
-import type { Category } from '../../categories/list-categories';
 import { questionRows, type SheetRow } from './columns';
 import { readDates, type ReadDate } from './dates';
 import { categoryFinder, readQuestion } from './question';
