@@ -43,11 +43,17 @@ const codeSchema = boundedString(64, fieldMessages.code)
 
 /** Joiners and stops that spell a name, as in علی‌رضا, ශ්‍රී, བསྟན་འཛིན, Gal·la and メアリー・アン. */
 const insideName = /(?<=[\p{Script=Arabic}\p{M}])\p{Join_Control}|(?<=[\p{L}\p{M}])[·׳・་]/gu;
-// Some letters and marks are invisible, and would let one handle pass for another.
-const handleCharacters = /^(?:(?!\p{Default_Ignorable_Code_Point})[\p{L}\p{M}\p{N}._-])+$/u;
+// Some letters and marks are invisible, and would let one handle pass for another. A mark
+// at the start would sit on the text before the handle.
+const handleCharacters =
+  /^(?!\p{M})(?:(?!\p{Default_Ignorable_Code_Point})[\p{L}\p{M}\p{N}._-])+$/u;
 
-const handleSchema = lineSchema(limits.handle, fieldMessages.handle).refine(
-  (handle) => handleCharacters.test(handle.replace(insideName, '')),
+/** Counts every letter and sign that takes room, since राम and सीता are only two graphemes each. */
+const isLongEnough = (handle: string): boolean =>
+  [...handle.replace(/[\p{Mn}\p{Me}\p{Join_Control}]/gu, '')].length >= limits.handle.min;
+
+const handleSchema = lineSchema({ ...limits.handle, min: 0 }, fieldMessages.handle).refine(
+  (handle) => isLongEnough(handle) && handleCharacters.test(handle.replace(insideName, '')),
   fieldMessages.handle,
 );
 

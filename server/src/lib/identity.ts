@@ -26,9 +26,16 @@ function skeletonsOf(handle: string): string[] {
   return [foldCase(handle.normalize('NFKC')), foldedAfter].map(skeleton);
 }
 
+/** Those of the reserved words, which Unicode does not count as confusable. ʍ is the skeleton of ᴍ. */
+const [smallCapitals, plainLetters] = ['ᴀᴅᴇʟʍɴʀᴛ', 'adelmnrt'];
+const plainLetter = (letter: string): string =>
+  plainLetters[smallCapitals.indexOf(letter)] ?? letter;
+
 const lettersOf = (shape: string): string =>
-  shape.replace(/[\p{M}._-]/gu, '').replace(/[iL]/g, 'l');
-const reserved = ['moderator', 'admin', 'deleted'].map(skeleton).map(lettersOf);
+  skeleton([...shape].map(plainLetter).join(''))
+    .replace(/[\p{M}._-]/gu, '')
+    .replace(/[iL]/g, 'l');
+const reserved = ['moderator', 'admin', 'deleted'].map(lettersOf);
 
 /** Whether a handle could pass for the staff or for a deleted member, accents and dots aside. */
 export function isReservedHandle(handle: string): boolean {

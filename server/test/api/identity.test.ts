@@ -80,6 +80,10 @@ test.each([
   'ADM1N',
   '\u0410D\u041CIN',
   'adrnin',
+  'ᴀᴅᴍɪɴ',
+  'ᴍᴏᴅᴇʀᴀᴛᴏʀ',
+  'ᴅᴇʟᴇᴛᴇᴅ',
+  '\u0430d\u043Cin',
   '_ádmin_',
   'ｄｅｌｅｔｅｄ',
   'DELETED',
@@ -105,6 +109,7 @@ test('real names pass, in any script', async () => {
     ],
     ...['Gal·la', 'badminton', 'さくら', '山田太郎', 'メアリー・アン', '김민준', 'محمد', 'ג׳ורג׳'],
     ...['محمد\u200Cرضا', 'ශ්\u200Dරීමාලි', 'प्रियंका', 'བསྟན་འཛིན', 'สมศักดิ์', 'ნინო', 'ሰላም'],
+    ...['राम', 'सीता', 'प्रिया', 'សុខា'],
   ];
   for (const name of names) expect((await claim(name)).body.user?.handle).toBe(name);
 });

@@ -42,6 +42,7 @@ test('nothing is kept of someone too young', async () => {
 
 test.each([
   ...['ab', 'x'.repeat(21), 'two words', '<b>', 'someone\u034F', 'someone\u3164', 'some\u200Done'],
+  ...['', 'ab\u0316\u0317', '\u0301abc'],
   `abc${'\u0301'.repeat(200)}`,
 ])('the handle %j is refused', async (handle) => {
   const { status, body } = await signUp(await verify(), { handle });
