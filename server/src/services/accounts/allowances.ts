@@ -83,6 +83,16 @@ export async function readAllowances(context: Context, tx: Tx, wanted: Use[]): P
   };
 }
 
+/** The receipts of everything that is counted in these allowances. */
+export async function receiptsUnder(tx: Tx, uses: Use[]): Promise<string[]> {
+  const keys = uses.map(({ key }) => key);
+  const rows = await tx
+    .selectDistinct({ receipt: allowanceUses.receipt })
+    .from(allowanceUses)
+    .where(inArray(allowanceUses.key, keys));
+  return rows.flatMap(({ receipt }) => receipt ?? []);
+}
+
 export async function refund(tx: Tx, receipts: string[]): Promise<void> {
   if (receipts.length > 0)
     await tx.delete(allowanceUses).where(inArray(allowanceUses.receipt, receipts));

@@ -16,3 +16,6 @@ export function hashCode(email: string, code: string): HashedCode {
 /** A code's sending is refunded if the mail is refused, and its being unused once it is entered. */
 export const receiptFor = (what: 'sent' | 'unused', { codeDigest }: HashedCode): string =>
   `${what} ${codeDigest}`;
+
+export const unusedReceiptOf = (sentReceipt: string): string =>
+  sentReceipt.replace(/^sent/, 'unused');

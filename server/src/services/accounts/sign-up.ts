@@ -17,6 +17,7 @@ import { startSession } from './sessions';
 import { signInStep } from './sign-in-step';
 import { emailInSignupToken, signupTicket } from './signup-token';
 import { endTickets, goodTickets } from './tickets';
+import { turnAway } from './turn-away';
 
 interface Application {
   ticket: string;
@@ -82,11 +83,6 @@ const admit = signInStep<Application, UserRow>(async (context, tx, applications)
   );
 });
 
-const turnAway = signInStep<string, never>(async (_, tx, tickets) => {
-  await endTickets(tx, tickets);
-  return tickets.map(() => new Refusal('too_young'));
-});
-
 export async function signUp(
   context: Context,
   { signupToken, handle, ...age }: InputOf<'POST /auth/signup'>,
@@ -95,7 +91,7 @@ export async function signUp(
   const now = context.clock.now();
   const ticket = signupTicket(signupToken);
   const verdict = ageVerdict(age, now.getUTCFullYear());
-  if (verdict === 'too-young') return turnAway(context, ticket);
+  if (verdict === 'too-young') return turnAway(context, signupToken);
   if (verdict === 'not-born')
     throw new Refusal('invalid', { fields: { birthYear: fieldMessages.birthYear } });
   if (verdict === 'ask-birthday')

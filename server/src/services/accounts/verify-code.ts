@@ -22,10 +22,12 @@ interface Guess extends HashedCode {
   waived: boolean;
 }
 
-const guessesOf = ({ email, network }: Guess): Use[] => [
-  useOf('guessesAtMailbox', mailboxOf(email)),
-  useOf('guessesFromNetwork', mailboxOf(email), network),
-];
+function guessesOf({ email, network }: Guess): Use[] {
+  const all = useOf('guessesAtMailbox', mailboxOf(email));
+  const fromNetwork = useOf('guessesFromNetwork', mailboxOf(email), network);
+  // One receipt, so that a refused child's can be erased without knowing their networks.
+  return [all, fromNetwork].map((use) => ({ ...use, receipt: all.key }));
+}
 
 const tryAt = (code: { id: number }, { network }: Guess): Use =>
   useOf('triesAtCode', String(code.id), network);
