@@ -18,10 +18,11 @@ const exportsOf = perServer(() => ({
   oneBatchAtATime: pLimit(1),
 }));
 
-async function nextBatch(batches: ReturnType<ExportPart>): Promise<object[] | void> {
+async function nextBatch(batches: ReturnType<ExportPart>): Promise<object[] | undefined> {
   const began = performance.now();
-  const { value } = await batches.next();
-  if (value) await restAfter(began, 1);
+  const { done, value } = await batches.next();
+  if (done) return undefined;
+  await restAfter(began, 1);
   return value;
 }
 
