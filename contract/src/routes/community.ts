@@ -159,7 +159,7 @@ export const communityRoutes = {
   'GET /moderation/usage': {
     summary: 'How many members there are, and each recent day’s voters, topics and comments',
     access: 'moderator',
-    input: z.object({ timeZone: timeZoneSchema.default('UTC') }),
+    input: z.object({ timeZone: timeZoneSchema }),
     output: usageSchema,
     status: 200,
   },

@@ -22,10 +22,9 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const timeZoneSchema = boundedString(64, sheetMessages.timeZone).refine(
-  isTimeZone,
-  sheetMessages.timeZone,
-);
+export const timeZoneSchema = boundedString(64, sheetMessages.timeZone)
+  .refine(isTimeZone, sheetMessages.timeZone)
+  .default('UTC');
 
 export const dateOrders = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof dateOrders)[number];
@@ -59,7 +58,7 @@ export const sheetRoutes = {
     summary: 'A file to fill in and import, with examples dated from tomorrow',
     access: 'moderator',
     input: z.object({
-      timeZone: timeZoneSchema.default('UTC'),
+      timeZone: timeZoneSchema,
       language: z.enum(languages).default('en'),
     }),
     ...csvDownload,
@@ -81,13 +80,13 @@ export const sheetRoutes = {
   'GET /moderation/pulse/results.csv': {
     summary: 'The past questions whose results I may see, a row for each option',
     access: 'moderator',
-    input: z.object({ timeZone: timeZoneSchema.default('UTC') }),
+    input: z.object({ timeZone: timeZoneSchema }),
     ...csvDownload,
   },
   'GET /topics/:id/results.csv': {
     summary: 'A topic’s results, a row for each option',
     access: 'guest',
-    input: z.object({ id: idSchema, timeZone: timeZoneSchema.default('UTC') }),
+    input: z.object({ id: idSchema, timeZone: timeZoneSchema }),
     ...csvDownload,
   },
 } as const satisfies RouteTable;

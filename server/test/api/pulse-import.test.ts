@@ -133,8 +133,10 @@ test('a workbook that would fill the memory is refused, and the next file is rea
   expect(await outcome(moderator.importPulse(daily(1)))).toBe('201');
 });
 
-test.each([undefined, 'Mars/Olympus'])('the time zone is never guessed: %s', async (timeZone) => {
-  expect(await fieldsOf(moderator.importPulse(daily(1), { timeZone }))).toEqual({
+test('times are in UTC unless a zone is named, and an unknown zone is refused', async () => {
+  const { body } = await moderator.importPulse(daily(1), { timeZone: undefined });
+  expect(body.items[0].pulseAt).toMatch(/T09:00:00.000Z$/);
+  expect(await fieldsOf(moderator.importPulse(daily(1), { timeZone: 'Mars/Olympus' }))).toEqual({
     timeZone: sheetMessages.timeZone,
   });
 });
@@ -151,7 +153,7 @@ test.each(languages)('the template in %s imports as it is', async (language) => 
 test('OpenAPI describes the file that goes in and the CSV that comes out', async () => {
   const { paths } = (await send(`${server.url}/openapi.json`)).body;
   expect(paths['/moderation/pulse/import'].post).toMatchObject({
-    parameters: [{ name: 'timeZone', in: 'query', required: true }, { name: 'dryRun' }, {}],
+    parameters: [{ name: 'timeZone', in: 'query' }, { name: 'dryRun' }, {}],
     requestBody: { content: { 'application/octet-stream': {} } },
     responses: { 200: {}, 201: {} },
   });
