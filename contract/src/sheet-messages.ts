@@ -9,6 +9,7 @@ export const sheetMessages = {
   tooManyRows: `Import at most ${rows} rows at a time`,
   unpacksTooLarge: 'This file holds too much to read. Copy the questions into a new one',
   unreadable: 'This file cannot be read. Save it as CSV or xlsx, with no password',
+  unknownEncoding: 'The text encoding of this file is unclear. Save it as CSV UTF-8 or xlsx',
   noHeader: 'No row names the columns. Add one with date, question, option 1 and option 2',
   noQuestions: 'There are no questions under the column names',
   repeatedColumn: 'Two columns have the same name',

@@ -75,7 +75,8 @@ function readRows(
 
 export default async function readSheetFile(order: SheetOrder): Promise<ReadSheet> {
   try {
-    return readRows(questionRows(await tablesIn(Buffer.from(order.file))), order);
+    const tables = await tablesIn(Buffer.from(order.file), order.timeZone);
+    return readRows(questionRows(tables), order);
   } catch (error) {
     if (!(error instanceof UnusableSheet)) throw error;
     return { questions: [], problems: [{ row: error.row, message: error.message }] };

@@ -3,10 +3,9 @@ import { limits, sheetMessages } from '@live-topic-voting/contract';
 import { CsvError, parse } from 'csv-parse/sync';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { dateToSerial, readXlsx, type CellValue, type Sheet } from 'hucre';
-import iconv from 'iconv-lite';
-import jschardet from 'jschardet';
 import { format } from 'numfmt';
 import Papa from 'papaparse';
+import { decodeText } from './encoding';
 import { UnusableSheet } from './sheet-problem';
 
 export interface Cell {
@@ -19,19 +18,7 @@ export interface Cell {
 /** Empty rows are kept, so that rows have the numbers that the spreadsheet shows. */
 export type Table = Cell[][];
 
-/** Unicode, and what Excel's plain "CSV" means on Windows in most of the world. */
-const savedEncodings = 'utf-8 utf-16 windows-1252 windows-1251 cp932 gb18030 cp949'.split(' ');
-
-function decode(bytes: Buffer): string {
-  // Only the cells that are not ASCII, or the English around two Japanese words would outvote them.
-  const cells = bytes.toString('latin1').split(/[,;\t\r\n]/);
-  const sample = cells.filter((cell) => /[\x80-\xff]/.test(cell)).join(' ');
-  const { encoding } = jschardet.detect(sample, { detectEncodings: savedEncodings });
-  return iconv.decode(bytes, encoding ?? 'utf-8');
-}
-
-function textTable(bytes: Buffer): Table {
-  const text = decode(bytes);
+function textTable(text: string): Table {
   // Papa guesses well, but misreads mixed line ends and a space before a quoted cell.
   const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: true }).meta;
   try {
@@ -90,10 +77,12 @@ async function workbookTables(archive: Buffer): Promise<Table[]> {
 /** How a zip archive begins, and how an old or locked workbook does, which is refused as one. */
 const workbookSignatures = ['504b0304', 'd0cf11e0'];
 
-export async function tablesIn(bytes: Buffer): Promise<Table[]> {
+export async function tablesIn(bytes: Buffer, timeZone: string): Promise<Table[]> {
   try {
     const isWorkbook = workbookSignatures.includes(bytes.toString('hex', 0, 4));
-    return isWorkbook ? await workbookTables(bytes) : [textTable(bytes)];
+    return isWorkbook
+      ? await workbookTables(bytes)
+      : [textTable(await decodeText(bytes, timeZone))];
   } catch (error) {
     throw error instanceof UnusableSheet ? error : new UnusableSheet(sheetMessages.unreadable);
   }
