@@ -3,18 +3,18 @@ import type { Language } from '@live-topic-voting/contract';
 
 /** The first name in each language is the template's. An option's column adds its number. */
 export const columnNames = {
-  date: { en: ['date'], es: ['fecha'], ja: ['日付', '年月日', '配信日', '公開日'] },
-  time: { en: ['time'], es: ['hora'], ja: ['時刻', '時間', '配信時刻', '公開時刻'] },
+  date: { en: ['date', 'start date'], es: ['fecha'], ja: ['日付', '年月日', '配信日', '公開日'] },
+  time: { en: ['time', 'start time'], es: ['hora'], ja: ['時刻', '時間', '配信時刻', '公開時刻'] },
   question: { en: ['question'], es: ['pregunta'], ja: ['質問', '質問文', '設問'] },
   option: { en: ['option', 'choice', 'answer'], es: ['opción', 'respuesta'], ja: ['選択肢'] },
   category: { en: ['category'], es: ['categoría'], ja: ['カテゴリー', 'カテゴリ'] },
   maxChoices: {
-    en: ['max choices', 'maximum choices'],
+    en: ['max choices', 'max choice', 'maximum choices'],
     es: ['máx. opciones', 'máximo de opciones', 'opciones máximas'],
     ja: ['最大選択数', '選択できる数'],
   },
   hoursOpen: {
-    en: ['hours open'],
+    en: ['hours open', 'open hours', 'hours'],
     es: ['horas abierta', 'horas abierto', 'horas de duración'],
     ja: ['受付時間', '受付時間数', '公開時間数'],
   },

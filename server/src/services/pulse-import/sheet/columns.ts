@@ -21,9 +21,15 @@ const fieldByName = new Map(
   ),
 );
 
+/** The composer letters its options, so "Option C" is option 3. */
+const letteredOption = /(?<=\P{L}|肢)[a-h]$/iu;
+const numberOfLetter = (letter: string): string => String(parseInt(letter, 36) - 9);
+
 /** A field, or an option's number. A note in brackets, as in "Time (optional)", is left out. */
 function columnOf({ text }: Cell): string | number | undefined {
-  const [, name = '', number] = /^(.*?)(\d*)$/.exec(nameKey(text.split(/[(（]/)[0] ?? '')) ?? [];
+  const [title = ''] = text.split(/[(（]/);
+  const key = nameKey(title.trim().replace(letteredOption, numberOfLetter));
+  const [, name = '', number] = /^(.*?)(\d*)$/.exec(key) ?? [];
   const field = fieldByName.get(name);
   if (field === 'option') return number ? Number(number) : undefined;
   return number ? undefined : field;
@@ -50,6 +56,8 @@ function rowsUnder(table: Table, headerIndex: number): SheetRow[] {
     const options = optionNumbers.map(cell).filter(({ text }) => text);
     // Such as an empty row, a note, or a weekend in a column of dates.
     if (index <= headerIndex || (!cell('question').text && options.length === 0)) continue;
+    // Two months pasted one under the other repeat the names.
+    if (columnOf(cell('question')) === 'question' && columnOf(cell('date')) === 'date') continue;
     if (rows.length === limits.sheet.rows) throw new UnusableSheet(sheetMessages.tooManyRows);
     rows.push({
       row: index + 1,
