@@ -67,7 +67,8 @@ test('"Not voted yet" lists open topics closing soonest first, and Saved shows t
   const page = await device({ as: ada, path: 'archive' });
   await tab(page, 'Saved').click();
   await expectCards(page, [commute, snack, drink]);
-  await expect(shown(page, '%')).toHaveCount(0);
+  await expect(topicCard(page, snack)).toContainText('Finished firstTea100%');
+  await expect(shown(page, '%')).toHaveCount(1);
 
   await page.getByRole('checkbox', { name: 'Not voted yet' }).click();
   await expectCards(page, [drink, commute]);

@@ -10,7 +10,7 @@ import { deviceStores, memberStores } from '~/store/all-stores';
 import { signOut } from '~/store/change-account';
 import { editCommentDraft } from '~/store/comment-drafts';
 import { useCredentials } from '~/store/credentials';
-import { advanceClock } from '../../server/test/support/api-client';
+import { advanceClock, caller } from '../../server/test/support/api-client';
 import {
   expectGone,
   expectShown,
@@ -140,7 +140,8 @@ describe('leaving', () => {
     await press('button', 'Sign out');
     await expectShown('Have your say');
     await restart();
-    expect(await statusFor(ada)).toBe(200);
+    // Through the link, so that any call made before it has been lost by now.
+    expect(await statusFor(caller(server.link().url, ada))).toBe(200);
 
     mend();
     act(() => onlineManager.setOnline(true));

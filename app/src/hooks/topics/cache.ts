@@ -15,7 +15,7 @@ const topicsRemembered = 1000;
 const ifAvailable =
   (change: (topic: Topic) => Topic): ChangeTopic =>
   (topic) =>
-    topic.status === 'hidden' ? topic : (change(topic as Topic) as typeof topic);
+    topic.status === 'hidden' ? topic : (change(topic) as typeof topic);
 
 function topicsIn({ meta, state: { data } }: Query): ListedTopic[] {
   const found: ListedTopic[] = [];
