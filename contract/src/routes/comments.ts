@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { fieldMessages } from '../field-messages';
 import { limits } from '../limits';
 import { commentSchema, replySchema, threadSchema } from '../shapes/comment';
-import { byIdSchema, cursorSchema, idSchema, pageOf, paragraphSchema } from '../shapes/common';
+import {
+  boundedArray,
+  boundedString,
+  byIdSchema,
+  cursorSchema,
+  idSchema,
+  pageOf,
+  paragraphSchema,
+} from '../shapes/common';
 import type { RouteTable } from './route';
 
 export const commentSorts = ['newest', 'top'] as const;
@@ -12,6 +20,9 @@ export const commentBodySchema = paragraphSchema(limits.comment, fieldMessages.c
 
 /** Names the topic's latest comment, to ask later for those that have come since. */
 const newCursor = z.string().nullable();
+
+/** Few enough for any proxy's limit on the length of a URL. */
+export const commentIdsAtOnce = 100;
 
 export const commentRoutes = {
   'GET /topics/:id/comments': {
@@ -32,6 +43,19 @@ export const commentRoutes = {
     access: 'guest',
     input: z.object({ id: idSchema, cursor: cursorSchema }),
     output: pageOf(replySchema).extend({ newCursor }),
+    status: 200,
+  },
+  'GET /topics/:id/comments/removed': {
+    summary: 'Those of the given comments that are now deleted or hidden',
+    access: 'guest',
+    input: z.object({
+      id: idSchema,
+      /** Ids with commas between. */
+      among: boundedString(4000)
+        .transform((ids) => ids.split(','))
+        .pipe(boundedArray(z.array(idSchema), commentIdsAtOnce)),
+    }),
+    output: pageOf(replySchema),
     status: 200,
   },
   'GET /topics/:id/comments/top': {

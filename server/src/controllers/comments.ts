@@ -3,7 +3,11 @@ import { idempotencyKeyOf } from '~/middleware/idempotency';
 import { deleteComment } from '~/services/comments/delete-comment';
 import { setLiked } from '~/services/comments/likes';
 import { postComment } from '~/services/comments/post-comment';
-import { readComments, readNewComments } from '~/services/comments/read-comments';
+import {
+  readComments,
+  readNewComments,
+  readRemovedComments,
+} from '~/services/comments/read-comments';
 import { readReplies, readThread } from '~/services/comments/read-replies';
 import { readTopComments } from '~/services/comments/top-comments';
 import { wholeList, type Controllers } from './controller';
@@ -12,6 +16,8 @@ export const commentControllers: Controllers<typeof commentRoutes> = {
   'GET /topics/:id/comments': ({ context, caller, input }) => readComments(context, caller, input),
   'GET /topics/:id/comments/new': ({ context, caller, input }) =>
     readNewComments(context, caller, input),
+  'GET /topics/:id/comments/removed': ({ context, caller, input }) =>
+    wholeList(readRemovedComments(context, caller, input)),
   'GET /topics/:id/comments/top': ({ context, caller, input }) =>
     wholeList(readTopComments(context, caller, input.id)),
   'POST /topics/:id/comments': ({ context, caller, input, request }) =>

@@ -113,6 +113,10 @@ const table = {
     async (scene) => ({ ...(await topicId(scene)), body: 'Hi' }),
   ],
   'GET /topics/:id/comments/new': [anyone, busyTopic],
+  'GET /topics/:id/comments/removed': [
+    anyone,
+    async (scene) => ({ ...(await busyTopic(scene)), among: (await commentId(scene)).id }),
+  ],
   'GET /topics/:id/comments/top': [anyone, busyTopic],
   'GET /comments/:id/thread': [anyone, commentId],
   'GET /comments/:id/replies': [anyone, commentId],

@@ -149,6 +149,28 @@ test('new comments and replies are listed from where the page was read, without 
   expect((await since(news.newCursor)).items).toEqual([]);
 });
 
+test('a reader learns which of a topic’s comments were removed, without their text', async () => {
+  const author = await server.member();
+  const [topic, other] = [await author.publish(), await author.publish()];
+  const [kept, hidden] = [await author.comment(topic), await author.comment(topic)];
+  const [deleted, elsewhere] = [
+    await author.comment(topic, 'Oops', kept),
+    await author.comment(other),
+  ];
+  await decide('hide', hidden);
+  for (const comment of [deleted, elsewhere]) await remove(author, comment);
+  const ask = (ids) =>
+    guest.call('GET /topics/:id/comments/removed', { id: topic.id, among: ids.join() });
+
+  const { items } = (await ask(idsOf([kept, hidden, deleted, elsewhere]))).body;
+  expect(items.sort((a, b) => a.status.localeCompare(b.status))).toMatchObject([
+    { id: deleted.id, status: 'deleted', body: '[deleted]', authorId: null },
+    { id: hidden.id, status: 'hidden', body: '', authorId: null },
+  ]);
+  for (const ids of [[], ['tea'], Array(101).fill(kept.id)])
+    expect((await ask(ids)).status).toBe(422);
+});
+
 test('the top two are the most liked that the viewer may see', async () => {
   const [author, rude, reader, ...fans] = await server.members(6);
   const topic = await author.publish();

@@ -57,6 +57,7 @@ const likelyValues = {
   targetId: fc.oneof(fc.constantFrom(topic.id, comment.id), anyId),
   userId: fc.oneof(fc.constant(reader.user.id), anyId),
   optionIds: fc.subarray(topic.options.map(({ id }) => id)),
+  among: anyId,
   cursor: fc.option(cursor, { nil: undefined }),
 };
 

@@ -25,9 +25,14 @@ export function useBlocks(): UseQueryResult<Page<Block>> {
   return useQuery({ ...blocksQuery.options({}), staleTime: 0 });
 }
 
-/** It loads nothing. */
+/** The first of these members whom I have blocked. It loads nothing. */
+export function useFirstBlocked(members: (Block | undefined)[]): Block | undefined {
+  const { data } = useQuery({ ...blocksQuery.options({}), enabled: false });
+  return members.find((member) => isListed(data, member));
+}
+
 export function useIsBlocked(member: Block | undefined): boolean {
-  return isListed(useQuery({ ...blocksQuery.options({}), enabled: false }).data, member);
+  return !!useFirstBlocked([member]);
 }
 
 /** For code outside a row. */

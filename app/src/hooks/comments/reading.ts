@@ -1,15 +1,20 @@
-import type { Comment, CommentSort, Topic } from '@live-topic-voting/contract';
+import {
+  commentIdsAtOnce,
+  type Comment,
+  type CommentSort,
+  type Topic,
+} from '@live-topic-voting/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import type { PagedQuery } from '~/hooks/cache/use-list';
 import { useMutes } from '~/hooks/mutes';
-import { useSession } from '~/hooks/session';
+import { useSession, type Session } from '~/hooks/session';
 import { useWrite, type Write } from '~/hooks/write';
 import { api } from '~/lib/http/api';
 import { itemsOf } from '~/lib/http/paging';
-import { addComment, changeThreads } from './cache';
+import { addComment, changeComment, changeThreads } from './cache';
 import { commentList, linkedThread, newComments, topComments } from './queries';
 import { threadRows, unlisted, withReplies, type MoreReplies, type ThreadRow } from './threads';
 
@@ -34,11 +39,12 @@ const checkEveryMs = 3_000;
 function useCommentCountChange({ commentCount }: Discussed, check: (fell: boolean) => void): void {
   const checkedAt = useRef(commentCount);
   const throttled = useThrottledCallback((count: number) => {
-    if (count !== checkedAt.current) check(count < checkedAt.current);
+    // It may be back where it was, with one comment gone and another come.
+    check(count <= checkedAt.current);
     checkedAt.current = count;
   }, checkEveryMs);
   useEffect(() => {
-    if (commentCount !== checkedAt.current) throttled(commentCount);
+    if (commentCount !== checkedAt.current || throttled.isPending()) throttled(commentCount);
   }, [commentCount, throttled]);
 }
 
@@ -81,6 +87,28 @@ export function useThreads(
     [first, query.data],
   );
   return { query, rows, linkLoaded: !!first, linkError: linked.error };
+}
+
+async function blankRemoved(session: Session, topicId: string, ids: string[]): Promise<void> {
+  for (let from = 0; from < ids.length; from += commentIdsAtOnce) {
+    const among = ids.slice(from, from + commentIdsAtOnce).join();
+    const { items } = await api('GET /topics/:id/comments/removed', { id: topicId, among });
+    for (const { replies, repliesCursor, ...removed } of items)
+      changeComment(session, removed, (held) => ({ ...held, ...removed }));
+  }
+}
+
+/** Takes the text off the screen when a listed comment is deleted or hidden. Its row stays in place. */
+export function useRemovals(topic: Discussed, rows: ThreadRow[]): void {
+  const session = useSession();
+  // A rise counts too, since new comments can outnumber those that went.
+  useCommentCountChange(topic, () => {
+    const ids = rows.flatMap((row) =>
+      row.kind === 'comment' && row.comment.status === 'visible' ? row.key : [],
+    );
+    // After a failure, the next change asks again.
+    blankRemoved(session, topic.id, ids).catch(() => undefined);
+  });
 }
 
 export function useMoreReplies(topicId: string): Write<MoreReplies> {

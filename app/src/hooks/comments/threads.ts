@@ -82,3 +82,10 @@ export function withLike<Item extends Comment>(comment: Item, liked: boolean): I
   const likeCount = comment.likeCount + Number(liked) - Number(comment.liked);
   return { ...comment, liked, likeCount };
 }
+
+/** The comment with this id and, if it is a reply, the first of its thread: as far as they are listed. */
+export function withThreadStart(rows: ThreadRow[], id: string | undefined): Comment[] {
+  const listed = rows.flatMap((row) => (row.kind === 'comment' ? row.comment : []));
+  const parentId = listed.find((comment) => comment.id === id)?.parentId;
+  return listed.filter((comment) => comment.id === id || comment.id === parentId);
+}

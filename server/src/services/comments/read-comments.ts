@@ -1,5 +1,5 @@
-import type { InputOf, Page, ReplyOf } from '@live-topic-voting/contract';
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import type { InputOf, Page, Reply, ReplyOf } from '@live-topic-voting/contract';
+import { and, eq, inArray, isNull, not, type SQL } from 'drizzle-orm';
 import type { Context } from '~/lib/context';
 import { comments } from '~/lib/db/schema';
 import { cutPage, encodeCursor, pageProbe } from '~/lib/paging';
@@ -82,4 +82,15 @@ export async function readNewComments(
     nextCursor,
     newCursor: last ? encodeCursor(byTime(last)) : (cursor ?? null),
   };
+}
+
+export async function readRemovedComments(
+  context: Context,
+  viewer: Viewer,
+  { id, among }: InputOf<'GET /topics/:id/comments/removed'>,
+): Promise<Reply[]> {
+  await discussedTopic(context, id, viewer);
+  const where = and(eq(comments.topicId, id), inArray(comments.id, among), not(isVisibleComment));
+  const rows = await findComments(context, viewer, where, oldestFirst, among.length);
+  return rows.map((comment) => presentComment(comment, viewer));
 }

@@ -4,11 +4,14 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { useIsSuspended } from '~/hooks/account/suspension';
+import { namedAuthorOf, useFirstBlocked } from '~/hooks/blocks';
 import { usePostComment } from '~/hooks/comments';
+import { withThreadStart, type ThreadRow } from '~/hooks/comments/threads';
 import type { TopicOutline } from '~/hooks/topics';
 import { space, themedStyles } from '~/lib/theme';
 import { editCommentDraft, useCommentDraft } from '~/store/comment-drafts';
 import { useUser } from '~/store/credentials';
+import { BlockButton } from '~/views/components/block-button';
 import { Button } from '~/views/components/button';
 import { Column } from '~/views/components/column';
 import { IconButton } from '~/views/components/icon-button';
@@ -36,6 +39,7 @@ function DebateWarning({ topic }: { topic: TopicOutline }): ReactNode {
 
 interface Props {
   topic: TopicOutline;
+  rows: ThreadRow[];
   /** The box takes the keyboard as soon as its screen is in front, and calls `onFocused`. */
   wantsFocus: boolean;
   onFocused: () => void;
@@ -43,7 +47,14 @@ interface Props {
   onPosted: (comment: Comment) => void;
 }
 
-export function CommentBox({ topic, wantsFocus, onFocused, onGuest, onPosted }: Props): ReactNode {
+export function CommentBox({
+  topic,
+  rows,
+  wantsFocus,
+  onFocused,
+  onGuest,
+  onPosted,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
@@ -53,6 +64,10 @@ export function CommentBox({ topic, wantsFocus, onFocused, onGuest, onPosted }: 
   const paddingBottom = useBottomInset() + space.sm;
   const input = useRef<TextInput>(null);
   const { body, replyTo } = useCommentDraft(topic.id);
+  // Only my own blocks. Saying beforehand that someone has blocked me would announce it.
+  const blocked = useFirstBlocked(
+    [topic, ...withThreadStart(rows, replyTo?.id)].map(namedAuthorOf),
+  );
   const { run, busy, problem } = usePostComment(topic.id, { onDone: onPosted });
   const [tried, setTried] = useState(false);
   const invalid = commentBodySchema.safeParse(body).error?.issues[0]?.message;
@@ -99,25 +114,36 @@ export function CommentBox({ topic, wantsFocus, onFocused, onGuest, onPosted }: 
             />
           </View>
         )}
-        {warns && <DebateWarning topic={topic} />}
-        <InlineMessage message={problem} />
-        <View style={styles.form}>
-          <View style={styles.field}>
-            <Input
-              ref={input}
-              hideLabel
-              label={t('Your comment')}
-              placeholder={t('Write a comment')}
-              value={body}
-              onChangeText={(typed) => editCommentDraft(topic.id, { body: typed })}
-              limit={limits.comment.max}
-              error={tried && invalid ? t(invalid) : null}
-              style={styles.input}
-              multiline
-            />
+        {blocked ? (
+          <View style={[styles.form, styles.centred]}>
+            <Text size="secondary" color="textMuted" style={styles.field}>
+              {t('You blocked {{handle}}, so you cannot comment here', { handle: blocked.handle })}
+            </Text>
+            <BlockButton small member={blocked} />
           </View>
-          <Button writes label={t('Comment')} busy={busy} onPress={send} />
-        </View>
+        ) : (
+          <>
+            {warns && <DebateWarning topic={topic} />}
+            <InlineMessage message={problem} />
+            <View style={styles.form}>
+              <View style={styles.field}>
+                <Input
+                  ref={input}
+                  hideLabel
+                  label={t('Your comment')}
+                  placeholder={t('Write a comment')}
+                  value={body}
+                  onChangeText={(typed) => editCommentDraft(topic.id, { body: typed })}
+                  limit={limits.comment.max}
+                  error={tried && invalid ? t(invalid) : null}
+                  style={styles.input}
+                  multiline
+                />
+              </View>
+              <Button writes label={t('Comment')} busy={busy} onPress={send} />
+            </View>
+          </>
+        )}
       </Column>
     </ScrollView>
   );
@@ -146,6 +172,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-end',
     gap: space.sm,
   },
+  centred: { alignItems: 'center' },
   field: { flexGrow: 1, flexBasis: 170 },
   input: { maxHeight: 132 },
 }));

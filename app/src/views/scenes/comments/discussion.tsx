@@ -3,7 +3,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNewComments, useThreads, type CommentView } from '~/hooks/comments/reading';
+import {
+  useNewComments,
+  useRemovals,
+  useThreads,
+  type CommentView,
+} from '~/hooks/comments/reading';
 import type { ThreadRow } from '~/hooks/comments/threads';
 import { requireSignIn } from '~/hooks/session/sign-in-gate';
 import type { TopicOutline } from '~/hooks/topics';
@@ -32,6 +37,7 @@ export function Discussion({ topic, link, onLink }: Props): ReactNode {
   const threads = useThreads(topic.id, view, link);
   const { query, rows, linkError } = threads;
   const { count, overflows, show } = useNewComments(topic, view, threads);
+  useRemovals(topic, rows);
   const spotlight = useSpotlight(list, threads, link);
 
   const changeView = (next: CommentView): void => {
@@ -85,6 +91,7 @@ export function Discussion({ topic, link, onLink }: Props): ReactNode {
       </View>
       <CommentBox
         topic={topic}
+        rows={rows}
         wantsFocus={boxWanted}
         onFocused={onFocused}
         onGuest={goToBox}
