@@ -1,4 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { commentRef, topicRef } from '../../server/test/support/replies';
+import { useLiveStatus } from '~/lib/live';
 import { navigationRef } from '~/lib/nav/navigation-ref';
 import { expectGone, expectShown, launch, press, withServer } from './support/app';
 import { confirmed } from './support/write-rows';
@@ -20,6 +22,32 @@ test('activity that could not be marked read stays on the bell until the next vi
     act(() => navigationRef.goBack());
     await screen.findByRole('button', { name: bell });
   }
+});
+
+test('a comment that came while the socket was down reaches the bell once it is back', async () => {
+  const [me, ben] = [await server.member(), await server.member()];
+  const topic = await me.publish();
+  await launch({ as: me });
+  await waitFor(() => expect(useLiveStatus.getState()).toBe('live'));
+  await waitFor(() => expect(server.link().callsTo('GET /activity/unread')).toHaveLength(1));
+  const mend = server.link().cutSocket();
+  await waitFor(() => expect(useLiveStatus.getState()).toBe('paused'));
+  await ben.comment(topic);
+  mend();
+  await screen.findByRole('button', { name: /^Activity, \W?1\W? unread$/ }, { timeout: 60_000 });
+});
+
+test('a comment or a topic that I reported is collapsed in Activity too', async () => {
+  const [me, ben] = [await server.member(), await server.member()];
+  const poll = await ben.publish({ title: 'Who is the worst?' });
+  await me.vote(poll, 0);
+  await ben.close(poll);
+  const insult = await ben.comment(await me.publish(), 'You are the worst');
+  for (const target of [topicRef(poll), commentRef(insult)])
+    await me.ok('POST /reports', { ...target, reason: 'harassment' });
+  await launch({ as: me, path: 'activity' });
+  await waitFor(() => expect(screen.getAllByText('You reported this')).toHaveLength(2));
+  expect(screen.queryByText(/the worst/)).toBeNull();
 });
 
 test('posts hidden with a suspension are one row, which leads to reading and deleting them', async () => {

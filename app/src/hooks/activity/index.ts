@@ -13,10 +13,10 @@ import { api } from '~/lib/http/api';
 import { itemsOf } from '~/lib/http/paging';
 import { activityList, hiddenPostList, unreadQuery } from './queries';
 
-/** Finds what no message announces: a topic that has closed, or a reply while the socket was down. */
+/** Finds what no message announces: a topic that has closed. */
 const recountEveryMs = 5 * 60_000;
 
-/** For a member. Neither a vote nor a reconnect asks for it again. */
+/** For a member. A vote does not ask for it again. */
 export function useUnreadCount(): number {
   const { data } = useQuery({
     ...unreadQuery.options({}),

@@ -2,8 +2,10 @@ import type { Activity, CommentActivity, ResultActivity } from '@live-topic-voti
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCollapse } from '~/hooks/collapsing';
 import { Avatar } from '~/views/components/avatar';
 import { ModeratorBadge } from '~/views/components/byline';
+import { CollapsedRow } from '~/views/components/collapsed';
 import { excerptOf } from '~/views/components/comment/body';
 import { Text } from '~/views/components/text';
 import { Outcome } from '~/views/components/topic/outcome';
@@ -20,6 +22,9 @@ function CommentRow({ item, isNew }: Props<CommentActivity>): ReactNode {
   const navigation = useNavigation();
   const { topicId, commentId } = item;
   const handle = item.authorHandle;
+  // The server leaves out whoever I have blocked, so only a report can collapse it.
+  const collapse = useCollapse({ id: commentId, authorId: null, authorHandle: handle });
+  if (collapse) return <CollapsedRow {...collapse} />;
   return (
     <ActivityRow
       picture={<Avatar handle={item.authorHandle} size={pictureSize} />}
@@ -42,6 +47,8 @@ function CommentRow({ item, isNew }: Props<CommentActivity>): ReactNode {
 function ResultRow({ item: { topic, createdAt }, isNew }: Props<ResultActivity>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const collapse = useCollapse(topic);
+  if (collapse) return <CollapsedRow {...collapse} />;
   return (
     <ActivityRow
       picture={<KindIcon name="flag" />}
