@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '~/lib/nav/navigation-ref';
 import { expectShown, launch, press, signInOnScreen, withServer } from './support/app';
 import { probeFinds } from './support/device';
+import { watchTimeLimits } from './support/time-limits';
 
 const server = withServer();
 const voting = 'POST /topics/:id/votes';
@@ -25,20 +26,6 @@ async function openBallot() {
   await launch({ as: me, path: `topic/${topic.id}` });
   await expectShown('Live updates paused');
   return { me, topic, link: server.link() };
-}
-
-const realSetTimeout = setTimeout;
-afterEach(() => void (globalThis.setTimeout = realSetTimeout));
-
-/** Returns the call that ends the 15 s of every request made from now on. */
-function watchTimeLimits(): () => void {
-  const limits = [];
-  // Not a spy, which Testing Library would take for a fake timer.
-  globalThis.setTimeout = (run, ms, ...rest) => {
-    if (ms === 15_000) limits.push(run);
-    return realSetTimeout(run, ms, ...rest);
-  };
-  return () => limits.forEach((runOut) => runOut());
 }
 
 test('a lost reply is checked, not resent, and ends in results', async () => {

@@ -10,6 +10,9 @@ import { reloadModeration } from './queries';
 /** Decisions that are made together, all of one action. */
 type Decisions = NewDecision[];
 
+/** The server answers once every post is hidden or restored, and a member may have thousands. */
+const patiently = { timeoutMs: 5 * 60_000 };
+
 function outcomeOf([first]: Decisions, count: number): string {
   switch (first?.action) {
     case 'hide':
@@ -51,7 +54,7 @@ export function useUndo(about?: string): Write<string[], void> {
   return useWrite({
     key: about ? ['undo', about] : undefined,
     async send(decisionIds: string[], session) {
-      await thenReload(session, api('POST /moderation/undo', { decisionIds }));
+      await thenReload(session, api('POST /moderation/undo', { decisionIds }, patiently));
       session.events.emit('postsRestored');
       if (!session.ended) showToast(i18n.t('Undone'));
     },
@@ -71,7 +74,7 @@ export function useDecide({ about, ...options }: Options = {}): Write<Decisions,
     ...options,
     key: about ? ['decide', about] : undefined,
     async send(decisions: Decisions, session) {
-      const call = checkedCall('POST /moderation/decisions', { decisions });
+      const call = checkedCall('POST /moderation/decisions', { decisions }, patiently);
       const { decisionIds } = await thenReload(session, call);
       emitChanges(session, decisions);
       if (session.ended) return;

@@ -9,6 +9,8 @@ export interface CallOptions {
   /** The same key on a retried write creates nothing twice. */
   idempotencyKey?: string;
   signal?: AbortSignal;
+  /** For a call that is known to outlast the usual 15 seconds. */
+  timeoutMs?: number;
   token?: string;
 }
 
@@ -21,7 +23,7 @@ const client = axios.create({
 /** Resolves to our server's reply, whatever its status. */
 export async function exchange(
   { method, path, body, file }: HttpRequest,
-  { idempotencyKey, signal, token }: CallOptions,
+  { idempotencyKey, signal, timeoutMs, token }: CallOptions,
 ): Promise<AxiosResponse<unknown>> {
   const askedAt = Date.now();
   const response = await client
@@ -35,6 +37,7 @@ export async function exchange(
         ...(file !== undefined && { 'Content-Type': 'application/octet-stream' }),
       },
       signal,
+      timeout: timeoutMs,
     })
     .catch((error: unknown) => {
       if (error instanceof AxiosError && !axios.isCancel(error as unknown)) return error;

@@ -105,6 +105,8 @@ export function PagedList<Item, Row = Item>({
   const [refreshing, setRefreshing] = useState(false);
   const data = useMemo(() => rows ?? (itemsOf(query.data) as unknown as Row[]), [rows, query.data]);
   const { canLoadMore, onEndReached } = useLoadMore(query, data.length);
+  // After a failed reload, "nothing here" may no longer be true.
+  const isKnownEmpty = !!query.data && !canLoadMore && !(query.error && online);
   const cell = !flush && styles.cell;
   const hasUnreadable = query.data?.pages.some((page) => unreadableIn(page) > 0);
   const sticky = useStickyAfterHeader(!!options.stickyHeaderIndices);
@@ -141,7 +143,7 @@ export function PagedList<Item, Row = Item>({
       }
       ListEmptyComponent={
         <Column style={cell}>
-          {query.data && !canLoadMore ? empty : <LoadState query={query} skeleton={skeleton} />}
+          {isKnownEmpty ? empty : <LoadState query={query} skeleton={skeleton} />}
         </Column>
       }
       ListFooterComponent={

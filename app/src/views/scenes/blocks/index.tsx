@@ -33,7 +33,8 @@ function BlockList(): ReactNode {
   const rows = useRowsOfThisVisit(query.data?.items);
   const rowRef = useRowOrder();
   const paddingBottom = useBottomInset() + space.lg;
-  if (!query.data) return <LoadState query={query} skeleton={<FullRowsSkeleton />} />;
+  if (!query.data || (query.error && rows.length === 0))
+    return <LoadState query={query} skeleton={<FullRowsSkeleton />} />;
   if (rows.length === 0)
     return (
       <EmptyState
