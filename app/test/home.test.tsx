@@ -68,15 +68,14 @@ test('a list that keeps its order through a sign-in still takes the member’s m
 });
 
 test('a category that is newer than the app has a card and a filter of its own', async () => {
-  const ada = await server.member();
-  await ada.publish({ title: drink });
-  server.link().rewriteReplies('GET /topics', (page) => ({
-    ...page,
-    items: page.items.map((topic) => ({ ...topic, categoryId: 'chess' })),
-  }));
+  const moderator = await server.member('moderator');
+  const chess = await moderator.ok('POST /moderation/categories', { name: 'Chess' });
+  await moderator.publish({ title: 'Which opening is best?', categoryId: chess.id });
+  await moderator.publish({ title: drink });
   await launch();
-  await press('button', 'Show only chess');
-  expect(await screen.findByRole('checkbox', { name: 'chess' })).toBeChecked();
-  await expectShown('No topics match these filters');
-  expect(server.link().callsTo('GET /topics').at(-1).url).toContain('category=chess');
+  await press('button', 'Show only Chess');
+  expect(await screen.findByRole('checkbox', { name: 'Chess' })).toBeChecked();
+  await expectGone(drink);
+  await expectShown('Which opening is best?');
+  expect(server.link().callsTo('GET /topics').at(-1).url).toContain(`category=${chess.id}`);
 });
