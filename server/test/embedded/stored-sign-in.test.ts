@@ -39,3 +39,7 @@ test('stored data has no fixed code, built-in moderator or movable clock', async
   });
   expect(await outcome(moving)).toBe('404 not_found');
 });
+
+test('with no owner set, the terminal says how to become one', () => {
+  expect(server.output()).toMatch(/no owner yet\. To become it, restart with MODERATOR_EMAILS=/);
+});

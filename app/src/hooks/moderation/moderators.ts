@@ -26,7 +26,7 @@ export function useAppoint(form: FormOptions<string, Moderator>): Write<string, 
 
 export function useRemoveModerator(userId: string): Write {
   return useWrite({
-    async send(_: void, session) {
+    async send(_, session) {
       await api('DELETE /moderation/moderators/:userId', { userId });
       changeWholeList(session, moderatorsQuery, (all) => without(all, userId));
     },
