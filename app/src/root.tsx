@@ -1,4 +1,3 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -14,6 +13,7 @@ import { i18n } from '~/lib/i18n';
 import { SecondTapGuard } from '~/lib/second-tap';
 import { ThemeProvider } from '~/lib/theme';
 import { useSettings } from '~/store/settings';
+import { ActionSheetHost } from '~/views/components/action-sheet/host';
 import { ConfirmHost } from '~/views/components/confirm';
 import { CrashBoundary } from '~/views/components/crash-boundary';
 import { ToastHost } from '~/views/components/toast-host';
@@ -35,12 +35,12 @@ function Screens({ session: { queryClient } }: { session: Session }): ReactNode 
   useEffect(() => SplashScreen.hide(), []);
   return (
     <QueryClientProvider client={queryClient}>
-      <ActionSheetProvider>
+      <ActionSheetHost>
         {/* The cause of a crash may be something cached, which would only crash the app again. */}
         <CrashBoundary onRecover={() => queryClient.clear()}>
           {(recovered) => <Router atHome={recovered} />}
         </CrashBoundary>
-      </ActionSheetProvider>
+      </ActionSheetHost>
       <ConfirmHost />
     </QueryClientProvider>
   );

@@ -1,8 +1,10 @@
 import { useActionSheet as useLibrarySheet } from '@expo/react-native-action-sheet';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnWidth, fontSizes, useTheme } from '~/lib/theme';
+import { ChooseContext } from './host';
 import { nameNextSheet } from './sheet-on-web';
 
 export interface SheetAction {
@@ -18,6 +20,7 @@ export function useActionSheet(): (title: string, actions: SheetAction[]) => voi
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { showActionSheetWithOptions } = useLibrarySheet();
+  const choose = use(ChooseContext);
   const fontSize = Math.round(fontSizes.body * textScale);
 
   return (title, actions) => {
@@ -45,8 +48,11 @@ export function useActionSheet(): (title: string, actions: SheetAction[]) => voi
           backgroundColor: colors.surface,
         },
       },
-      // Once the library has drawn itself closed: until then it drops a request for another sheet.
-      (index) => void setTimeout(() => actions[index ?? actions.length]?.onPress()),
+      (index) => {
+        const action = actions[index ?? actions.length];
+        // A new object, so that the same choice twice in a row runs twice.
+        choose(action && { onPress: action.onPress });
+      },
     );
   };
 }
