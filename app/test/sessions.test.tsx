@@ -207,6 +207,19 @@ describe('leaving', () => {
     expect(screen.queryByText(signedOut)).toBeNull();
   });
 
+  test('a sign-in that ends just before Delete account arrives is not taken for a deletion', async () => {
+    const ada = await server.member();
+    await launch({ as: ada, path: 'profile' });
+    const release = server.link().holdNextRequest('DELETE /me');
+    (await confirmed(/Delete account/, 'Delete my account')())();
+    await expectShown('Sending your request…');
+    await ada.ok('POST /auth/signout');
+    await waitFor(() => expect(useCredentials.getState().ended).toBe(true));
+    release();
+    await expectShown(signedOut);
+    expect(screen.queryByText(/will be removed/)).toBeNull();
+  });
+
   test('a deletion that never arrived leaves the member signed in, and says so', async () => {
     const ada = await server.member();
     await launch({ as: ada, path: 'profile' });

@@ -9,12 +9,24 @@ import { noteTokenRefused, useCredentials } from '~/store/credentials';
 
 export const deletionKey = ['delete-account'];
 
+export function isDeleting({ queryClient }: Session): boolean {
+  return queryClient.isMutating({ mutationKey: deletionKey }) > 0;
+}
+
 /** Deleting ends every sign-in. So once it has been asked for, a refused token is the confirmation. */
 export function finishDeletionIfConfirmed(): void {
   const { ended, deletionAsked } = useCredentials.getState();
   if (!ended || !deletionAsked) return;
   signOut();
   showToast(i18n.t('Your account will be removed within 30 days'));
+}
+
+/** For after a lost reply. If this cannot tell either, the next call that reaches the server does. */
+function stillAnswers(): Promise<boolean> {
+  return api('GET /me', {}).then(
+    () => true,
+    () => false,
+  );
 }
 
 export async function requestDeletion(
@@ -28,15 +40,11 @@ export async function requestDeletion(
     if (!session.ended) noteTokenRefused();
   } catch (error) {
     if (session.ended) return;
-    if (isRefusal(error)) {
-      useCredentials.setState({ deletionAsked: false, ended: hasCode(error, 'sign_in_required') });
-    } else {
-      // The reply was lost. If this cannot tell either, the next call that reaches the server does.
-      await api('GET /me', {}).then(
-        () => useCredentials.setState({ deletionAsked: false }),
-        () => undefined,
-      );
-    }
+    if (hasCode(error, 'sign_in_required')) noteTokenRefused();
+    if (isRefusal(error) || (await stillAnswers()))
+      useCredentials.setState({ deletionAsked: false });
     throw error;
+  } finally {
+    if (!session.ended) finishDeletionIfConfirmed();
   }
 }

@@ -6,14 +6,15 @@ import { onLiveMessage, onLiveResumed } from '~/lib/live';
 import { discardHandedFiles } from '~/lib/share/file';
 import { useCredentials } from '~/store/credentials';
 import { useUnsentSettings } from '~/store/settings';
-import { finishDeletionIfConfirmed } from './deletion';
+import { finishDeletionIfConfirmed, isDeleting } from './deletion';
 import { syncWhenSuspensionEnds } from './suspension';
 import { hasUnsentSettings, syncAccount, syncSettings, syncUser } from './sync';
 
 export const accountSubject: Subject = {
-  effects: ({ events }) => [
-    useCredentials.subscribe(finishDeletionIfConfirmed),
-    events.on('memberLeft', discardHandedFiles),
+  effects: (session) => [
+    // While the request is on its way its own reply decides: the sign-in may have ended before it.
+    useCredentials.subscribe(() => isDeleting(session) || finishDeletionIfConfirmed()),
+    session.events.on('memberLeft', discardHandedFiles),
   ],
   memberEffects(session) {
     syncAccount(session);

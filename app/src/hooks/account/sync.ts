@@ -5,7 +5,7 @@ import { perSession, type Session } from '~/hooks/session';
 import { api } from '~/lib/http/api';
 import { isSignedIn, refreshUser, useCredentials } from '~/store/credentials';
 import { adoptSettings, useUnsentSettings } from '~/store/settings';
-import { deletionKey } from './deletion';
+import { isDeleting } from './deletion';
 import { meQuery } from './queries';
 
 /** Whether the last try left changes unsent. They go with the next sync. */
@@ -42,10 +42,6 @@ const userReadsOf = perSession(() => ({ sent: 0, applied: 0 }));
 
 export function syncUser(session: Session): void {
   if (!canAsk(session)) return;
-  const isDeleting = (): boolean =>
-    session.queryClient.isMutating({ mutationKey: deletionKey }) > 0;
-  const reads = userReadsOf(session);
-  const place = ++reads.sent;
   api('GET /me', {}).then(
     (me) => {
       // A slow reply would bring back a suspension that has since been lifted.
@@ -55,7 +51,7 @@ export function syncUser(session: Session): void {
       session.queryClient.setQueryData(meQuery.key({}), me);
       refreshUser(user);
       // The account still answers, so a deletion whose reply was lost never arrived.
-      if (useCredentials.getState().deletionAsked && !isDeleting())
+      if (useCredentials.getState().deletionAsked && !isDeleting(session))
         useCredentials.setState({ deletionAsked: false });
     },
     // The copy on the device stands, and the server still enforces the truth.
