@@ -24,13 +24,30 @@ export async function numbersInView(page: Page): Promise<number[]> {
 export const numberedCard = (page: Page, number: number): Locator =>
   topicCard(page, `Question number ${number}?`);
 
+/** Whether the target is drawn, in the window or above it. */
+const isReached = (target: Locator): Promise<boolean> =>
+  target.evaluateAll((found) =>
+    found.some((element) => element.getBoundingClientRect().top < window.innerHeight),
+  );
+
 /** Scrolls down until the target is in view, and returns the numbers of the cards that it passed. */
 export async function scrollTo(page: Page, target: Locator): Promise<number[]> {
-  const passed = new Set(await numbersInView(page));
-  await expect(async () => {
-    await scrollList(page, 500);
+  const passed = new Set<number>();
+  // Each step waits for cards to be drawn, or a slow machine would scroll past the target unseen.
+  const noteCards = async () => {
+    await page.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+    );
+    await expect.poll(() => numbersInView(page), { intervals: [20] }).not.toEqual([]);
     for (const number of await numbersInView(page)) passed.add(number);
-    await expect(target).toBeInViewport({ timeout: 150 });
-  }).toPass({ intervals: [0] });
+  };
+  await noteCards();
+  while (!(await isReached(target))) {
+    await scrollList(page, 400);
+    await noteCards();
+  }
+  await target.scrollIntoViewIfNeeded();
+  await noteCards();
+  await expect(target).toBeInViewport();
   return [...passed];
 }
