@@ -42,6 +42,8 @@ const userReadsOf = perSession(() => ({ sent: 0, applied: 0 }));
 
 export function syncUser(session: Session): void {
   if (!canAsk(session)) return;
+  const reads = userReadsOf(session);
+  const place = ++reads.sent;
   api('GET /me', {}).then(
     (me) => {
       // A slow reply would bring back a suspension that has since been lifted.
