@@ -10,7 +10,7 @@ import { openEmbedded } from '~/lib/db/embedded/open';
 import { createLogger } from '~/lib/logger';
 import { startServer } from '~/server';
 import { standInParts } from '~/stand-ins/demo-server';
-import { caller, signIn } from '../support/api-client';
+import { caller, send, signIn } from '../support/api-client';
 import { connectLive } from '../support/live-client';
 
 const sharedNumber = () => new Int32Array(new SharedArrayBuffer(4));
@@ -68,7 +68,7 @@ test('a slow disk holds up the vote that waits for it, and not the server', asyn
   const acknowledged = vi.fn();
   const voting = voter.vote(topic, 0).then(acknowledged);
   await expect.poll(() => Atomics.load(disk.unsynced, 0)).toBe(1);
-  expect((await caller(url).call('GET /categories')).status).toBe(200);
+  expect((await send(`${url}/openapi.json`)).status).toBe(200);
   expect(acknowledged).not.toHaveBeenCalled();
 
   Atomics.store(disk.isStalled, 0, 0);
