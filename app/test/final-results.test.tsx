@@ -4,7 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { noteServerTime, serverNow } from '~/lib/clock';
 import { advanceClock } from '../../server/test/support/api-client';
-import { expectGone, expectShown, launch, press, withServer } from './support/app';
+import { expectGone, expectShown, launch, openTab, press, withServer } from './support/app';
 
 const server = withServer();
 const waiting = 'Waiting for final results';
@@ -79,10 +79,10 @@ test('Pulse’s Answered has the final counts on returning from another tab', as
   await launch({ as: ada, path: 'pulse' });
   await press('tab', 'Answered');
   await expectShown(/So far: .?Tea.? leads by 1/);
-  await press('button', /^Profile/);
+  await openTab('Profile');
   await othersVote(question, 1, 1);
   await passDeadline();
-  await press('button', /^Pulse/);
+  await openTab('Pulse');
   expect(screen.queryByText(/Final: .?Tea/)).toBeNull();
   await expectShown(/Final: .?Coffee.? won by 1/);
 });

@@ -15,6 +15,7 @@ import {
   expectGone,
   expectShown,
   launch,
+  openTab,
   press,
   restart,
   signInOnScreen,
@@ -155,7 +156,7 @@ describe('leaving', () => {
     await launch({ as: ada });
     await press('button', 'Unsave');
     await screen.findByRole('button', { name: 'Undo' });
-    await press('button', /^Profile/);
+    await openTab('Profile');
     await press('button', 'Sign out');
     await expectShown('Have your say');
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
@@ -168,11 +169,11 @@ describe('leaving', () => {
     const late = server.link().holdNextReply('GET /topics');
     await launch({ as: ada });
     await late.answered;
-    await press('button', /^Profile/);
+    await openTab('Profile');
     await press('button', 'Sign out');
     late.release();
     await expectShown('Have your say');
-    await press('button', /^Home/);
+    await openTab('Home');
     await storedOnDevice(drink);
     expect(await AsyncStorage.getItem('query-cache')).not.toContain('"myOptionIds":[');
   });

@@ -2,7 +2,7 @@ import '~/lib/runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { useCurrentSession } from '~/hooks/app/start-app';
 import { Root } from '~/root';
 import { signIn as signInOnDevice } from '~/store/change-account';
@@ -87,6 +87,10 @@ export const storedOnDevice = (text: string) =>
 export async function press(role: string, name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
+
+/** iOS has no role for a tab of the tab bar, and calls it a button. */
+export const openTab = (name: string) =>
+  press(Platform.OS === 'ios' ? 'button' : 'tab', new RegExp(`^${name}`));
 
 /** Waits for a field, and replaces its text. */
 export async function type(label: string, text: string): Promise<void> {
