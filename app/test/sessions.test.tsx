@@ -234,9 +234,10 @@ describe('leaving', () => {
 test('a setting that the server refused is kept, marked, and sent once it answers', async () => {
   const ada = await server.member();
   await launch({ as: ada, path: 'profile' });
-  server.link().refuseNext('PUT /settings', 'unavailable');
+  const mend = server.link().refuseAll('PUT /settings', 'unavailable');
   await press('radio', 'Dark');
   await expectShown(/Your latest settings are on this device only/);
+  mend();
   await restart('profile');
   await waitFor(async () => expect((await ada.ok('GET /settings')).theme).toBe('dark'));
 });

@@ -37,6 +37,6 @@ test('the README’s pictures, from the demo', async ({ member, device }) => {
 
   const archive = await open('archive');
   await expect(shown(archive, 'Mountains or the sea?')).toBeVisible();
-  await archive.waitForLoadState('networkidle');
+  await expect(archive.getByLabel(/^Topics joined/)).toBeVisible();
   await save(archive, 'archive');
 });

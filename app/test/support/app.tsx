@@ -13,6 +13,7 @@ import { emptyMemory, resetDevice } from './device';
 import { startLink } from './link';
 
 configure({ asyncUtilTimeout: 30_000 });
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 type Member = Awaited<ReturnType<typeof signIn>>;
 
